@@ -1,0 +1,54 @@
+create type verification_state as enum ('none', 'pending', 'verified', 'failed');
+
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  auth_uid text not null unique default gen_random_uuid(),
+  email text not null unique check (char_length(email) <= 254),
+  password_hash text,
+  display_name text not null check (char_length(display_name) between 1 and 60),
+  dob date not null,
+  campus_id uuid references campuses,
+  verification verification_state not null default 'none',
+  suspended boolean not null default false,
+  payout_account_id text,
+  rating_avg numeric(3, 2) not null default 0 check (rating_avg between 0 and 5),
+  rating_count integer not null default 0 check (rating_count >= 0),
+  muted_topics text[] not null default '{}',
+  accepted_terms_at timestamptz not null,
+  created_at timestamptz not null,
+  deleted_at timestamptz
+);
+create index on users (campus_id);
+
+alter table campuses add foreign key (suggested_by) references users;
+
+-- One row a signed-in phone. Deleting it ends both its refresh token and its access tokens.
+create table sign_ins (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  token_hash text not null unique,
+  previous_token_hash text unique,
+  rotated_at timestamptz not null
+);
+create index on sign_ins (user_id);
+
+create table social_identities (
+  issuer text not null,
+  subject text not null,
+  user_id uuid not null references users,
+  primary key (issuer, subject)
+);
+
+-- Counted here, so that a limit holds across server processes.
+create table allowances (
+  key text primary key,
+  spent integer not null,
+  resets_at timestamptz not null
+);
+
+create table moderators (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  password_hash text not null,
+  created_at timestamptz not null
+);

@@ -1,0 +1,38 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Pool, TypeOverrides, types } from "pg";
+import type { Logger } from "pino";
+import type { DB } from "./tables.generated";
+
+export type Database = Kysely<DB>;
+
+export function openPool(url: string, size: number, logger: Logger): Pool {
+  const parsers = new TypeOverrides();
+  // pg would turn a calendar day into local midnight, which moves the day.
+  parsers.setTypeParser(types.builtins.DATE, String);
+  parsers.setTypeParser(types.builtins.NUMERIC, Number);
+  parsers.setTypeParser(types.builtins.INT8, Number);
+
+  const pool = new Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: 5000,
+    types: parsers,
+  });
+  // Unheard, a dropped connection would end the process. Idle connections report to the pool, and
+  // those in use only to themselves.
+  pool.on("error", (err) => logger.debug({ err }, "An idle database connection was discarded"));
+  pool.on("connect", (client) => {
+    client.on("error", (err) => logger.warn({ err }, "A database connection dropped"));
+  });
+  return pool;
+}
+
+export function openDatabase(pool: Pool, logger: Logger): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+    log: ({ query, queryDurationMillis }) => {
+      logger.debug({ sql: query.sql, ms: queryDurationMillis }, "Statement");
+    },
+  });
+}

@@ -1,0 +1,6 @@
+import { authTasks } from "./auth";
+import { notificationTasks } from "./notifications";
+import { photoTasks } from "./photos";
+import type { Task } from "./task";
+
+export const tasks: Task[] = [...authTasks, ...notificationTasks, ...photoTasks];

@@ -1,0 +1,7 @@
+import { Logger as WorkerLogger } from "graphile-worker";
+import type { Logger } from "pino";
+
+export function workerLogger(logger: Logger): WorkerLogger {
+  const levels = { error: "error", warning: "warn", info: "debug", debug: "trace" } as const;
+  return new WorkerLogger(() => (level, message) => logger[levels[level]](message));
+}

@@ -1,0 +1,30 @@
+import type { Login, SignedIn } from "@outlend/shared/contracts/auth";
+import { MINUTE_MS } from "@outlend/shared/rules/dates";
+import type { Context } from "../../context";
+import { Refusal } from "../../refusal";
+import { restoreAllowance, spendAllowance, type Allowance } from "./allowances";
+import { passwordMatches } from "./passwords";
+import { startSignIn } from "./signIns";
+
+const LOGIN_TRIES: Allowance = {
+  name: "login",
+  limit: 10,
+  windowMs: 15 * MINUTE_MS,
+  message: "Too many tries. Wait 15 minutes, or reset your password.",
+};
+
+export async function logIn(context: Context, { email, password }: Login): Promise<SignedIn> {
+  await spendAllowance(context, LOGIN_TRIES, email);
+  const user = await context.db
+    .selectFrom("users")
+    .select(["id", "passwordHash"])
+    .where("email", "=", email)
+    .executeTakeFirst();
+
+  const matches = await passwordMatches(context.settings, password, user?.passwordHash);
+  if (!user || !matches) {
+    throw new Refusal("wrong_credentials", "That email and password don't match.");
+  }
+  await restoreAllowance(context, LOGIN_TRIES, email);
+  return startSignIn(context, user.id);
+}

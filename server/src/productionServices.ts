@@ -1,0 +1,31 @@
+import { z } from "zod";
+import type { Services } from "./context";
+import type { Database } from "./db/connection";
+import { systemClock } from "./services/clock";
+import { createSmtpMailer } from "./services/mail/smtpMailer";
+import { createFolderStorage } from "./services/photoStorage/folderStorage";
+import { createSocketPushSender } from "./services/push/socketPushSender";
+import { settingsSchema } from "./settings";
+
+/** The settings that only the real services need. */
+export const productionSettingsSchema = settingsSchema.extend({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: "Give the mail server's address, such as smtps://user:password@host.",
+  }),
+});
+type ProductionSettings = z.output<typeof productionSettingsSchema>;
+
+export async function productionServices(
+  settings: ProductionSettings,
+  db: Database,
+): Promise<Services> {
+  return {
+    clock: systemClock,
+    payments: { holdDays: 7 },
+    faces: { compare: () => Promise.reject(new Error("No face matcher is set up")) },
+    push: createSocketPushSender(db),
+    mail: createSmtpMailer(settings.SMTP_URL, `Outlend <${settings.SUPPORT_EMAIL}>`),
+    photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
+  };
+}

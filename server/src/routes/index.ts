@@ -1,0 +1,13 @@
+import { accountRoutes } from "./accounts";
+import { authRoutes } from "./auth";
+import { deploymentRoutes } from "./deployment";
+import { photoRoutes } from "./photos";
+import type { Route } from "./route";
+
+/** Matched in order, so a fixed path such as /items/facets comes before /items/:id. */
+export const routes: Route[] = [
+  ...deploymentRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...photoRoutes,
+];

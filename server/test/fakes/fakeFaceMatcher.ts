@@ -1,0 +1,10 @@
+import type { FaceComparison, FaceMatcher } from "../../src/services/faces/faceMatcher";
+
+/** Gives a fixed answer, whatever the photos show. */
+export class FakeFaceMatcher implements FaceMatcher {
+  answer: FaceComparison = { outcome: "scored", score: 0.95 };
+
+  async compare(): Promise<FaceComparison> {
+    return this.answer;
+  }
+}

@@ -1,0 +1,99 @@
+import { sql } from "kysely";
+import { randomUUID } from "node:crypto";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import supertest from "supertest";
+import { listen } from "../../src/listen";
+import { closeContext, openContext } from "../../src/openContext";
+import { createLogger } from "../../src/services/logger";
+import { createFolderStorage } from "../../src/services/photoStorage/folderStorage";
+import { readSettings, settingsSchema } from "../../src/settings";
+import { FakeClock } from "../fakes/fakeClock";
+import { FakeFaceMatcher } from "../fakes/fakeFaceMatcher";
+import { FakeGateway } from "../fakes/fakeGateway";
+import { FakeMailer } from "../fakes/fakeMailer";
+import { FakePushSender } from "../fakes/fakePushSender";
+import { createDatabase, dropDatabase } from "./databases";
+
+export const TEST_ENVIRONMENT = {
+  TOKEN_SECRET: "a-secret-that-only-the-tests-ever-use",
+  SUPPORT_EMAIL: "help@outlend.example",
+  PASSWORD_COST: "4",
+  PORT: "0",
+};
+
+/** The real API on a free port, with fakes for the outside world. Jobs wait for `runDueJobs`. */
+export async function startServer(environment, services = {}) {
+  const settings = readSettings(settingsSchema, { ...TEST_ENVIRONMENT, ...environment });
+  const logs = [];
+  const logger = createLogger("debug", { write: (line) => logs.push(JSON.parse(line)) });
+  const clock = services.clock ?? new FakeClock();
+  const context = await openContext(settings, logger, () => ({
+    clock,
+    payments: new FakeGateway(),
+    faces: new FakeFaceMatcher(),
+    push: new FakePushSender(),
+    mail: new FakeMailer(),
+    photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
+    ...services,
+  }));
+  const listener = await listen(context);
+  const url = `http://127.0.0.1:${listener.port}`;
+
+  return {
+    ...context,
+    environment,
+    url,
+    logs,
+    visitor: supertest(url),
+    as: (student) => supertest.agent(url).auth(student.accessToken, { type: "bearer" }),
+    /** The SQL statements that ran during `action`. */
+    async statementsDuring(action) {
+      const before = logs.length;
+      await action();
+      return logs.slice(before).flatMap((entry) => entry.sql ?? []);
+    },
+    async stop() {
+      await listener.stop();
+      await closeContext(context);
+    },
+  };
+}
+
+async function emptyTables(db) {
+  const { rows } = await sql`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname = 'public' and tablename <> 'migrations'`.execute(db);
+  await sql`truncate ${sql.raw(rows.map((row) => row.name).join())}`.execute(db);
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    db,
+  );
+}
+
+/**
+ * Gives each test in the file a new server and new fakes, on empty tables. The server is also a
+ * context, so models and builders take it as their first argument.
+ */
+export function serverForEachTest(environment = {}) {
+  const database = `outlend_test_${randomUUID().replaceAll("-", "")}`;
+  const server = {} as Awaited<ReturnType<typeof startServer>>;
+  let places;
+
+  beforeAll(async () => {
+    places = {
+      DATABASE_URL: await createDatabase(database, process.env.TEST_TEMPLATE),
+      PHOTO_FOLDER: mkdtempSync(path.join(tmpdir(), "outlend-photos-")),
+    };
+  });
+  beforeEach(async () => {
+    Object.assign(server, await startServer({ ...places, ...environment }));
+    await emptyTables(server.db);
+  });
+  afterEach(() => server.stop());
+  afterAll(async () => {
+    await dropDatabase(database);
+    rmSync(places.PHOTO_FOLDER, { recursive: true });
+  });
+  return server;
+}
