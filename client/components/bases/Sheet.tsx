@@ -1,0 +1,108 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { radii } from "@outlend/shared/theme";
+import { useEffect, useRef, type ReactNode } from "react";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "@/hooks/app/useBackButton";
+import { useColours } from "@/hooks/app/useColours";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface Props {
+  open: boolean;
+  onClose(): void;
+  title: string;
+  children: ReactNode;
+  /** Beside the close button, such as "Clear all". */
+  headerAction?: ReactNode;
+  /** Pinned below the content, which scrolls. */
+  footer?: ReactNode;
+  /** Takes the full height, for content that grows and shrinks. */
+  tall?: boolean;
+}
+
+/** The handle, and a strip of the screen behind. */
+const TOP_GAP = 40;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+export function Sheet({
+  open,
+  onClose,
+  title,
+  children,
+  headerAction,
+  footer,
+  tall,
+}: Props): ReactNode {
+  const modal = useRef<BottomSheetModal>(null);
+  const presented = useRef(false);
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_GAP;
+
+  useBackButton(open ? onClose : undefined);
+  useEffect(() => {
+    if (open === presented.current) return;
+    presented.current = open;
+    Keyboard.dismiss();
+    if (open) modal.current?.present();
+    else modal.current?.dismiss();
+  }, [open]);
+
+  function onSwipedAway(): void {
+    if (!presented.current) return;
+    presented.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={onSwipedAway}
+      stackBehavior="push"
+      accessible={false}
+      enableContentPanningGesture={false}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colours.surface, borderRadius: radii.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colours.line, width: 40 }}
+    >
+      <BottomSheetView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{
+            maxHeight,
+            height: tall ? maxHeight : undefined,
+            paddingBottom: Math.max(keyboardHeight, insets.bottom),
+          }}
+        >
+          <View className="flex-row items-center pl-4 pr-1.5">
+            <Text variant="title" className="flex-1">
+              {title}
+            </Text>
+            {headerAction}
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-4 pb-4 pt-2"
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+        </View>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,24 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { NotLoaded } from "@/components/bases/NotLoaded";
+import { Wordmark } from "@/components/header/Wordmark";
+import { AccountContext, useAccountQuery } from "@/hooks/auth/useAccount";
+
+/** Holds the signed-in screens back until the account is known, from the cache or the server. */
+export function SignedInFrame({ children }: { children: ReactNode }): ReactNode {
+  const account = useAccountQuery();
+  if (!account.data) {
+    return (
+      <View className="flex-1 justify-center bg-page p-4">
+        <NotLoaded query={account} skeleton={<Wordmark className="text-center text-4xl" />} />
+      </View>
+    );
+  }
+  return (
+    <AccountContext value={account.data}>
+      {/* Sheets are drawn at their provider, so they need one inside the account's context. */}
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Permission } from "./permission";
+
+/** Photos are the addresses of JPEGs on the phone, already shrunk for upload. */
+export interface Camera {
+  permission(): Promise<Permission>;
+  askPermission(): Promise<Permission>;
+  /** Null when the user backs out. */
+  takePhoto(facing: "front" | "back"): Promise<string | null>;
+  /** The system's picker needs no permission. */
+  pickFromLibrary(limit: number): Promise<string[]>;
+  toFormPart(photo: string): Promise<Blob>;
+}

@@ -1,0 +1,5 @@
+export function readApiUrl(): string {
+  const url = process.env.EXPO_PUBLIC_API_URL;
+  if (!url) throw new Error("Set EXPO_PUBLIC_API_URL to the address of the Outlend server.");
+  return url;
+}

@@ -1,0 +1,36 @@
+import { FULL_PHOTO_PIXELS } from "@outlend/shared/contracts/photos";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import type { Camera } from "../camera";
+import { toPermission } from "./toPermission";
+
+async function shrinkToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<string> {
+  const image = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > FULL_PHOTO_PIXELS) {
+    image.resize(width > height ? { width: FULL_PHOTO_PIXELS } : { height: FULL_PHOTO_PIXELS });
+  }
+  const rendered = await image.renderAsync();
+  const saved = await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  return saved.uri;
+}
+
+export const deviceCamera: Camera = {
+  permission: () => ImagePicker.getCameraPermissionsAsync().then(toPermission),
+  askPermission: () => ImagePicker.requestCameraPermissionsAsync().then(toPermission),
+  async takePhoto(facing) {
+    const { assets } = await ImagePicker.launchCameraAsync({
+      cameraType: ImagePicker.CameraType[facing],
+    });
+    return assets?.[0] ? shrinkToJpeg(assets[0]) : null;
+  },
+  async pickFromLibrary(limit) {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    });
+    return Promise.all((assets ?? []).slice(0, limit).map(shrinkToJpeg));
+  },
+  // React Native's FormData takes a description of a file where the standard takes a Blob.
+  toFormPart: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
+};

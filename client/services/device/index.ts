@@ -1,0 +1,14 @@
+import type { Services } from "../services";
+import { readApiUrl } from "./apiUrl";
+import { deviceCamera } from "./camera";
+import { deviceCrashReports } from "./crashReports";
+import { deviceLocator } from "./locator";
+import { deviceSecureStorage } from "./secureStorage";
+
+export const deviceServices: Services = {
+  apiUrl: readApiUrl(),
+  camera: deviceCamera,
+  crashReports: deviceCrashReports,
+  locator: deviceLocator,
+  secureStorage: deviceSecureStorage,
+};

@@ -1,0 +1,2 @@
+/** After "denied", only the phone's Settings can change it. */
+export type Permission = "unasked" | "granted" | "denied";

@@ -1,0 +1,22 @@
+import { createContext, use } from "react";
+import type { Camera } from "./camera";
+import type { CrashReports } from "./crashReports";
+import type { Locator } from "./locator";
+import type { SecureStorage } from "./secureStorage";
+
+/** What the app needs from the device. Each entry point hands in its own. */
+export interface Services {
+  apiUrl: string;
+  camera: Camera;
+  crashReports: CrashReports;
+  locator: Locator;
+  secureStorage: SecureStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error("useServices needs <App> above it");
+  return services;
+}

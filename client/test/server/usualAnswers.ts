@@ -1,0 +1,4 @@
+import { accountAnswers } from "./accounts";
+
+/** What the server says until a test says otherwise: pairs of an endpoint and its answer. */
+export const usualAnswers = () => [...accountAnswers()];

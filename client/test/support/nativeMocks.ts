@@ -1,0 +1,29 @@
+import "react-native-gesture-handler/jestSetup";
+import { WebSocket } from "ws";
+
+global.WebSocket = WebSocket;
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+// expo-router's test library swaps in this mock, which lacks parts of the real module.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "en-AU" }] }));
+
+// Jest lays nothing out, so lists are told that they have room.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
+// A real sheet never finishes closing without a layout.
+jest.mock("@gorhom/bottom-sheet", () => require("./instantSheet"));

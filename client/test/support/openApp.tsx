@@ -1,0 +1,39 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import path from "node:path";
+import { TOKENS_KEY } from "@/hooks/auth/useStoredTokens";
+import { ServicesContext } from "@/services/services";
+import { fakeServices } from "../fakes";
+import { everyStore } from "./endApp";
+
+/**
+ * Starts the whole app at a link, against the server at `apiUrl`. Without `tokens` it starts signed
+ * out. `services` replace fakes by name.
+ */
+export async function openApp(link, { apiUrl, tokens, connected = true, services: own = {} }) {
+  const services = { ...fakeServices(), apiUrl, ...own };
+  if (tokens) await services.secureStorage.write(TOKENS_KEY, JSON.stringify(tokens));
+  for (const store of everyStore()) await store.persist?.rehydrate();
+
+  let tellConnection;
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    tellConnection = listener;
+    listener({ isConnected: connected });
+    return () => {};
+  });
+
+  const view = renderRouter(path.join(__dirname, "../../app"), {
+    initialUrl: link,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  // renderRouter switches to fake timers, which would stall real requests.
+  jest.useRealTimers();
+  await act(async () => {});
+
+  return {
+    services,
+    pathname: () => view.getPathname(),
+    setConnected: (isConnected) => act(async () => tellConnection({ isConnected })),
+  };
+}
