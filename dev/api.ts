@@ -1,0 +1,24 @@
+import { createApp } from "@outlend/server/src/app";
+import { openContext } from "@outlend/server/src/openContext";
+import { runCommand } from "@outlend/server/src/scripts/runCommand";
+import { serveUntilStopped } from "@outlend/server/src/serve";
+import { createLogger } from "@outlend/server/src/services/logger";
+import cors from "cors";
+import express from "express";
+import { prepareDatabase } from "./prepareDatabase";
+import { seedIfEmpty } from "./seed";
+import { readDevSettings } from "./settings";
+import { standIns } from "./standIns";
+
+runCommand(async () => {
+  const settings = readDevSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  await prepareDatabase(settings.DATABASE_URL, logger);
+  const context = await openContext(settings, logger, (db) => standIns(settings, db));
+  await seedIfEmpty(context);
+
+  // The browser preview is served from another port. A phone needs no such permission.
+  const app = express().use(cors(), createApp(context));
+  console.log(`API: http://localhost:${settings.PORT}`);
+  await serveUntilStopped(context, app);
+});

@@ -1,0 +1,7 @@
+import type { SecureStorage } from "@/services/secureStorage";
+
+export const browserStorage: SecureStorage = {
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  erase: async (key) => localStorage.removeItem(key),
+};

@@ -1,0 +1,10 @@
+import { migrate } from "@outlend/server/src/db/migrate";
+import { createDatabase, databaseExists } from "@outlend/server/test/support/databases";
+import type { Logger } from "pino";
+import { databaseNameIn } from "./settings";
+
+export async function prepareDatabase(url: string, logger: Logger): Promise<void> {
+  const name = databaseNameIn(url);
+  if (!(await databaseExists(name))) await createDatabase(name);
+  await migrate(url, logger);
+}
