@@ -1,3 +1,4 @@
+import jwt from "jsonwebtoken";
 import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
@@ -5,6 +6,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import supertest from "supertest";
 import { listen } from "../../src/listen";
+import { signAccessToken } from "../../src/models/auth/accessTokens";
 import { closeContext, openContext } from "../../src/openContext";
 import { createLogger } from "../../src/services/logger";
 import { createFolderStorage } from "../../src/services/photoStorage/folderStorage";
@@ -41,13 +43,20 @@ export async function startServer(environment, services = {}) {
   const listener = await listen(context);
   const url = `http://127.0.0.1:${listener.port}`;
 
+  /** A new access token for the student's sign-in, so that a test can move the clock freely. */
+  function tokenFor({ accessToken }) {
+    const { sub, sid } = jwt.decode(accessToken);
+    return signAccessToken(context, sub, sid);
+  }
+
   return {
     ...context,
     environment,
     url,
     logs,
     visitor: supertest(url),
-    as: (student) => supertest.agent(url).auth(student.accessToken, { type: "bearer" }),
+    tokenFor,
+    as: (student) => supertest.agent(url).auth(tokenFor(student), { type: "bearer" }),
     /** The SQL statements that ran during `action`. */
     async statementsDuring(action) {
       const before = logs.length;
