@@ -20,6 +20,15 @@ create table campuses (
   -- A suggestion borrows its point and time zone from this campus until a moderator decides.
   nearest_campus_id uuid references campuses,
   suggested_by uuid,
+  -- Once a moderator has set a campus's details, no list overwrites them.
+  moderated boolean not null default false,
   created_at timestamptz not null default now(),
   check (status = 'approved' or nearest_campus_id is not null)
+);
+create index on campuses (nearest_campus_id) where nearest_campus_id is not null;
+
+-- The name, locality and region of each campus since renamed or merged away, so that a list which
+-- still has it doesn't bring it back.
+create table retired_campus_keys (
+  key text primary key
 );
