@@ -1,0 +1,52 @@
+import { find } from "linkifyjs";
+import { anyOf, phrases } from "../phrases";
+
+/** Most words are also domain endings, so "cute.love it" needs more than a dot to be a link. */
+const USUAL_ENDING = new RegExp(
+  `\\.${anyOf(
+    "com|net|org|edu|gov|au|nz|uk|co|io|me|ly|gg|ee|tv|cc",
+    "app|xyz|info|biz|shop|store|site|online|link|page|bio|club|dev|blog|boutique",
+  )}$`,
+);
+const MAIL_HOST = anyOf("g ?mail|hot ?mail|outlook|icloud|yahoo|proton(?:mail)?|bigpond");
+const EMAIL_IN_WORDS = phrases(
+  `\\w{1,40}(?: ?@ ?| at )${MAIL_HOST}`,
+  `(?:my|your|ur) ${MAIL_HOST}(?! (?:is full|storage|calendar))`,
+  `on (?:g ?mail|hot ?mail)`,
+  "e-?mail me",
+  "my e-?mail(?: address)?(?: is|s [\\w.]{1,40} at|:)",
+  "(?:whats|what is|send(?: me)?|give me|get|have|drop) (?:your|ur) e-?mail",
+);
+
+function undisguised(text: string): string {
+  return text
+    .replace(/\b(?:(?:polka|swiss)[ -]dot|co-? ?ord|net-a-porter)/g, "x")
+    .replace(/ ?[([{<*] ?(?:dot|d0t|\.) ?[)\]}>*] ?|[ _-](?:dot|d0t)[ _-]/g, ".")
+    .replace(/ ?[([{<*] ?(?:at|@) ?[)\]}>*] ?/g, "@")
+    .replace(/(?: ?[.,] ?| ?dot)c ?[o0] ?m\b/g, ".com")
+    .replace(/ com au\b/g, ".com.au")
+    .replace(/ \. ?(?=(?:net|org|au|co|io|ly|gg|ee)\b)|\. (?=(?:ly|gg|ee|me) ?\/)/g, ".");
+}
+
+/** linkify backtracks within a word, so it is given words of a bounded length. */
+function addressesIn(text: string, type: "url" | "email"): string[] {
+  const words = text.match(/\S{1,120}/g) ?? [];
+  return words
+    .filter((word) => /[.:]./.test(word))
+    .flatMap((word) => find(word, type))
+    .map(({ value }) => value);
+}
+
+export function hasLink(text: string): boolean {
+  return addressesIn(undisguised(text), "url").some(
+    (link) => link.startsWith("www.") || link.includes("/") || USUAL_ENDING.test(link),
+  );
+}
+
+export function hasEmail(text: string): boolean {
+  const plain = undisguised(text);
+  return (
+    addressesIn(plain, "email").some((email) => USUAL_ENDING.test(email)) ||
+    EMAIL_IN_WORDS.test(plain)
+  );
+}

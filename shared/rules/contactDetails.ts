@@ -1,0 +1,43 @@
+import { hasEmail, hasLink } from "./contact/addresses";
+import { asksToPayOutside } from "./contact/outsidePayments";
+import { hasPhoneNumber } from "./contact/phoneNumbers";
+import { hasSocialHandle } from "./contact/socialHandles";
+import { plainText } from "./phrases";
+
+const KINDS = {
+  phone: { isIn: hasPhoneNumber, name: "a phone number" },
+  email: { isIn: hasEmail, name: "an email address" },
+  link: { isIn: hasLink, name: "a link" },
+  social: { isIn: hasSocialHandle, name: "a social media contact" },
+  payment: { isIn: asksToPayOutside, name: "a way to pay outside Outlend" },
+};
+export type ContactKind = keyof typeof KINDS;
+
+/** "No cash or PayID" and "I don't have Snapchat" are just what we hope people will say. */
+const TURNING_DOWN =
+  /\b(?:no(?= cash| pay| bank)|(?:dont|do not|wont|cant|never) (?:take|accept|have|do|use|give out|share)) (?!the |this |to |it |outlend)(?:my )?[a-z]+(?: or [a-z]+)?(?=$|[ ,!]|\.(?: |$))/g;
+
+/** The ways in which a text would take a chat or a payment out of Outlend. */
+export function findContactDetails(text: string, phoneRegion: string): ContactKind[] {
+  const plain = plainText(text).replace(TURNING_DOWN, "x");
+  const kinds = Object.keys(KINDS) as ContactKind[];
+  return kinds.filter((kind) => KINDS[kind].isIn(plain, phoneRegion));
+}
+
+/** What a chat says under a flagged message, and while one is being typed. */
+export function contactWarning(kinds: ContactKind[]): string {
+  if (kinds.includes("payment")) {
+    return "Paying outside Outlend means no refund and no deposit. Keep payment here.";
+  }
+  if (kinds[0] === "social" || kinds[0] === "email") {
+    return "Other apps and email take you off the record. Keep the chat here.";
+  }
+  return "Phone numbers and links take you off the record. Keep the chat here.";
+}
+
+/** Why a listing, bio or review can't hold this text, in words fit to show, or null if it can. */
+export function contactDetailsProblem(text: string, phoneRegion: string): string | null {
+  const [kind] = findContactDetails(text, phoneRegion);
+  if (!kind) return null;
+  return `This seems to include ${KINDS[kind].name}. Take it out: contact details aren't allowed here, so that chat and payment stay in Outlend.`;
+}

@@ -1,0 +1,88 @@
+import type { Campus } from "../contracts/campuses";
+import { anyOf, phrases, plainText } from "./phrases";
+import { VENUE } from "./venues";
+
+export const MAX_MEETING_PLACE_LENGTH = 120;
+
+const RELATIVE = anyOf(
+  "mum|mom|dad|parent|nan|nana|nonna|gran|grandma|grandpa|grandparent|aunt|aunty|auntie|uncle",
+  "sister|brother|cousin|friend|mate|boyfriend|girlfriend|bf|gf|neighbour|partner",
+);
+const WHOSE = anyOf("my|your|ur|our|his|her|their", `${RELATIVE}s`);
+const DWELLING = anyOf(
+  "place|house|home|flat|apartment|apt|unit|room|address|building|street|door|joint|crib|garage",
+  "accommodation|residence|front (?:door|gate|yard)",
+);
+
+const HOME = phrases(
+  `${WHOSE} (?:own |new |family |college |share )?${DWELLING}`,
+  `(?:at|to|from|outside|my|your|ur) ${RELATIVE}s(?=$|[,.!?]| (?:in|on|at|after)\\b)`,
+  "(?<!\\w )(?:mine|yours|urs)|(?:at|to|from|by|past|outside|round|near|of|or) (?:mine|yours|urs)",
+  "home(?! ?(?:room|ec|economics|ground|co|hub|centre)\\b)",
+  "come (?:over|round|around)(?! to the)",
+  "bedroom|dorm|driveway|doorstep|doorbell|porch|letter ?box|mail ?box|back ?yard|buzzer",
+  "share ?house|granny flat|town ?house|apartments?|(?:the|a) house|house (?:with|number|\\d+)",
+  "(?:unit|apt|flat|villa|u)\\.? ?(?:no\\.? ?|#)?[a-z]?\\d{1,4}[a-z]?",
+);
+/** "Zoe's place" needs its apostrophe, or Customs House would be a home. */
+const SOMEONES_HOME = /\w['’]s (?:place|house|flat|unit|room)\b/i;
+
+const STREET_TYPE = anyOf(
+  "st|street|rd|road|ave?|avenue|dr|drive|ct|crt|court|pl|place|cres|cr|crescent|ln|lane|way",
+  "pde|parade|tce|terrace|cl|close|blvd|bvd|boulevard|cct|circuit|gr|grove|hwy|highway",
+  "esplanade|rise|mews|loop|circle|row|walk|gardens|promenade|view|chase|parkway",
+);
+const NOT_A_HOUSE_NUMBER = "(?<!\\b(?:gate|level|platform|stand|stop|exit|room|year|building) )";
+const STREET_NAME = "(?: (?!(?:am|pm|at|on|in|near|by|food|tennis|netball)\\b)[a-z-]{2,20}){1,3}";
+const STREET_ADDRESS = phrases(
+  `${NOT_A_HOUSE_NUMBER}\\d{1,5}[a-z]?,?${STREET_NAME} ${STREET_TYPE}`,
+);
+const NAMED_VENUE = phrases(VENUE);
+/** In "12 Smith St, near the station", the meeting is still at number 12. */
+const LANDMARK = /\b(?:near|opposite|behind|next to|close to|across from|past|from)\b[^,]*/g;
+
+function isBareAddress(text: string): boolean {
+  const besideAddress = text.replace(STREET_ADDRESS, ",").replace(LANDMARK, "");
+  return STREET_ADDRESS.test(text) && !NAMED_VENUE.test(besideAddress);
+}
+
+/** Why people shouldn't meet here, in words fit to show, or null if it reads as a public place. */
+export function meetingPlaceProblem(place: string): string | null {
+  const text = plainText(place);
+  if (HOME.test(text) || SOMEONES_HOME.test(place)) {
+    return "That sounds like someone's home. Meet somewhere public, like the library, the main entrance or a shopping centre.";
+  }
+  if (isBareAddress(text)) {
+    return "That address could be someone's home. Name a public place there, like a café, a library or a shopping centre.";
+  }
+  return null;
+}
+
+export interface MeetingSuggestion {
+  /** Short enough for a chip. */
+  label: string;
+  /** In full, so that it still makes sense to someone who isn't in the chat. */
+  place: string;
+}
+
+export type MeetingCampus = Pick<Campus, "shortName" | "kind" | "locality">;
+
+/** Busy places on or near a campus. A visitor can't walk into a school, so those stop at its edge. */
+export function suggestMeetingPlaces(campus: MeetingCampus): MeetingSuggestion[] {
+  const at = (label: string, where: string): MeetingSuggestion => {
+    const place = `${label}, ${where}`;
+    const usable = place.length <= MAX_MEETING_PLACE_LENGTH && !meetingPlaceProblem(place);
+    return { label, place: usable ? place : label };
+  };
+  const { shortName, kind } = campus;
+  const suburb = campus.locality || shortName;
+  const onCampus =
+    kind === "school"
+      ? [
+          at("School front office", shortName),
+          at("Main gate", shortName),
+          at("Public library", suburb),
+        ]
+      : [at("Campus library", shortName), at("Main entrance", shortName)];
+  return [...onCampus, at("Shopping centre", suburb)];
+}
