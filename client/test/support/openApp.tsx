@@ -6,12 +6,13 @@ import { TOKENS_KEY } from "@/hooks/auth/useStoredTokens";
 import { ServicesContext } from "@/services/services";
 import { fakeServices } from "../fakes";
 import { everyStore } from "./endApp";
+import { setPhoneClock } from "./setPhoneClock";
 
 /**
  * Starts the whole app at a link, against the server at `apiUrl`. Without `tokens` it starts signed
- * out. `services` replace fakes by name.
+ * out. `now` sets the phone's clock, and `services` replace fakes by name.
  */
-export async function openApp(link, { apiUrl, tokens, connected = true, services: own = {} }) {
+export async function openApp(link, { apiUrl, tokens, now, connected = true, services: own = {} }) {
   const services = { ...fakeServices(), apiUrl, ...own };
   if (tokens) await services.secureStorage.write(TOKENS_KEY, JSON.stringify(tokens));
   for (const store of everyStore()) await store.persist?.rehydrate();
@@ -29,6 +30,7 @@ export async function openApp(link, { apiUrl, tokens, connected = true, services
   });
   // renderRouter switches to fake timers, which would stall real requests.
   jest.useRealTimers();
+  if (now) setPhoneClock(now);
   await act(async () => {});
 
   return {

@@ -17,4 +17,5 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 afterEach(async () => {
   await endApp();
   await AsyncStorage.clear();
+  jest.useRealTimers();
 });
