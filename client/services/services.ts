@@ -3,6 +3,7 @@ import type { Camera } from "./camera";
 import type { CrashReports } from "./crashReports";
 import type { Locator } from "./locator";
 import type { SecureStorage } from "./secureStorage";
+import type { SocialSignIn } from "./socialSignIn";
 
 /** What the app needs from the device. Each entry point hands in its own. */
 export interface Services {
@@ -11,6 +12,7 @@ export interface Services {
   crashReports: CrashReports;
   locator: Locator;
   secureStorage: SecureStorage;
+  socialSignIn: SocialSignIn;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dateSchema, emailSchema, idSchema, typedText } from "./common";
 import type { Endpoints } from "./endpoint";
-import { accountSchema } from "./users";
+import { accountSchema, currentPasswordSchema, displayNameSchema } from "./users";
 
 export const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt ignores everything past this. */
@@ -15,22 +15,21 @@ export const newPasswordSchema = z
     "That password is too long.",
   );
 
-export const displayNameSchema = typedText(60).min(1, "Tell us your name.");
-
-export const signUpSchema = z.object({
-  email: emailSchema,
-  password: newPasswordSchema,
+/** What every new account gives, however it signs in. */
+export const newStudentSchema = z.object({
   displayName: displayNameSchema,
   dob: dateSchema,
   campusId: idSchema.nullish(),
   acceptedTerms: z.literal(true, "Accept the terms and privacy policy to continue."),
 });
+export type NewStudent = z.output<typeof newStudentSchema>;
+
+export const newLoginSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+export const signUpSchema = newLoginSchema.extend(newStudentSchema.shape);
 export type SignUp = z.output<typeof signUpSchema>;
 
-export const loginSchema = z.object({
-  email: emailSchema,
-  password: z.string("Enter your password.").min(1, "Enter your password.").max(200),
-});
+export const loginSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export type Login = z.output<typeof loginSchema>;
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
@@ -40,6 +39,12 @@ export const signedInSchema = tokensSchema.extend({ user: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 const refreshTokenBody = z.object({ refreshToken: typedText(200) });
+
+const refreshSchema = refreshTokenBody.extend({
+  /** Random, and repeated only to ask again for an answer that never arrived. */
+  retryKey: z.uuid("Use a random UUID.").optional(),
+});
+export type Refresh = z.output<typeof refreshSchema>;
 
 export const authEndpoints = {
   signUp: {
@@ -61,7 +66,7 @@ export const authEndpoints = {
     method: "post",
     path: "/auth/refresh",
     summary: "Swap a refresh token for a new pair of tokens",
-    body: refreshTokenBody,
+    body: refreshSchema,
     response: tokensSchema,
   },
   logOut: {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { campusSchema } from "./campuses";
-import { dateSchema, idSchema, timestampSchema } from "./common";
+import { dateSchema, idSchema, timestampSchema, typedText } from "./common";
 import type { Endpoints } from "./endpoint";
 
 export const verificationStateSchema = z.enum(["none", "pending", "verified", "failed"]);
@@ -38,6 +38,39 @@ export const publicUserSchema = z.object({
 });
 export type PublicUser = z.infer<typeof publicUserSchema>;
 
+export const displayNameSchema = typedText(60).regex(/\p{L}/u, "Tell us your name.");
+
+export const currentPasswordSchema = z
+  .string("Enter your password.")
+  .min(1, "Enter your password.")
+  .max(200, "That password is too long.");
+
+/** The date of birth is fixed after sign-up. */
+export const accountChangesSchema = z.object({
+  displayName: displayNameSchema.optional(),
+  campusId: idSchema.nullish(),
+});
+export type AccountChanges = z.output<typeof accountChangesSchema>;
+
 export const accountEndpoints = {
   get: { method: "get", path: "/me", summary: "Read your account", response: accountSchema },
+  update: {
+    method: "patch",
+    path: "/me",
+    summary: "Change your name or campus",
+    body: accountChangesSchema,
+    response: accountSchema,
+  },
+  checkDeletion: {
+    method: "get",
+    path: "/me/deletion",
+    summary: "Learn why your account can't be deleted yet, if it can't",
+    response: z.object({ obstacle: z.string().nullable() }),
+  },
+  delete: {
+    method: "post",
+    path: "/me/deletion",
+    summary: "Delete your account, giving its password if it has one",
+    body: z.object({ password: currentPasswordSchema.optional() }),
+  },
 } as const satisfies Endpoints;

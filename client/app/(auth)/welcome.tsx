@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/components/screens/app/UnknownLinkScreen";
+export { WelcomeScreen as default } from "@/components/screens/auth/WelcomeScreen";

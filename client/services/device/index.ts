@@ -4,6 +4,7 @@ import { deviceCamera } from "./camera";
 import { deviceCrashReports } from "./crashReports";
 import { deviceLocator } from "./locator";
 import { deviceSecureStorage } from "./secureStorage";
+import { deviceSocialSignIn } from "./socialSignIn";
 
 export const deviceServices: Services = {
   apiUrl: readApiUrl(),
@@ -11,4 +12,5 @@ export const deviceServices: Services = {
   crashReports: deviceCrashReports,
   locator: deviceLocator,
   secureStorage: deviceSecureStorage,
+  socialSignIn: deviceSocialSignIn,
 };

@@ -1,6 +1,7 @@
 import { fakeCamera } from "./camera";
 import { fakeLocator } from "./locator";
 import { fakeSecureStorage } from "./secureStorage";
+import { fakeSocialSignIn } from "./socialSignIn";
 
 export function fakeServices() {
   return {
@@ -8,5 +9,6 @@ export function fakeServices() {
     crashReports: { report: jest.fn() },
     locator: fakeLocator(),
     secureStorage: fakeSecureStorage(),
+    socialSignIn: fakeSocialSignIn(),
   };
 }

@@ -1,4 +1,5 @@
 import { DEFAULT_MARKET, deploymentEndpoints } from "@outlend/shared/contracts/deployment";
+import { socialEndpoints } from "@outlend/shared/contracts/socialSignIn";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { randomUUID } from "node:crypto";
 import { aCampus } from "./campuses";
@@ -24,6 +25,12 @@ export const anAccount = (overrides = {}) => ({
   ...overrides,
 });
 
+export const aSignIn = (overrides = {}) => ({
+  accessToken: "access",
+  refreshToken: "refresh",
+  user: anAccount(overrides),
+});
+
 export const aPublicUser = (overrides = {}) => ({
   id: randomUUID(),
   name: "Zoe K.",
@@ -38,4 +45,5 @@ export const accountAnswers = () => [
   [deploymentEndpoints.health, { status: "ok" }],
   [deploymentEndpoints.market, { ...DEFAULT_MARKET, supportEmail: "help@outlend.example" }],
   [accountEndpoints.get, anAccount()],
+  [socialEndpoints.providers, { results: [], nextCursor: null }],
 ];

@@ -2,6 +2,7 @@ import type { Services } from "@/services/services";
 import { browserCamera } from "./camera";
 import { browserLocator } from "./locator";
 import { browserStorage } from "./secureStorage";
+import { browserSocialSignIn } from "./socialSignIn";
 
 export const browserServices: Services = {
   // A journey points each page at its own server.
@@ -10,4 +11,5 @@ export const browserServices: Services = {
   crashReports: { report: console.error },
   locator: browserLocator,
   secureStorage: browserStorage,
+  socialSignIn: browserSocialSignIn,
 };

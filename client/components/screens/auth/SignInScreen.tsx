@@ -1,0 +1,54 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { loginSchema } from "@outlend/shared/contracts/auth";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { Button } from "@/components/bases/Button";
+import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { BackHeader } from "@/components/header/BackHeader";
+import { showFieldErrors } from "@/hooks/app/showFieldErrors";
+import { useLogIn } from "@/hooks/auth/useLogIn";
+import { EmailField } from "./EmailField";
+import { FormIntro } from "./FormIntro";
+import { PasswordField } from "./PasswordField";
+import { SocialButtons } from "./SocialButtons";
+import { SubmitButton } from "./SubmitButton";
+
+export function SignInScreen(): ReactNode {
+  const logIn = useLogIn();
+  const { control, handleSubmit, setError, setFocus, getValues } = useForm({
+    resolver: zodResolver(loginSchema),
+    defaultValues: { email: "", password: "" },
+  });
+  const submit = handleSubmit((login) =>
+    logIn.mutate(login, { onError: (error) => showFieldErrors(error, setError) }),
+  );
+
+  return (
+    <ScrollScreen
+      header={<BackHeader title="Sign in" />}
+      footer={<SubmitButton label="Sign in" mutation={logIn} onPress={submit} />}
+    >
+      <FormIntro
+        title="Welcome back"
+        message="Your bookings and messages are where you left them."
+      />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        onSubmitEditing={() => submit()}
+      />
+      <Button
+        variant="link"
+        label="Forgot your password?"
+        className="-ml-2 -mt-2 self-start"
+        onPress={() =>
+          router.push({ pathname: "/forgot-password", params: { email: getValues("email") } })
+        }
+      />
+      <SocialButtons />
+    </ScrollScreen>
+  );
+}

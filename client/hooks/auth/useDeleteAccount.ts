@@ -1,0 +1,17 @@
+import { accountEndpoints } from "@outlend/shared/contracts/users";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import type { ApiError } from "@/api/ApiError";
+import { useApi } from "@/hooks/app/useApi";
+import { useSignInStore } from "@/stores/signIn";
+import { showDone } from "@/stores/snackbar";
+
+export function useDeleteAccount(): UseMutationResult<void, ApiError, { password?: string }> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body) => api.call(accountEndpoints.delete, { body }),
+    onSuccess() {
+      useSignInStore.getState().setTokens(null);
+      showDone("Your account has been deleted.");
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import type { Provider } from "@outlend/shared/contracts/socialSignIn";
+
+export interface Identity {
+  idToken: string;
+  /** Apple gives the name beside its token, and only the first time. */
+  name?: string;
+}
+
+export interface SocialSignIn {
+  supports(provider: Provider): boolean;
+  /** Has the student sign in with the issuer. Null when they back out. */
+  prompt(provider: Provider, nonce: string): Promise<Identity | null>;
+}
+
+/** Where an issuer sends the student back to. The operator registers it with each one. */
+export const REDIRECT_URI = "app.outlend:/oauthredirect";

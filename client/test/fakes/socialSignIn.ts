@@ -1,0 +1,6 @@
+export function fakeSocialSignIn() {
+  return {
+    supports: jest.fn(() => true),
+    prompt: jest.fn(async () => ({ idToken: "id-token" })),
+  };
+}
