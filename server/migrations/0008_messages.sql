@@ -3,6 +3,9 @@ create table conversations (
   item_id uuid not null references items,
   borrower_id uuid not null references users,
   lister_id uuid not null references users,
+  -- The position of the last message that each has read.
+  borrower_read_position integer not null default 0,
+  lister_read_position integer not null default 0,
   last_message_at timestamptz,
   created_at timestamptz not null,
   unique (item_id, borrower_id),
@@ -29,3 +32,14 @@ create table messages (
   unique (conversation_id, sender_id, client_id),
   check (body <> '' or photo_id is not null)
 );
+create index on messages (created_at);
+create index on messages (photo_id) where photo_id is not null;
+
+create function refuse_message_edit() returns trigger language plpgsql as $$
+begin
+  raise exception 'Messages are a record and cannot be edited';
+end $$;
+
+create trigger keep_the_record
+  before update of id, conversation_id, position, sender_id, body, photo_id, flagged, created_at
+  on messages for each row execute function refuse_message_edit();

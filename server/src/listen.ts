@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { createApp } from "./app";
 import type { Context } from "./context";
+import { attachSockets } from "./realtime/attachSockets";
 
 export interface Listener {
   port: number;
@@ -10,17 +11,18 @@ export interface Listener {
   stop(): Promise<void>;
 }
 
-/** Serves the API on the port in the settings. */
+/** Serves the API and the socket on the port in the settings. */
 export async function listen(
   context: Context,
   app: RequestListener = createApp(context),
 ): Promise<Listener> {
   const server = createServer(app);
   await once(server.listen(context.settings.PORT), "listening");
+  const closeSockets = attachSockets(context, server);
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      await once(server.close(), "close");
+      await Promise.all([once(server.close(), "close"), closeSockets()]);
     },
   };
 }

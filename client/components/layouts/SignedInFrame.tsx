@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { NotLoaded } from "@/components/bases/NotLoaded";
 import { Wordmark } from "@/components/header/Wordmark";
 import { AccountContext, useAccountQuery } from "@/hooks/auth/useAccount";
+import { LiveUpdates } from "./LiveUpdates";
 
 /** Holds the signed-in screens back until the account is known, from the cache or the server. */
 export function SignedInFrame({ children }: { children: ReactNode }): ReactNode {
@@ -17,8 +18,10 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactNode 
   }
   return (
     <AccountContext value={account.data}>
-      {/* Sheets are drawn at their provider, so they need one inside the account's context. */}
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <LiveUpdates>
+        {/* Sheets are drawn at their provider, so they need one inside the account's context. */}
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </LiveUpdates>
     </AccountContext>
   );
 }

@@ -1,4 +1,5 @@
 import { accountAnswers } from "./accounts";
+import { messageAnswers } from "./messages";
 
 /** What the server says until a test says otherwise: pairs of an endpoint and its answer. */
-export const usualAnswers = () => [...accountAnswers()];
+export const usualAnswers = () => [...accountAnswers(), ...messageAnswers()];

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
 import { deploymentRoutes } from "./deployment";
+import { messageRoutes } from "./messages";
 import { photoRoutes } from "./photos";
 import type { Route } from "./route";
 
@@ -10,4 +11,5 @@ export const routes: Route[] = [
   ...authRoutes,
   ...accountRoutes,
   ...photoRoutes,
+  ...messageRoutes,
 ];

@@ -1,0 +1,16 @@
+import { z } from "zod";
+
+export const messageSentTopic = {
+  name: "message_sent",
+  payload: z.object({ userIds: z.array(z.string()), id: z.string() }),
+};
+
+export const messagesReadTopic = {
+  name: "messages_read",
+  payload: z.object({
+    userIds: z.array(z.string()),
+    conversationId: z.string(),
+    userId: z.string(),
+    position: z.int(),
+  }),
+};
