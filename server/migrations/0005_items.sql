@@ -17,6 +17,8 @@ create table friend_owners (
   archived boolean not null default false,
   unique (store_id, id)
 );
+create unique index friend_labels_differ on friend_owners (store_id, lower(label))
+  where not archived;
 
 create type item_status as enum ('draft', 'live', 'paused', 'removed');
 
@@ -44,6 +46,10 @@ create table items (
   lng double precision not null default 0 check (lng between -180 and 180),
   confirmed boolean not null default false,
   status item_status not null,
+  -- The phone's id for the draft that became this item.
+  client_id uuid,
+  -- Set by a moderator. The item stays as evidence.
+  hidden_at timestamptz check (hidden_at is null or status <> 'live'),
   published_at timestamptz,
   created_at timestamptz not null,
   -- An item's campus is its store's, and follows it.
@@ -59,6 +65,7 @@ create table items (
 );
 create index on items (store_id, created_at desc);
 create index on items (campus_id, status);
+create unique index on items (store_id, client_id) where client_id is not null;
 
 create function place_item_at_campus() returns trigger language plpgsql as $$
 begin

@@ -2,8 +2,10 @@ import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
 import { deploymentRoutes } from "./deployment";
 import { messageRoutes } from "./messages";
+import { itemRoutes } from "./items";
 import { photoRoutes } from "./photos";
 import type { Route } from "./route";
+import { storeRoutes } from "./stores";
 
 /** Matched in order, so a fixed path such as /items/facets comes before /items/:id. */
 export const routes: Route[] = [
@@ -12,4 +14,6 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...photoRoutes,
   ...messageRoutes,
+  ...storeRoutes,
+  ...itemRoutes,
 ];

@@ -14,6 +14,10 @@ export async function storePhoto(
   await Promise.all(
     PHOTO_SIZES.map((size) => photoStorage.write(photoFileName(id, size), files[size])),
   );
-  await db.insertInto("photos").values({ id, ownerId, kind, createdAt: clock.now() }).execute();
+  const now = clock.now();
+  await db
+    .insertInto("photos")
+    .values({ id, ownerId, kind, lastUsedAt: now, createdAt: now })
+    .execute();
   return id;
 }

@@ -1,0 +1,32 @@
+import type { Context } from "../../context";
+import { inTransaction } from "../../db/transaction";
+import { notFound } from "../../refusal";
+import { notify } from "../notifications/notify";
+import { reviewPhotos } from "../photos/reviewPhotos";
+
+/** For moderators. The lister can't undo it, and the item's words and photos stay as evidence. */
+export function hideItem(context: Context, itemId: string): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    const item = await tx.db
+      .selectFrom("items")
+      .select(["listerId", "title", "status", "photoIds", "hiddenAt"])
+      .where("id", "=", itemId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => notFound("item"));
+    if (item.hiddenAt) return;
+
+    await tx.db
+      .updateTable("items")
+      .set({ hiddenAt: tx.clock.now(), status: item.status === "live" ? "paused" : item.status })
+      .where("id", "=", itemId)
+      .execute();
+    await reviewPhotos(tx, item.listerId, item.photoIds);
+    await notify(tx, item.listerId, {
+      topic: "account",
+      title: "A moderator hid one of your items",
+      body: `“${item.title}” broke our listing rules, so borrowers can't see it. If that seems wrong, write to ${tx.settings.SUPPORT_EMAIL}.`,
+      link: "/my-store?group=paused",
+      alsoByEmail: true,
+    });
+  });
+}
