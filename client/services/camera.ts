@@ -8,5 +8,7 @@ export interface Camera {
   takePhoto(facing: "front" | "back"): Promise<string | null>;
   /** The system's picker needs no permission. */
   pickFromLibrary(limit: number): Promise<string[]>;
+  /** What was taken or chosen just before Android ended the app to free memory. */
+  recoverPhotos(): Promise<string[]>;
   toFormPart(photo: string): Promise<Blob>;
 }

@@ -31,6 +31,11 @@ export const deviceCamera: Camera = {
     });
     return Promise.all((assets ?? []).slice(0, limit).map(shrinkToJpeg));
   },
+  async recoverPhotos() {
+    const pending = await ImagePicker.getPendingResultAsync();
+    const assets = pending && "assets" in pending ? pending.assets : null;
+    return Promise.all((assets ?? []).map(shrinkToJpeg));
+  },
   // React Native's FormData takes a description of a file where the standard takes a Blob.
   toFormPart: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
 };

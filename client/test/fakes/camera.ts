@@ -14,6 +14,7 @@ export function fakeCamera({ permission = "granted", answer = "granted" } = {}) 
     ...fakePermission(permission, answer),
     takePhoto: jest.fn(async () => aPhotoOnThePhone()),
     pickFromLibrary: jest.fn(async () => [aPhotoOnThePhone()]),
+    recoverPhotos: jest.fn(async () => []),
     toFormPart: async () => new Blob([ONE_PIXEL_PNG], { type: "image/png" }),
   };
 }

@@ -29,5 +29,6 @@ export const browserCamera: Camera = {
   askPermission: async () => "granted",
   takePhoto: async () => (await chooseFiles(1))[0] ?? null,
   pickFromLibrary: chooseFiles,
+  recoverPhotos: async () => [],
   toFormPart: async (photo) => (await fetch(photo)).blob(),
 };
