@@ -2,6 +2,8 @@ import { createContext, use } from "react";
 import type { Camera } from "./camera";
 import type { CrashReports } from "./crashReports";
 import type { Locator } from "./locator";
+import type { Notifications } from "./notifications";
+import type { ScreenReader } from "./screenReader";
 import type { SecureStorage } from "./secureStorage";
 import type { SocialSignIn } from "./socialSignIn";
 
@@ -11,6 +13,8 @@ export interface Services {
   camera: Camera;
   crashReports: CrashReports;
   locator: Locator;
+  notifications: Notifications;
+  screenReader: ScreenReader;
   secureStorage: SecureStorage;
   socialSignIn: SocialSignIn;
 }

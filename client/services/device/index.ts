@@ -3,6 +3,8 @@ import { readApiUrl } from "./apiUrl";
 import { deviceCamera } from "./camera";
 import { deviceCrashReports } from "./crashReports";
 import { deviceLocator } from "./locator";
+import { deviceNotifications } from "./notifications";
+import { deviceScreenReader } from "./screenReader";
 import { deviceSecureStorage } from "./secureStorage";
 import { deviceSocialSignIn } from "./socialSignIn";
 
@@ -11,6 +13,8 @@ export const deviceServices: Services = {
   camera: deviceCamera,
   crashReports: deviceCrashReports,
   locator: deviceLocator,
+  notifications: deviceNotifications,
+  screenReader: deviceScreenReader,
   secureStorage: deviceSecureStorage,
   socialSignIn: deviceSocialSignIn,
 };

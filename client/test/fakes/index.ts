@@ -1,5 +1,7 @@
 import { fakeCamera } from "./camera";
 import { fakeLocator } from "./locator";
+import { fakeNotifications } from "./notifications";
+import { fakeScreenReader } from "./screenReader";
 import { fakeSecureStorage } from "./secureStorage";
 import { fakeSocialSignIn } from "./socialSignIn";
 
@@ -8,6 +10,8 @@ export function fakeServices() {
     camera: fakeCamera(),
     crashReports: { report: jest.fn() },
     locator: fakeLocator(),
+    notifications: fakeNotifications(),
+    screenReader: fakeScreenReader(),
     secureStorage: fakeSecureStorage(),
     socialSignIn: fakeSocialSignIn(),
   };

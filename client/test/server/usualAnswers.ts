@@ -1,5 +1,10 @@
 import { accountAnswers } from "./accounts";
+import { notificationAnswers } from "./notifications";
 import { messageAnswers } from "./messages";
 
 /** What the server says until a test says otherwise: pairs of an endpoint and its answer. */
-export const usualAnswers = () => [...accountAnswers(), ...messageAnswers()];
+export const usualAnswers = () => [
+  ...accountAnswers(),
+  ...notificationAnswers(),
+  ...messageAnswers(),
+];

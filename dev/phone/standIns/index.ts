@@ -1,6 +1,7 @@
 import type { Services } from "@/services/services";
 import { browserCamera } from "./camera";
 import { browserLocator } from "./locator";
+import { browserNotifications } from "./notifications";
 import { browserStorage } from "./secureStorage";
 import { browserSocialSignIn } from "./socialSignIn";
 
@@ -10,6 +11,9 @@ export const browserServices: Services = {
   camera: browserCamera,
   crashReports: { report: console.error },
   locator: browserLocator,
+  notifications: browserNotifications,
+  // A browser can't tell, and react-native-web always answers yes.
+  screenReader: { isOn: async () => false },
   secureStorage: browserStorage,
   socialSignIn: browserSocialSignIn,
 };

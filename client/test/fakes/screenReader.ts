@@ -1,0 +1,2 @@
+/** On unless a test says otherwise, so that nothing moves by itself while a test looks at it. */
+export const fakeScreenReader = ({ on = true } = {}) => ({ isOn: async () => on });
