@@ -9,16 +9,19 @@ import { prepareDatabase } from "./prepareDatabase";
 import { seedIfEmpty } from "./seed";
 import { readDevSettings } from "./settings";
 import { standIns } from "./standIns";
+import { devIssuer } from "./standIns/issuer";
 
 runCommand(async () => {
   const settings = readDevSettings(process.env);
+  const issuer = await devIssuer(settings.PORT);
+  settings.OIDC_PROVIDERS.push(issuer.provider);
   const logger = createLogger(settings.LOG_LEVEL);
   await prepareDatabase(settings.DATABASE_URL, logger);
   const context = await openContext(settings, logger, (db) => standIns(settings, db));
   await seedIfEmpty(context);
 
   // The browser preview is served from another port. A phone needs no such permission.
-  const app = express().use(cors(), createApp(context));
+  const app = express().use(cors(), issuer.router, createApp(context));
   console.log(`API: http://localhost:${settings.PORT}`);
   await serveUntilStopped(context, app);
 });

@@ -1,6 +1,7 @@
 import type { Services } from "@outlend/server/src/context";
 import type { Database } from "@outlend/server/src/db/connection";
 import { systemClock } from "@outlend/server/src/services/clock";
+import { createIssuerKeys } from "@outlend/server/src/services/issuers/issuerKeys";
 import { createFolderStorage } from "@outlend/server/src/services/photoStorage/folderStorage";
 import { createSocketPushSender } from "@outlend/server/src/services/push/socketPushSender";
 import type { Settings } from "@outlend/server/src/settings";
@@ -14,6 +15,7 @@ export async function standIns(settings: Settings, db: Database): Promise<Servic
     payments: new FakeGateway(),
     faces: new FakeFaceMatcher(),
     push: printedPush(createSocketPushSender(db)),
+    issuerKeys: createIssuerKeys(),
     mail: printedMailer,
     photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
   };

@@ -38,6 +38,19 @@ create table social_identities (
   user_id uuid not null references users,
   primary key (issuer, subject)
 );
+create index on social_identities (user_id);
+
+-- Handed out before a social sign-in, and deleted when its ID token comes back.
+create table sign_in_nonces (
+  nonce_hash text primary key,
+  expires_at timestamptz not null
+);
+
+create table password_resets (
+  user_id uuid primary key references users,
+  code_hash text not null unique,
+  expires_at timestamptz not null
+);
 
 -- Counted here, so that a limit holds across server processes.
 create table allowances (

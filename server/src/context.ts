@@ -3,6 +3,7 @@ import type { Database } from "./db/connection";
 import type { Broadcasts } from "./realtime/broadcasts";
 import type { Clock } from "./services/clock";
 import type { FaceMatcher } from "./services/faces/faceMatcher";
+import type { IssuerKeys } from "./services/issuers/issuerKeys";
 import type { Mailer } from "./services/mail/mailer";
 import type { PaymentGateway } from "./services/payments/paymentGateway";
 import type { PhotoStorage } from "./services/photoStorage/photoStorage";
@@ -16,6 +17,7 @@ export interface Services {
   faces: FaceMatcher;
   push: PushSender;
   mail: Mailer;
+  issuerKeys: IssuerKeys;
   photoStorage: PhotoStorage;
 }
 

@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { Services } from "./context";
 import type { Database } from "./db/connection";
 import { systemClock } from "./services/clock";
+import { createIssuerKeys } from "./services/issuers/issuerKeys";
 import { createSmtpMailer } from "./services/mail/smtpMailer";
 import { createFolderStorage } from "./services/photoStorage/folderStorage";
 import { createSocketPushSender } from "./services/push/socketPushSender";
@@ -25,6 +26,7 @@ export async function productionServices(
     payments: { holdDays: 7 },
     faces: { compare: () => Promise.reject(new Error("No face matcher is set up")) },
     push: createSocketPushSender(db),
+    issuerKeys: createIssuerKeys(),
     mail: createSmtpMailer(settings.SMTP_URL, `Outlend <${settings.SUPPORT_EMAIL}>`),
     photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
   };

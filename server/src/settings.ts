@@ -1,5 +1,6 @@
 import { DEFAULT_MARKET } from "@outlend/shared/contracts/deployment";
 import { z } from "zod";
+import { providersSetting } from "./services/issuers/providersSetting";
 
 const wholeNumber = z.coerce.number().int().min(0);
 
@@ -20,6 +21,8 @@ export const settingsSchema = databaseSettingsSchema.extend({
   TRUSTED_PROXIES: wholeNumber.default(0),
   REQUESTS_PER_MINUTE_BY_ACCOUNT: wholeNumber.min(1).default(600),
   REQUESTS_PER_MINUTE_BY_ADDRESS: wholeNumber.min(1).default(30_000),
+  SIGN_INS_PER_HOUR_BY_ADDRESS: wholeNumber.min(1).default(5000),
+  OIDC_PROVIDERS: providersSetting,
   PASSWORD_COST: wholeNumber.min(4).max(15).default(12),
   CURRENCY: z.string().toUpperCase().length(3).default(DEFAULT_MARKET.currency),
   PHONE_REGION: z.string().toUpperCase().length(2).default(DEFAULT_MARKET.phoneRegion),

@@ -1,12 +1,20 @@
 import type { authEndpoints } from "@outlend/shared/contracts/auth";
+import { limitSignIns } from "../middlewares/limitSignIns";
 import { logIn } from "../models/auth/logIn";
-import { endSignIn, rotateSignIn } from "../models/auth/signIns";
+import { rotateSignIn } from "../models/auth/rotateSignIn";
+import { endSignIn } from "../models/auth/signIns";
 import { signUp } from "../models/auth/signUp";
 import type { Controllers } from "./controller";
 
 export const authControllers: Controllers<typeof authEndpoints, null> = {
-  signUp: (context, { body }) => signUp(context, body),
-  logIn: (context, { body }) => logIn(context, body),
-  refresh: (context, { body }) => rotateSignIn(context, body.refreshToken),
+  async signUp(context, { body, request }) {
+    await limitSignIns(context, request);
+    return signUp(context, body);
+  },
+  async logIn(context, { body, request }) {
+    await limitSignIns(context, request);
+    return logIn(context, body);
+  },
+  refresh: (context, { body }) => rotateSignIn(context, body),
   logOut: (context, { body }) => endSignIn(context, body.refreshToken),
 };

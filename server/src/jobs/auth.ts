@@ -1,4 +1,8 @@
 import { clearExpired } from "../models/auth/clearExpired";
-import { scheduledTask } from "./task";
+import { sendResetCode, sendResetCodeJob } from "../models/auth/requestReset";
+import { queuedTask, scheduledTask } from "./task";
 
-export const authTasks = [scheduledTask("clear_expired_sign_ins", "20 * * * *", clearExpired)];
+export const authTasks = [
+  queuedTask(sendResetCodeJob, sendResetCode),
+  scheduledTask("clear_expired_sign_ins", "20 * * * *", clearExpired),
+];

@@ -8,6 +8,7 @@ import supertest from "supertest";
 import { listen } from "../../src/listen";
 import { signAccessToken } from "../../src/models/auth/accessTokens";
 import { closeContext, openContext } from "../../src/openContext";
+import { createIssuerKeys } from "../../src/services/issuers/issuerKeys";
 import { createLogger } from "../../src/services/logger";
 import { createFolderStorage } from "../../src/services/photoStorage/folderStorage";
 import { readSettings, settingsSchema } from "../../src/settings";
@@ -36,6 +37,7 @@ export async function startServer(environment, services = {}) {
     payments: new FakeGateway(),
     faces: new FakeFaceMatcher(),
     push: new FakePushSender(),
+    issuerKeys: createIssuerKeys(),
     mail: new FakeMailer(),
     photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
     ...services,

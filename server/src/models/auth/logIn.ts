@@ -6,7 +6,7 @@ import { restoreAllowance, spendAllowance, type Allowance } from "./allowances";
 import { passwordMatches } from "./passwords";
 import { startSignIn } from "./signIns";
 
-const LOGIN_TRIES: Allowance = {
+export const LOGIN_TRIES: Allowance = {
   name: "login",
   limit: 10,
   windowMs: 15 * MINUTE_MS,

@@ -1,8 +1,7 @@
-import type { SignedIn, Tokens } from "@outlend/shared/contracts/auth";
-import { DAY_MS, later } from "@outlend/shared/rules/dates";
+import type { SignedIn } from "@outlend/shared/contracts/auth";
+import { DAY_MS } from "@outlend/shared/rules/dates";
 import type { Context } from "../../context";
 import { closeSocketsOf } from "../../realtime/userEvents";
-import { Refusal } from "../../refusal";
 import { getAccount } from "../accounts/getAccount";
 import { signAccessToken } from "./accessTokens";
 import { fingerprint, newSecret } from "./secrets";
@@ -31,22 +30,15 @@ export async function endSignIn(context: Context, refreshToken: string): Promise
   if (ended) await closeSocketsOf(context, ended.userId);
 }
 
-export async function rotateSignIn(context: Context, usedToken: string): Promise<Tokens> {
-  const now = context.clock.now();
-  const usedHash = fingerprint(usedToken);
-  const refreshToken = newSecret();
-  const signIn = await context.db
-    .updateTable("signIns")
-    .set({ tokenHash: fingerprint(refreshToken), previousTokenHash: usedHash, rotatedAt: now })
-    .where("tokenHash", "=", usedHash)
-    .where("rotatedAt", ">", later(now, -IDLE_SIGN_IN_MS))
-    .returning(["id", "userId"])
-    .executeTakeFirst();
-
-  if (!signIn) {
-    // A token that comes back after it was used may have been stolen, so its sign-in ends.
-    await endSignIn(context, usedToken);
-    throw new Refusal("unauthenticated", "Sign in again to continue.");
-  }
-  return { accessToken: signAccessToken(context, signIn.userId, signIn.id), refreshToken };
+export async function endSignInsOf(
+  context: Context,
+  userId: string,
+  keptSignInId?: string,
+): Promise<void> {
+  await context.db
+    .deleteFrom("signIns")
+    .where("userId", "=", userId)
+    .where("id", "is distinct from", keptSignInId ?? null)
+    .execute();
+  await closeSocketsOf(context, userId);
 }
