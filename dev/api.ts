@@ -18,7 +18,7 @@ runCommand(async () => {
   const logger = createLogger(settings.LOG_LEVEL);
   await prepareDatabase(settings.DATABASE_URL, logger);
   const context = await openContext(settings, logger, (db) => standIns(settings, db));
-  await seedIfEmpty(context);
+  await seedIfEmpty(context, process.env.SEED_PHOTOS);
 
   // The browser preview is served from another port. A phone needs no such permission.
   const app = express().use(cors(), issuer.router, createApp(context));

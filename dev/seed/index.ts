@@ -1,13 +1,21 @@
 import type { Context } from "@outlend/server/src/context";
-import { signUp } from "@outlend/server/src/models/auth/signUp";
+import { inTransaction } from "@outlend/server/src/db/transaction";
+import { drawnOutfits } from "./drawnOutfits";
+import { seedListings } from "./listings";
+import { photographedOutfits } from "./photographedOutfits";
+import { seedStores } from "./stores";
+import { seedStudents } from "./students";
 
-export async function seedIfEmpty(context: Context): Promise<void> {
+/** Fills a database that has no users. A folder of photos takes the place of the drawn outfits. */
+export async function seedIfEmpty(context: Context, photoFolder?: string): Promise<void> {
   if (await context.db.selectFrom("users").select("id").limit(1).executeTakeFirst()) return;
-  await signUp(context, {
-    email: "mia@outlend.example",
-    password: "borrow-it-all",
-    displayName: "Mia Nguyen",
-    dob: "2006-03-14",
-    acceptedTerms: true,
+
+  const outfits = photoFolder ? await photographedOutfits(photoFolder) : await drawnOutfits();
+
+  // One transaction, so that an interrupted seed leaves nothing for the next run to keep.
+  await inTransaction(context, async (tx) => {
+    const students = await seedStudents(tx);
+    const stores = await seedStores(tx, students);
+    await seedListings(tx, stores, outfits);
   });
 }
