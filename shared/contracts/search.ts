@@ -76,7 +76,10 @@ const facetsQuery = searchSchema.safeExtend({
 export type FacetsQuery = z.output<typeof facetsQuery>;
 
 /** `value` is the label's key, and `name` its spelling for display. */
-export const labelCountSchema = z.object({ value: z.string(), name: z.string(), count: z.int() });
+export const labelSchema = z.object({ value: z.string(), name: z.string() });
+export type Label = z.infer<typeof labelSchema>;
+
+export const labelCountSchema = labelSchema.extend({ count: z.int() });
 export type LabelCount = z.infer<typeof labelCountSchema>;
 
 /** Each option's count given the other filters, commonest first. One left out has none. */
@@ -136,8 +139,8 @@ export const searchEndpoints = {
   labels: {
     method: "get",
     path: "/labels",
-    summary: "Suggest labels for what has been typed, with their counts everywhere",
+    summary: "Suggest labels for what has been typed, likeliest first",
     query: pageQuery.pick({ limit: true }).extend({ q: typedText(MAX_QUERY_LENGTH).default("") }),
-    response: pageOf(labelCountSchema),
+    response: pageOf(labelSchema),
   },
 } as const satisfies Endpoints;

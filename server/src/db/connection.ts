@@ -17,6 +17,8 @@ export function openPool(url: string, size: number, logger: Logger): Pool {
     max: size,
     connectionTimeoutMillis: 5000,
     types: parsers,
+    // Compiling a search takes longer than running it, and the default costs assume spinning disks.
+    options: "-c jit=off -c random_page_cost=1.1 -c work_mem=32MB",
   });
   // Unheard, a dropped connection would end the process. Idle connections report to the pool, and
   // those in use only to themselves.

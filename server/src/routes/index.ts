@@ -3,8 +3,12 @@ import { authRoutes } from "./auth";
 import { deploymentRoutes } from "./deployment";
 import { messageRoutes } from "./messages";
 import { itemRoutes } from "./items";
+import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
 import type { Route } from "./route";
+import { safetyRoutes } from "./safety";
+import { savedRoutes } from "./saved";
+import { searchRoutes } from "./search";
 import { storeRoutes } from "./stores";
 
 /** Matched in order, so a fixed path such as /items/facets comes before /items/:id. */
@@ -13,6 +17,10 @@ export const routes: Route[] = [
   ...authRoutes,
   ...accountRoutes,
   ...photoRoutes,
+  ...safetyRoutes,
+  ...notificationRoutes,
+  ...searchRoutes,
+  ...savedRoutes,
   ...messageRoutes,
   ...storeRoutes,
   ...itemRoutes,
