@@ -10,3 +10,14 @@ create table notifications (
   created_at timestamptz not null
 );
 create index on notifications (user_id, created_at desc, id desc);
+create index on notifications (user_id, link) where read_at is null;
+
+create type device_platform as enum ('ios', 'android');
+
+-- Where pushes go. A token lasts only as long as the sign-in that registered it.
+create table devices (
+  token text primary key,
+  platform device_platform not null,
+  sign_in_id uuid not null references sign_ins on delete cascade
+);
+create index on devices (sign_in_id);

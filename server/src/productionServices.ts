@@ -5,11 +5,12 @@ import { systemClock } from "./services/clock";
 import { createIssuerKeys } from "./services/issuers/issuerKeys";
 import { createSmtpMailer } from "./services/mail/smtpMailer";
 import { createFolderStorage } from "./services/photoStorage/folderStorage";
-import { createSocketPushSender } from "./services/push/socketPushSender";
+import { loadPushSender } from "./services/push/loadPushSender";
 import { settingsSchema } from "./settings";
 
 /** The settings that only the real services need. */
 export const productionSettingsSchema = settingsSchema.extend({
+  PUSH_ADAPTER: z.string().optional(),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: "Give the mail server's address, such as smtps://user:password@host.",
@@ -25,7 +26,7 @@ export async function productionServices(
     clock: systemClock,
     payments: { holdDays: 7 },
     faces: { compare: () => Promise.reject(new Error("No face matcher is set up")) },
-    push: createSocketPushSender(db),
+    push: await loadPushSender(db, settings.PUSH_ADAPTER),
     issuerKeys: createIssuerKeys(),
     mail: createSmtpMailer(settings.SMTP_URL, `Outlend <${settings.SUPPORT_EMAIL}>`),
     photoStorage: createFolderStorage(settings.PHOTO_FOLDER),

@@ -1,0 +1,26 @@
+import type { Context } from "../../context";
+import { inTransaction } from "../../db/transaction";
+import { invalidField, notFound } from "../../refusal";
+
+export async function blockUser(
+  context: Context,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockedId === blockerId) throw invalidField("id", "You can't block yourself.");
+
+  await inTransaction(context, async (tx) => {
+    const user = await tx.db
+      .selectFrom("users")
+      .select("id")
+      .where("id", "=", blockedId)
+      .executeTakeFirst();
+    if (!user) throw notFound("user");
+
+    await tx.db
+      .insertInto("blockedUsers")
+      .values({ blockerId, blockedId, createdAt: tx.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+}

@@ -1,0 +1,32 @@
+import type { Device } from "@outlend/shared/contracts/notifications";
+import type { Database } from "../../db/connection";
+import type { PushAdapter, PushMessage } from "./pushAdapter";
+import type { PushSender } from "./pushSender";
+import { createSocketPushSender } from "./socketPushSender";
+
+/** Reaches open apps over the socket, and each signed-in phone through the operator's adapter. */
+export function createDevicePushSender(db: Database, adapter: PushAdapter): PushSender {
+  const socket = createSocketPushSender(db);
+
+  async function sendTo(device: Device, message: PushMessage): Promise<void> {
+    if ((await adapter.send(device, message)) === "unregistered") {
+      await db.deleteFrom("devices").where("token", "=", device.token).execute();
+    }
+  }
+
+  return {
+    async send(userId, title, body, data) {
+      await socket.send(userId, title, body, data);
+      // A phone schedules its own return reminders, and a push would double them.
+      if (data.topic === "reminders") return;
+
+      const devices = await db
+        .selectFrom("devices")
+        .innerJoin("signIns", "signIns.id", "devices.signInId")
+        .select(["devices.platform", "devices.token"])
+        .where("signIns.userId", "=", userId)
+        .execute();
+      await Promise.all(devices.map((device) => sendTo(device, { title, body, data })));
+    },
+  };
+}
