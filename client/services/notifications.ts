@@ -25,7 +25,7 @@ export interface Notifications {
   scheduledIds(): Promise<string[]>;
   /** Whether a scheduled notification for this screen is waiting, or has fired and still shows. */
   remindsOf(link: string): Promise<boolean>;
-  /** Removes every notification, waiting or showing. */
+  /** Removes every notification, waiting or showing, and gives up the push token. */
   clear(): Promise<void>;
   /** Tells of each tap, starting with one that launched the app. Gives the unsubscribe. */
   onTap(listener: (data: unknown) => void): () => void;

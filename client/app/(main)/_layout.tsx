@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { PhoneNotifications } from "@/components/layouts/PhoneNotifications";
 import { SignedInFrame } from "@/components/layouts/SignedInFrame";
 
 export { CrashScreen as ErrorBoundary } from "@/components/screens/app/CrashScreen";
@@ -10,6 +11,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <SignedInFrame>
       <Stack screenOptions={{ headerShown: false }} />
+      <PhoneNotifications />
     </SignedInFrame>
   );
 }

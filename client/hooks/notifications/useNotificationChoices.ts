@@ -37,6 +37,6 @@ export function useSaveNotificationChoices(): UseMutationResult<
     scope: { id: "notification-choices" },
     mutationFn: (body) => api.call(notificationEndpoints.setChoices, { body }),
     onSuccess: (saved) => queryClient.setQueryData(CHOICES_KEY, saved),
-    onError: showFailure,
+    onError: (error) => showFailure(error),
   });
 }

@@ -16,6 +16,6 @@ export function useSetBlocked(): UseMutationResult<
       api.call(blocked ? safetyEndpoints.block : safetyEndpoints.unblock, { params: { id } }),
     // A block reaches searches, saved outfits, stores, chats and bookings alike.
     onSuccess: () => void queryClient.invalidateQueries(),
-    onError: showFailure,
+    onError: (error) => showFailure(error),
   });
 }

@@ -68,6 +68,8 @@ export const deviceNotifications: Notifications = {
   async clear() {
     await Expo.cancelAllScheduledNotificationsAsync();
     await Expo.dismissAllNotificationsAsync();
+    // The server never hears of a sign-out made offline. This rejects where there was no token.
+    await Expo.unregisterForNotificationsAsync().catch(() => {});
   },
   onTap(listener) {
     function tell({ notification }: Expo.NotificationResponse): void {

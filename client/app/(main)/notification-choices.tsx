@@ -1,0 +1,1 @@
+export { NotificationChoicesScreen as default } from "@/components/screens/notifications/NotificationChoicesScreen";

@@ -1,0 +1,1 @@
+export { ReportUserScreen as default } from "@/components/screens/safety/ReportUserScreen";

@@ -1,0 +1,1 @@
+export { SafetyGuideScreen as default } from "@/components/screens/safety/SafetyGuideScreen";
