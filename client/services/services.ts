@@ -1,7 +1,9 @@
-import { createContext, use } from "react";
+import { createContext, use, type ComponentType } from "react";
 import type { Camera } from "./camera";
 import type { CrashReports } from "./crashReports";
+import type { DraftPhotos } from "./draftPhotos";
 import type { Locator } from "./locator";
+import type { MapProps } from "./map";
 import type { Notifications } from "./notifications";
 import type { ScreenReader } from "./screenReader";
 import type { SecureStorage } from "./secureStorage";
@@ -12,7 +14,10 @@ export interface Services {
   apiUrl: string;
   camera: Camera;
   crashReports: CrashReports;
+  draftPhotos: DraftPhotos;
   locator: Locator;
+  /** Null where the device has no map to show. */
+  MapView: ComponentType<MapProps> | null;
   notifications: Notifications;
   screenReader: ScreenReader;
   secureStorage: SecureStorage;

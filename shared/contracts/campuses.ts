@@ -33,8 +33,11 @@ export const listedCampusSchema = campusSchema.extend({
   outfitCount: z.int(),
   /** Null when the call gave no point to measure from. */
   distanceKm: z.number().nullable(),
-  /** The words of its names and place that the search matched, as `plainWords` spells them. */
-  matchedWords: z.array(z.string()),
+  /** The name or alias that `q` matched. */
+  matchedName: z.string().optional(),
+  /** The words of that name, and of its place, that `q` matched, as `plainWords` spells them. */
+  matchedWords: z.array(z.string()).optional(),
+  matchedPlaceWords: z.array(z.string()).optional(),
 });
 export type ListedCampus = z.infer<typeof listedCampusSchema>;
 

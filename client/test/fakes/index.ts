@@ -1,5 +1,7 @@
 import { fakeCamera } from "./camera";
+import { fakeDraftPhotos } from "./draftPhotos";
 import { fakeLocator } from "./locator";
+import { FakeMap } from "./map";
 import { fakeNotifications } from "./notifications";
 import { fakeScreenReader } from "./screenReader";
 import { fakeSecureStorage } from "./secureStorage";
@@ -9,7 +11,9 @@ export function fakeServices() {
   return {
     camera: fakeCamera(),
     crashReports: { report: jest.fn() },
+    draftPhotos: fakeDraftPhotos(),
     locator: fakeLocator(),
+    MapView: FakeMap,
     notifications: fakeNotifications(),
     screenReader: fakeScreenReader(),
     secureStorage: fakeSecureStorage(),

@@ -1,3 +1,4 @@
+import { campusEndpoints } from "@outlend/shared/contracts/campuses";
 import { randomUUID } from "node:crypto";
 
 export const aCampus = (overrides = {}) => ({
@@ -13,3 +14,17 @@ export const aCampus = (overrides = {}) => ({
   status: "approved",
   ...overrides,
 });
+
+/** A campus as the picker lists it. */
+export const aListedCampus = (overrides = {}) =>
+  aCampus({ outfitCount: 12, distanceKm: null, ...overrides });
+
+export const campusPage = (...campuses) => ({
+  results: campuses.map((campus) => aListedCampus(campus)),
+  nextCursor: null,
+});
+
+export const campusAnswers = () => [
+  [campusEndpoints.search, campusPage()],
+  [campusEndpoints.onMap, campusPage()],
+];

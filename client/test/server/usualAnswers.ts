@@ -1,10 +1,12 @@
 import { accountAnswers } from "./accounts";
+import { campusAnswers } from "./campuses";
 import { notificationAnswers } from "./notifications";
 import { messageAnswers } from "./messages";
 
 /** What the server says until a test says otherwise: pairs of an endpoint and its answer. */
 export const usualAnswers = () => [
   ...accountAnswers(),
+  ...campusAnswers(),
   ...notificationAnswers(),
   ...messageAnswers(),
 ];
