@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import type { Database } from "./db/connection";
+import type { CampusDirectory } from "./models/campuses/campusDirectory";
 import type { Broadcasts } from "./realtime/broadcasts";
 import type { Clock } from "./services/clock";
 import type { FaceMatcher } from "./services/faces/faceMatcher";
@@ -25,6 +26,7 @@ export interface Services {
 export interface Context extends Services {
   db: Database;
   broadcasts: Broadcasts;
+  campusDirectory: CampusDirectory;
   settings: Settings;
   logger: Logger;
 }

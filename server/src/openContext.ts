@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { Context, Services } from "./context";
 import { openDatabase, openPool, type Database } from "./db/connection";
+import { createCampusDirectory } from "./models/campuses/campusDirectory";
 import { listenForBroadcasts } from "./realtime/broadcasts";
 import type { Settings } from "./settings";
 
@@ -13,7 +14,8 @@ export async function openContext(
   const broadcasts = await listenForBroadcasts(settings.DATABASE_URL, logger);
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger);
   const db = openDatabase(pool, logger);
-  return { db, broadcasts, settings, logger, ...(await createServices(db)) };
+  const campusDirectory = createCampusDirectory(db, broadcasts);
+  return { db, broadcasts, campusDirectory, settings, logger, ...(await createServices(db)) };
 }
 
 export async function closeContext({ db, broadcasts }: Context): Promise<void> {

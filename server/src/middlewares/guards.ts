@@ -25,3 +25,7 @@ export const signedIn: Guard<Student> = async (context, request) =>
 
 export const verified: Guard<Student> = async (context, request) =>
   requireVerified(await signedIn(context, request));
+
+/** Needs no sign-in, but a token that is sent must be a good one. */
+export const studentOrVisitor: Guard<Student | null> = async (context, request) =>
+  bearerToken(request) ? signedIn(context, request) : null;

@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
+import { campusRoutes } from "./campuses";
 import { deploymentRoutes } from "./deployment";
 import { messageRoutes } from "./messages";
 import { itemRoutes } from "./items";
@@ -16,6 +17,7 @@ export const routes: Route[] = [
   ...deploymentRoutes,
   ...authRoutes,
   ...accountRoutes,
+  ...campusRoutes,
   ...photoRoutes,
   ...safetyRoutes,
   ...notificationRoutes,

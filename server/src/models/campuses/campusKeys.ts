@@ -1,5 +1,6 @@
 import type { Campus } from "@outlend/shared/contracts/campuses";
 import type { Database } from "../../db/connection";
+import { CAMPUS_COLUMNS } from "./campusColumns";
 import { normalWords } from "./names";
 
 type Named = Pick<Campus, "name" | "locality" | "region">;
@@ -9,8 +10,20 @@ export function campusKey({ name, locality, region }: Named): string {
   return [name, locality, region].map((text) => normalWords(text).join("")).join("|");
 }
 
+/** The listed and pending campuses that share this one's key. */
+export async function findByKey(db: Database, named: Named): Promise<Campus[]> {
+  const inSimilarSuburbs = await db
+    .selectFrom("campuses")
+    .select(CAMPUS_COLUMNS)
+    .where((eb) => eb(eb.fn("similarity", ["locality", eb.val(named.locality)]), ">", 0.3))
+    .execute();
+  return inSimilarSuburbs.filter((campus) => campusKey(campus) === campusKey(named));
+}
+
 /** Call before a campus is renamed or merged away, so that no list adds it back as it was. */
-export async function retireKey(db: Database, campus: Named): Promise<void> {
+export async function retireKey(db: Database, campus: Campus): Promise<void> {
+  // A suggestion came from no list, and its wording shouldn't keep an official row out.
+  if (campus.status === "pending") return;
   await db
     .insertInto("retiredCampusKeys")
     .values({ key: campusKey(campus) })

@@ -7,7 +7,7 @@ interface State {
   timeZones: [string, ...string[]];
 }
 
-const STATES: State[] = [
+export const STATES: State[] = [
   { code: "ACT", name: "Australian Capital Territory", timeZones: ["Australia/Sydney"] },
   {
     code: "NSW",

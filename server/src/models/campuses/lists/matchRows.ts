@@ -1,12 +1,9 @@
 import { kilometresBetween } from "@outlend/shared/rules/distance";
-import type { Selectable } from "kysely";
 import type { Database } from "../../../db/connection";
-import type { Campuses } from "../../../db/tables.generated";
 import { campusKey, readRetiredKeys } from "../campusKeys";
+import type { StoredCampus } from "../lockCampus";
 import { isNearMatch } from "./isNearMatch";
 import type { CampusRow } from "./readCampusRow";
-
-export type StoredCampus = Selectable<Campuses>;
 
 export interface Match {
   row: CampusRow;

@@ -1,0 +1,32 @@
+import type { ListedCampus } from "@outlend/shared/contracts/campuses";
+import { roundToHalfKm } from "@outlend/shared/rules/distance";
+import type { Context } from "../../context";
+import { countOutfits } from "./outfitCounts";
+import type { EntryMatch } from "./search/matchWords";
+import type { RankedCampus } from "./search/rankCampuses";
+import { pickWords, without } from "./search/wordSets";
+
+function describeMatch({ entry, covered }: EntryMatch): Partial<ListedCampus> {
+  return {
+    matchedName: entry.name,
+    matchedWords: pickWords(entry.words, without(covered, entry.place)),
+    matchedPlaceWords: pickWords(entry.words, covered & entry.place),
+  };
+}
+
+/** Presents ranked campuses with their outfit counts as of now, in one statement. */
+export async function listCampuses(
+  { db }: Context,
+  ranked: RankedCampus[],
+): Promise<ListedCampus[]> {
+  const ids = ranked.map(({ campus }) => campus.id);
+  const counts = await countOutfits(db, ids);
+  return ranked.map(
+    ({ campus: { aliases: _aliases, postcode: _postcode, ...campus }, match, km }) => ({
+      ...campus,
+      ...(match && describeMatch(match)),
+      outfitCount: counts.get(campus.id) ?? 0,
+      distanceKm: km === undefined ? null : roundToHalfKm(km),
+    }),
+  );
+}

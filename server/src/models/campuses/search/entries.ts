@@ -1,0 +1,71 @@
+import type { Campus } from "@outlend/shared/contracts/campuses";
+import { plainWords } from "@outlend/shared/rules/spelling";
+import { FILLER_WORDS, GENERIC_WORDS, splitName } from "../names";
+import { COSTS } from "./costs";
+import { wordsAt, type WordSet } from "./wordSets";
+
+export interface IndexedCampus extends Campus {
+  aliases: string[];
+  postcode: string;
+}
+
+/** Neighbouring words of an entry, such as its suburb. */
+export interface Phrase {
+  words: { text: string; position: number }[];
+  cost: number;
+}
+
+/** One name by which a campus is known, followed by its branch, place and kind. */
+export interface Entry {
+  campus: IndexedCampus;
+  name: string;
+  words: string[];
+  /** The name's own words, fillers aside. */
+  title: WordSet;
+  /** Those of them that tell it from other campuses. */
+  telling: WordSet;
+  place: WordSet;
+}
+
+function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: Phrase[] } {
+  const words: string[] = [];
+  // The limits add up to less than the 31 positions of a WordSet.
+  function phrase(text: string, limit: number, cost: number): Phrase {
+    const from = words.length;
+    words.push(...plainWords(text).slice(0, limit));
+    return { cost, words: words.slice(from).map((text, at) => ({ text, position: from + at })) };
+  }
+  const setOf = (some: Phrase["words"]): WordSet => wordsAt(...some.map((word) => word.position));
+
+  const institution = phrase(splitName(name).institution, 14, 0);
+  const branch = phrase(splitName(campus.name).branch, 6, 0);
+  const place = [
+    phrase(campus.locality, 4, COSTS.inPlace),
+    phrase(campus.region, 3, COSTS.inPlace),
+    phrase(campus.postcode, 2, COSTS.inPlace),
+  ];
+  const kind = phrase(campus.kind, 1, COSTS.kindOnly);
+
+  const title = institution.words.filter(({ text }) => !FILLER_WORDS.has(text));
+  // The suburb tells in "Randwick High School", but is an afterthought in "Marist College Ashgrove".
+  const suburb = plainWords(campus.locality);
+  const telling = title.filter(
+    ({ text }, at) => !GENERIC_WORDS.has(text) && (at < 2 || !suburb.includes(text)),
+  );
+  return {
+    phrases: [institution, branch, ...place, kind],
+    entry: {
+      campus,
+      name,
+      words,
+      title: setOf(title),
+      telling: setOf(telling),
+      place: setOf(place.flatMap((part) => part.words)),
+    },
+  };
+}
+
+export function entriesOf(campus: IndexedCampus): ReturnType<typeof toEntry>[] {
+  const names = new Set([campus.name, campus.shortName, ...campus.aliases]);
+  return [...names].map((name) => toEntry(campus, name));
+}

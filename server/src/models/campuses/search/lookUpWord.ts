@@ -1,0 +1,57 @@
+import { GENERIC_WORDS } from "../names";
+import type { CampusIndex, Posting, Vocabulary } from "./campusIndex";
+import { COSTS } from "./costs";
+
+/** A term that a typed word may have been meant as. */
+export interface Meaning {
+  postings: Posting[];
+  cost: number;
+}
+
+/** How long a word must be before it is read as a typo. */
+const MIN_LETTERS = { unknown: 3, known: 4, twoTypos: 6 };
+
+function startingWith(vocabulary: Vocabulary, typed: string, cost: number): Meaning[] {
+  return Array.from(vocabulary.atPrefix(typed), ([term, postings]) => ({
+    postings,
+    cost: term === typed ? cost : cost + COSTS.halfTyped,
+  }));
+}
+
+function withinEdits(vocabulary: Vocabulary, typed: string, maxEdits: number): Meaning[] {
+  return [...vocabulary.fuzzyGet(typed, maxEdits).values()]
+    .filter(([, edits]) => edits > 0)
+    .map(([postings, edits]) => ({ postings, cost: edits > 1 ? COSTS.twoTypos : COSTS.typo }));
+}
+
+/** Two letters the wrong way round are one slip, but two edits to the tree. */
+function swapsOf(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
+  ).filter((swapped) => swapped !== word);
+}
+
+/** An `unknown` word starts nothing in the index. It is surely a slip, so more is tried for it. */
+function typosFor({ words, joined }: CampusIndex, typed: string, unknown: boolean): Meaning[] {
+  if (typed.length < (unknown ? MIN_LETTERS.unknown : MIN_LETTERS.known)) return [];
+  const tryHard = unknown && typed.length >= MIN_LETTERS.twoTypos;
+  return [
+    ...withinEdits(words, typed, tryHard ? 2 : 1),
+    ...(tryHard ? withinEdits(joined, typed, 1) : []),
+    ...swapsOf(typed).flatMap((swapped) => startingWith(words, swapped, COSTS.typo)),
+  ];
+}
+
+/** Everything that one typed word could stand for. */
+export function lookUpWord(index: CampusIndex, typed: string): Meaning[] {
+  const asWords = [
+    ...startingWith(index.words, typed, 0),
+    ...(typed.length > 2 ? startingWith(index.joined, typed, 0) : []),
+  ];
+  const asInitials = typed.length > 1 ? startingWith(index.initials, typed, COSTS.initials) : [];
+  // A postcode one digit out is another place, not a typo.
+  const meantAsTyped = GENERIC_WORDS.has(typed) || /^\d+$/.test(typed);
+  const asTypos = meantAsTyped ? [] : typosFor(index, typed, asWords.length === 0);
+  return [...asWords, ...asInitials, ...asTypos];
+}
