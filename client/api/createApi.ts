@@ -11,6 +11,7 @@ import axios, { type AxiosRequestConfig } from "axios";
 import type { Services } from "@/services/services";
 import { useSignInStore } from "@/stores/signIn";
 import { ApiError, toApiError } from "./ApiError";
+import { withRetryKey } from "./retryKey";
 
 const TIMEOUT_MS = 15_000;
 
@@ -43,7 +44,7 @@ const currentTokens = (): Tokens | null => useSignInStore.getState().tokens;
 const isUnauthenticated = (error: unknown): boolean =>
   error instanceof ApiError && error.code === "unauthenticated";
 
-export function createApi({ apiUrl, camera }: Services): Api {
+export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
   // `indexes: null` repeats a list's name, as in size=8&size=10.
   const http = axios.create({
     baseURL: apiUrl,
@@ -88,8 +89,8 @@ export function createApi({ apiUrl, camera }: Services): Api {
     }
   }
 
-  async function refresh(stale: Tokens): Promise<void> {
-    const body = { refreshToken: stale.refreshToken };
+  async function refresh(stale: Tokens, retryKey: string): Promise<void> {
+    const body = { refreshToken: stale.refreshToken, retryKey };
     const tokens = await send<Tokens>(authEndpoints.refresh, { body }).catch((error: unknown) => {
       // Only a refusal signs out. A dropped connection doesn't.
       if (isUnauthenticated(error)) return null;
@@ -100,7 +101,9 @@ export function createApi({ apiUrl, camera }: Services): Api {
 
   async function renewTokens(stale: Tokens): Promise<void> {
     if (currentTokens() !== stale) return;
-    refreshing ??= refresh(stale).finally(() => (refreshing = undefined));
+    refreshing ??= withRetryKey(secureStorage, (retryKey) => refresh(stale, retryKey)).finally(
+      () => (refreshing = undefined),
+    );
     await refreshing;
   }
 

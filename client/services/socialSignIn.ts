@@ -12,5 +12,6 @@ export interface SocialSignIn {
   prompt(provider: Provider, nonce: string): Promise<Identity | null>;
 }
 
+export const REDIRECT_PATH = "/oauthredirect";
 /** Where an issuer sends the student back to. The operator registers it with each one. */
-export const REDIRECT_URI = "app.outlend:/oauthredirect";
+export const REDIRECT_URI = `app.outlend:${REDIRECT_PATH}`;

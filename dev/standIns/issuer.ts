@@ -3,7 +3,7 @@ import type { Provider } from "@outlend/shared/contracts/socialSignIn";
 import { Router } from "express";
 
 const PATH = "/issuer";
-const STUDENT = { sub: "sam", name: "Sam Taylor", email: "sam.taylor@uni.example" };
+const STUDENT = { sub: "riley", name: "Riley Chen", email: "riley@uni.example" };
 
 /** A social sign-in, served beside the dev API, that always answers with the same student. */
 export async function devIssuer(port: number): Promise<{ provider: Provider; router: Router }> {

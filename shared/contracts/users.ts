@@ -52,6 +52,11 @@ export const accountChangesSchema = z.object({
 });
 export type AccountChanges = z.output<typeof accountChangesSchema>;
 
+const deletionCheckSchema = z.object({
+  blocker: z.object({ bookingId: idSchema, message: z.string() }).nullable(),
+});
+export type DeletionCheck = z.infer<typeof deletionCheckSchema>;
+
 export const accountEndpoints = {
   get: { method: "get", path: "/me", summary: "Read your account", response: accountSchema },
   update: {
@@ -65,7 +70,7 @@ export const accountEndpoints = {
     method: "get",
     path: "/me/deletion",
     summary: "Learn why your account can't be deleted yet, if it can't",
-    response: z.object({ obstacle: z.string().nullable() }),
+    response: deletionCheckSchema,
   },
   delete: {
     method: "post",

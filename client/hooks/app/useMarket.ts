@@ -4,18 +4,21 @@ import {
   type Market,
 } from "@outlend/shared/contracts/deployment";
 import { HOUR_MS } from "@outlend/shared/rules/dates";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { KEPT_OFFLINE } from "@/api/queryCache";
 import { useApi } from "./useApi";
 
-/** The operator's settings, with the defaults standing in until the server has answered once. */
-export function useMarket(): Omit<Market, "supportEmail"> & Partial<Market> {
+export function useMarketQuery(): UseQueryResult<Market> {
   const api = useApi();
-  const { data } = useQuery({
+  return useQuery({
     ...KEPT_OFFLINE,
     queryKey: ["market"],
     queryFn: () => api.call(deploymentEndpoints.market, {}),
     staleTime: HOUR_MS,
   });
-  return data ?? DEFAULT_MARKET;
+}
+
+/** The operator's settings, with the defaults standing in until the server has answered once. */
+export function useMarket(): Omit<Market, "supportEmail"> & Partial<Market> {
+  return useMarketQuery().data ?? DEFAULT_MARKET;
 }

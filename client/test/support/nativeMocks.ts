@@ -1,7 +1,4 @@
 import "react-native-gesture-handler/jestSetup";
-import { WebSocket } from "ws";
-
-global.WebSocket = WebSocket;
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 // expo-router's test library swaps in this mock, which lacks parts of the real module.
@@ -15,6 +12,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "en-AU" }] }));
 
 // Jest lays nothing out, so lists are told that they have room.

@@ -2,13 +2,19 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { TabBar } from "@/components/layouts/TabBar";
 import { useAccount } from "@/hooks/auth/useAccount";
+import { useSuspensionWatch } from "@/hooks/auth/useSuspensionWatch";
 import { useVerifyAfterSignUp } from "@/hooks/auth/useVerifyAfterSignUp";
+import { useMessageUpdates } from "@/hooks/messages/useMessageUpdates";
+import { useUnreadMessages } from "@/hooks/messages/useUnreadMessages";
 
 export { CrashScreen as ErrorBoundary } from "@/components/screens/app/CrashScreen";
 
 export default function TabsLayout(): ReactNode {
   const { suspended } = useAccount();
   useVerifyAfterSignUp();
+  useSuspensionWatch();
+  useMessageUpdates();
+  const unreadMessages = useUnreadMessages();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Protected guard={!suspended}>
@@ -17,7 +23,7 @@ export default function TabsLayout(): ReactNode {
       <Tabs.Screen name="bookings" />
       <Tabs.Protected guard={!suspended}>
         <Tabs.Screen name="my-store" />
-        <Tabs.Screen name="messages" />
+        <Tabs.Screen name="messages" options={{ tabBarBadge: unreadMessages }} />
       </Tabs.Protected>
       <Tabs.Screen name="profile" />
     </Tabs>

@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/components/screens/app/UnknownLinkScreen";
+export { ProfileScreen as default } from "@/components/screens/profile/ProfileScreen";
