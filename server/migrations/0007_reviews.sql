@@ -12,4 +12,5 @@ create table reviews (
   created_at timestamptz not null,
   unique (booking_id, author_id)
 );
-create index on reviews (target_id, created_at desc);
+create index on reviews (target_id, created_at desc, id desc);
+create index on reviews (created_at) where revealed_at is null;
