@@ -1,4 +1,3 @@
-import type { Colour } from "@outlend/shared/rules/lists";
 import { inTurn } from "../inTurn";
 import { times } from "./cloth";
 
@@ -20,8 +19,6 @@ const DEEP_ROOMS: Palette[] = [
   ["#8397ab", "#6f859c", "#667384"],
   ["#7e5568", "#6d4458", "#5b3c4a"],
 ];
-
-const PALE_COLOURS: Colour[] = ["white", "cream", "beige", "silver", "multi", "yellow"];
 
 const WALLS: ((accent: string) => string)[] = [
   (accent) => `<path d="M-205,690V240A205,205 0 0 1 205,240V690" fill="${accent}"/>
@@ -54,8 +51,8 @@ const WALLS: ((accent: string) => string)[] = [
 ];
 
 /** A studio wall and floor. Each number gives another, in tones that the garment stands out on. */
-export function backdrop(number: number, garmentColour: Colour): string {
-  const rooms = PALE_COLOURS.includes(garmentColour) ? DEEP_ROOMS : PALE_ROOMS;
+export function backdrop(number: number, garmentIsPale: boolean): string {
+  const rooms = garmentIsPale ? DEEP_ROOMS : PALE_ROOMS;
   const [wall, accent, floor] = inTurn(rooms, number);
   return `<rect x="-300" width="600" height="800" fill="${wall}"/>${inTurn(WALLS, number)(accent)}
     <rect x="-300" y="690" width="600" height="110" fill="${floor}"/>

@@ -39,22 +39,17 @@ function floral(colour: Colour): string {
   const [large, medium, small] = isPale
     ? (["#d9506b", "#ee9440", "#4c7fc0"] as const)
     : (["#fff4ea", "#f7c6cf", "#fff4ea"] as const);
-  const sprigs =
-    flower(12, 14, 1.15, large) +
-    flower(44, 30, 0.85, medium) +
-    flower(28, 62, 1, large) +
-    flower(76, 46, 0.7, small) +
-    flower(60, 76, 0.9, medium) +
-    flower(38, 5, 0.45, small) +
-    flower(20, 39, 0.4, small) +
-    flower(54, 53, 0.4, large) +
-    flower(67, 21, 0.45, small);
-  // Drawn on the neighbouring tiles too, so that a flower can cross the repeat's edge.
-  return times(
-    9,
-    (i) =>
-      `<g transform="translate(${((i % 3) - 1) * 80},${(Math.floor(i / 3) - 1) * 80})">${sprigs}</g>`,
-  );
+  return [
+    flower(19, 14, 1.15, large),
+    flower(47, 31, 0.85, medium),
+    flower(26, 62, 1, large),
+    flower(69, 47, 0.6, small),
+    flower(60, 67, 0.7, medium),
+    flower(43, 8, 0.45, small),
+    flower(8, 40, 0.5, small),
+    flower(7, 73, 0.35, small),
+    flower(69, 14, 0.55, large),
+  ].join("");
 }
 
 function sequins(colour: Colour): string {

@@ -2,7 +2,7 @@ import { folds, overlay, pair, panel, seam, shade, sheen, strap, symmetric } fro
 
 export const BUST =
   sheen([-34, 176, -28, 240, -8, 26], [28, 180, 26, 232, 4, 16]) +
-  pair(shade([4, 226, 62, 220, -24, 13]));
+  pair(shade([20, 270, 78, 196, 4, 16]));
 
 export const THIN_STRAPS = pair(strap("M42,178 L47,123"));
 

@@ -3,7 +3,6 @@ import {
   folds,
   overlay,
   pair,
-  panel,
   seam,
   sheen,
   symmetric,
