@@ -1,0 +1,75 @@
+import { sql } from "kysely";
+import { DateTime } from "luxon";
+import type { Context } from "../../context";
+import { inTransaction } from "../../db/transaction";
+import { erasePhotos } from "../photos/erasePhotos";
+import { PHOTO_IS_USED } from "../photos/photoUse";
+
+const RETENTION = { years: 2 };
+const BATCH_SIZE = 1000;
+
+/** One participant has reported the other, or a moderator has yet to rule on their booking. */
+const CASE_IS_OPEN = sql<boolean>`(
+  exists (
+    select from reports
+    where status = 'open'
+      and reporter_id in (conversations.borrower_id, conversations.lister_id)
+      and target_user_id in (conversations.borrower_id, conversations.lister_id)
+  ) or exists (
+    select from bookings
+    where item_id = conversations.item_id and borrower_id = conversations.borrower_id
+      and case_opened_at is not null
+  )
+)`;
+
+async function eraseIfUnused(tx: Context, photoIds: string[]): Promise<void> {
+  const unused = await tx.db
+    .selectFrom("photos")
+    .select("id")
+    .where("id", "=", sql<string>`any(${photoIds})`)
+    .where((eb) => eb.not(PHOTO_IS_USED))
+    .execute();
+  await erasePhotos(
+    tx,
+    unused.map(({ id }) => id),
+  );
+}
+
+/** Gives the number of messages that it deleted. */
+async function purgeBatch(tx: Context, cutoff: Date): Promise<number> {
+  const due = tx.db
+    .selectFrom("messages")
+    .innerJoin("conversations", "conversations.id", "messages.conversationId")
+    .select("messages.id")
+    .where("messages.createdAt", "<", cutoff)
+    .where((eb) => eb.not(CASE_IS_OPEN))
+    .orderBy("messages.createdAt")
+    .limit(BATCH_SIZE);
+  const purged = await tx.db
+    .deleteFrom("messages")
+    .where("id", "in", due)
+    .returning(["conversationId", "photoId"])
+    .execute();
+  if (purged.length === 0) return 0;
+
+  const conversationIds = purged.map(({ conversationId }) => conversationId);
+  await tx.db
+    .updateTable("conversations")
+    .set({ lastMessageAt: null })
+    .where("id", "in", conversationIds)
+    .where("lastMessageAt", "<", cutoff)
+    .execute();
+  await eraseIfUnused(
+    tx,
+    purged.flatMap(({ photoId }) => photoId ?? []),
+  );
+  return purged.length;
+}
+
+export async function purgeOldMessages(context: Context): Promise<void> {
+  const cutoff = DateTime.fromJSDate(context.clock.now()).toUTC().minus(RETENTION).toJSDate();
+  let purged: number;
+  do {
+    purged = await inTransaction(context, (tx) => purgeBatch(tx, cutoff));
+  } while (purged === BATCH_SIZE);
+}
