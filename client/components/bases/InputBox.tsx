@@ -16,6 +16,7 @@ export function InputBox({
   leading,
   trailing,
   className,
+  style,
   ...props
 }: InputBoxProps): ReactNode {
   const colours = useColours();
@@ -37,7 +38,7 @@ export function InputBox({
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? "top" : "center"}
         // The box shows focus, so the input draws no outline of its own.
-        style={{ outlineWidth: 0, outlineStyle: "solid" }}
+        style={[{ outlineWidth: 0, outlineStyle: "solid" }, style]}
         className={twMerge(
           "min-h-[46px] min-w-0 flex-1 px-0 py-2.5 font-normal text-[16px] text-ink",
           props.multiline && "min-h-24",

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
+import { ActingWebSocket } from "./ActingWebSocket";
 import { endApp } from "./endApp";
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -13,6 +14,7 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+global.WebSocket = ActingWebSocket;
 
 afterEach(async () => {
   await endApp();

@@ -6,6 +6,7 @@ import { useSuspensionWatch } from "@/hooks/auth/useSuspensionWatch";
 import { useVerifyAfterSignUp } from "@/hooks/auth/useVerifyAfterSignUp";
 import { useMessageUpdates } from "@/hooks/messages/useMessageUpdates";
 import { useUnreadMessages } from "@/hooks/messages/useUnreadMessages";
+import { useResumeListing } from "@/hooks/drafts/useResumeListing";
 
 export { CrashScreen as ErrorBoundary } from "@/components/screens/app/CrashScreen";
 
@@ -15,6 +16,7 @@ export default function TabsLayout(): ReactNode {
   useSuspensionWatch();
   useMessageUpdates();
   const unreadMessages = useUnreadMessages();
+  useResumeListing();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Protected guard={!suspended}>

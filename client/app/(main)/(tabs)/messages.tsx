@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/components/screens/app/UnknownLinkScreen";
+export { ConversationsScreen as default } from "@/components/screens/messages/ConversationsScreen";

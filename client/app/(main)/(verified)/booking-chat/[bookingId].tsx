@@ -1,0 +1,1 @@
+export { OpenConversationScreen as default } from "@/components/screens/messages/OpenConversationScreen";

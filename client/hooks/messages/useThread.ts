@@ -1,0 +1,53 @@
+import { MAX_PAGE_SIZE } from "@outlend/shared/contracts/common";
+import { conversationEndpoints } from "@outlend/shared/contracts/messages";
+import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { KEPT_OFFLINE } from "@/api/queryCache";
+import { useApi } from "@/hooks/app/useApi";
+import { useSocketEvent } from "@/hooks/app/useSocketEvent";
+import { addToThread, lastBeforeAnyGap, threadKey, type Thread } from "./threadCache";
+
+/** A conversation's latest messages. Each time the socket connects, it fetches those it missed. */
+export function useThread(id: string): UseQueryResult<Thread> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  const fetchPage = (query: { after?: string; cursor?: string }) =>
+    api.call(conversationEndpoints.messages, {
+      params: { id },
+      query: { ...query, limit: MAX_PAGE_SIZE },
+    });
+
+  async function fetchLatest(): Promise<Thread> {
+    const { results, nextCursor } = await fetchPage({});
+    const latest = results.at(-1)?.position ?? 0;
+    const known = queryClient.getQueryData<Thread>(threadKey(id))?.messages ?? [];
+    const arrivedMeanwhile = known.filter(({ position }) => position > latest);
+    return { messages: [...results, ...arrivedMeanwhile], earlierCursor: nextCursor };
+  }
+
+  const options = queryOptions({
+    ...KEPT_OFFLINE,
+    queryKey: threadKey(id),
+    queryFn: fetchLatest,
+    // While it is on screen, the socket keeps it current.
+    staleTime: Infinity,
+    refetchOnMount: "always",
+  });
+  const thread = useQuery(options);
+
+  async function catchUp(): Promise<void> {
+    const { messages } = await queryClient.ensureQueryData(options);
+    const after = lastBeforeAnyGap(messages)?.id;
+    if (!after) return queryClient.invalidateQueries(options);
+
+    let cursor: string | undefined;
+    do {
+      const page = await fetchPage({ after, cursor });
+      addToThread(queryClient, id, page.results);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+  }
+  useSocketEvent("connected", () => catchUp().catch(() => thread.refetch()));
+
+  return thread;
+}
