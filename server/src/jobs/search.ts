@@ -5,5 +5,5 @@ import { scheduledTask } from "./task";
 export const searchTasks = [
   // After school, and then the small hours, right across Australia.
   scheduledTask("alert_saved_searches", "0 8 * * *", alertNewMatches),
-  scheduledTask("recount_search_vocabulary", "30 17 * * *", recountVocabulary),
+  scheduledTask("recount_search_vocabulary", "30 17 * * *", ({ db }) => recountVocabulary(db)),
 ];

@@ -1,11 +1,11 @@
 import { sql } from "kysely";
-import type { Context } from "../../context";
+import type { Database } from "../../db/connection";
 
 /**
  * Counts how often each word and label is listed, and forgets words that no longer are. Counting
  * at each write would make every listing of a "dress" wait on the same row.
  */
-export async function recountVocabulary({ db }: Context): Promise<void> {
+export async function recountVocabulary(db: Database): Promise<void> {
   await sql`
     with counted as materialized (
       select word collate "C" as stem, ndoc as uses from ts_stat('select terms from search_entries')
