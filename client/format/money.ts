@@ -18,3 +18,8 @@ export function formatAmount(amountMinor: number, currency: string): string {
 export function formatPrice(amountMinor: number, currency: string): string {
   return format(amountMinor, currency, amountMinor % 100 === 0 ? 0 : 2);
 }
+
+/** "$", for the start of a price field. */
+export function currencySign(currency: string): string {
+  return format(0, currency, 0).replace(/[\p{N}\s]/gu, "");
+}

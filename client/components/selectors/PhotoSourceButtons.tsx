@@ -9,26 +9,30 @@ interface Props {
   /** Why the app wants the camera. */
   reason: string;
   onPicked(photos: string[]): void;
+  onPickingChange?(picking: boolean): void;
 }
 
-export function PhotoSourceButtons({ limit, reason, onPicked }: Props): ReactNode {
+export function PhotoSourceButtons({ limit, reason, onPicked, onPickingChange }: Props): ReactNode {
   const { takePhoto, choosePhotos } = usePhotoPicker();
 
-  async function take(): Promise<void> {
-    const photo = await takePhoto({ reason });
-    if (photo) onPicked([photo]);
-  }
-
-  async function choose(): Promise<void> {
-    const photos = await choosePhotos(limit);
+  async function pick(source: "camera" | "library"): Promise<void> {
+    onPickingChange?.(true);
+    const picked = source === "camera" ? [await takePhoto({ reason })] : await choosePhotos(limit);
+    onPickingChange?.(false);
+    const photos = picked.filter((photo) => photo !== null);
     if (photos.length > 0) onPicked(photos);
   }
 
   const look = { variant: "secondary", className: "grow", disabled: limit < 1 } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button {...look} icon="camera-outline" label="Take photo" onPress={take} />
-      <Button {...look} icon="images-outline" label="Choose photos" onPress={choose} />
+      <Button {...look} icon="camera-outline" label="Take photo" onPress={() => pick("camera")} />
+      <Button
+        {...look}
+        icon="images-outline"
+        label="Choose photos"
+        onPress={() => pick("library")}
+      />
     </View>
   );
 }

@@ -1,14 +1,19 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** While `onBack` is given, Android's back button calls it instead of leaving the screen. */
+/**
+ * While `onBack` is given, Android's back button calls it instead of leaving the screen. Whoever
+ * began last hears it, so a sheet comes before the screen behind it.
+ */
 export function useBackButton(onBack: (() => void) | undefined): void {
+  const listening = onBack !== undefined && Platform.OS === "android";
+  const onPress = useEffectEvent(() => onBack?.());
   useEffect(() => {
-    if (!onBack || Platform.OS !== "android") return;
+    if (!listening) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
+      onPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [listening]);
 }

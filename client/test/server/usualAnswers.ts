@@ -2,6 +2,7 @@ import { accountAnswers } from "./accounts";
 import { campusAnswers } from "./campuses";
 import { notificationAnswers } from "./notifications";
 import { messageAnswers } from "./messages";
+import { storeAnswers } from "./stores";
 
 /** What the server says until a test says otherwise: pairs of an endpoint and its answer. */
 export const usualAnswers = () => [
@@ -9,4 +10,5 @@ export const usualAnswers = () => [
   ...campusAnswers(),
   ...notificationAnswers(),
   ...messageAnswers(),
+  ...storeAnswers(),
 ];

@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/components/screens/app/UnknownLinkScreen";
+export { MyStoreScreen as default } from "@/components/screens/stores/MyStoreScreen";

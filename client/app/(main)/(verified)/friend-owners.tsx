@@ -1,0 +1,1 @@
+export { FriendOwnersScreen as default } from "@/components/screens/stores/FriendOwnersScreen";

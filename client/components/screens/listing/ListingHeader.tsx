@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { Button } from "@/components/bases/Button";
+import { StepProgress } from "@/components/bases/StepProgress";
+import { BackHeader } from "@/components/header/BackHeader";
+import { goBack } from "@/components/header/goBack";
+import { isPublished } from "@/hooks/drafts/draftListings";
+import { useDiscardDraft } from "@/hooks/drafts/useDiscardDraft";
+import { useMyDrafts } from "@/hooks/drafts/useMyDrafts";
+import { askToConfirm } from "@/stores/confirmation";
+import type { Draft } from "@/stores/listingDrafts";
+import { showDone } from "@/stores/snackbar";
+import { STEP_ORDER } from "./steps";
+
+export function ListingHeader({ draft, onBack }: { draft: Draft; onBack(): void }): ReactNode {
+  const discardDraft = useDiscardDraft();
+  const changed = useMyDrafts().some(({ id }) => id === draft.id);
+
+  function leaveAsDraft(): void {
+    showDone("Draft saved on this phone");
+    goBack();
+  }
+
+  async function discardChanges(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: "Discard your changes?",
+      message: "Your listing stays as it was.",
+      action: "Discard changes",
+      dismiss: "Keep editing",
+      destructive: true,
+    });
+    if (!confirmed) return;
+    discardDraft(draft.id);
+    goBack();
+  }
+
+  if (isPublished(draft)) {
+    const discard = <Button label="Discard" variant="destructiveLink" onPress={discardChanges} />;
+    return <BackHeader title="Edit item" onBack={onBack} actions={changed && discard} />;
+  }
+  const save = <Button label="Save draft" variant="link" onPress={leaveAsDraft} />;
+  return (
+    <BackHeader title="List an item" onBack={onBack} actions={changed && save}>
+      <StepProgress step={STEP_ORDER.indexOf(draft.step) + 1} count={STEP_ORDER.length} />
+    </BackHeader>
+  );
+}

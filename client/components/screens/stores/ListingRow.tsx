@@ -1,0 +1,58 @@
+import type { Listing } from "@outlend/shared/contracts/listings";
+import type { FriendOwner } from "@outlend/shared/contracts/stores";
+import { sizePhrase } from "@outlend/shared/rules/lists";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Badge } from "@/components/bases/Badge";
+import { IconButton } from "@/components/bases/IconButton";
+import { Text } from "@/components/bases/Text";
+import { formatDay } from "@/format/dates";
+import { formatPrice } from "@/format/money";
+import { toDraftPhoto } from "@/hooks/drafts/draftListings";
+import { titleOf, WardrobeRow } from "./WardrobeRow";
+
+interface Props {
+  listing: Listing;
+  friend: FriendOwner | undefined;
+  /** The phone holds changes that haven't been saved to the listing. */
+  edited: boolean;
+  onMore(): void;
+}
+
+export function ListingRow({ listing, friend, edited, onMore }: Props): ReactNode {
+  const { id, size, label, hidden, pricePerDayMinor, currency } = listing;
+  const [nextBooking] = listing.bookingBlocks;
+  return (
+    <WardrobeRow
+      cover={listing.photos.map(toDraftPhoto)[0]}
+      title={titleOf(listing)}
+      onPress={hidden ? onMore : () => router.push(`/listing/${id}`)}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${titleOf(listing)}`}
+          onPress={onMore}
+        />
+      }
+    >
+      <Text variant="caption" numberOfLines={1}>
+        {[size && sizePhrase(size), label].filter(Boolean).join(" · ")}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {pricePerDayMinor > 0 && (
+          <Text className="font-bold text-brand">
+            {formatPrice(pricePerDayMinor, currency)}
+            <Text variant="caption"> / day</Text>
+          </Text>
+        )}
+        {friend && <Badge tone="neutral" icon="person-outline" label={friend.label} />}
+        {nextBooking && (
+          <Badge tone="safety" label={`Booked ${formatDay(nextBooking.startDate)}`} />
+        )}
+        {hidden && <Badge tone="danger" label="Hidden by a moderator" />}
+        {edited && !hidden && <Badge tone="warning" label="Unsaved changes" />}
+      </View>
+    </WardrobeRow>
+  );
+}

@@ -1,0 +1,46 @@
+import type { OwnStore } from "@outlend/shared/contracts/stores";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Button } from "@/components/bases/Button";
+import { Card } from "@/components/bases/Card";
+import { Icon } from "@/components/bases/Icon";
+import { useAccount } from "@/hooks/auth/useAccount";
+import { StoreHeading } from "./StoreHeading";
+
+export function MyStoreSummary({ store }: { store: OwnStore }): ReactNode {
+  const account = useAccount();
+  return (
+    <Card className="gap-0 p-0">
+      <Pressable
+        role="button"
+        accessibilityHint="Shows your store as borrowers see it"
+        onPress={() => router.push(`/store/${store.id}`)}
+        className="p-3 active:opacity-60"
+      >
+        <StoreHeading
+          store={store}
+          lister={account}
+          trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
+        />
+      </Pressable>
+      <View className="flex-row border-t border-line">
+        <Button
+          variant="link"
+          icon="wallet-outline"
+          label="Earnings"
+          className="shrink grow"
+          onPress={() => router.push("/earnings")}
+        />
+        <View className="border-l border-line" />
+        <Button
+          variant="link"
+          icon="people-outline"
+          label="Friend owners"
+          className="shrink grow"
+          onPress={() => router.push("/friend-owners")}
+        />
+      </View>
+    </Card>
+  );
+}

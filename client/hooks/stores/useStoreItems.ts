@@ -1,0 +1,15 @@
+import type { ItemSummary } from "@outlend/shared/contracts/items";
+import { storeEndpoints } from "@outlend/shared/contracts/stores";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { CURSOR_PAGING, type PagedQuery } from "@/api/paging";
+import { useApi } from "@/hooks/app/useApi";
+
+export function useStoreItems(id: string): PagedQuery<ItemSummary> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: ["store", id, "items"],
+    queryFn: ({ pageParam: cursor }) =>
+      api.call(storeEndpoints.items, { params: { id }, query: { cursor } }),
+  });
+}
