@@ -1,6 +1,7 @@
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { invalidField, notFound } from "../../refusal";
+import { closeBookingsBetween } from "../bookings/closeBookingsBetween";
 
 export async function blockUser(
   context: Context,
@@ -22,5 +23,6 @@ export async function blockUser(
       .values({ blockerId, blockedId, createdAt: tx.clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await closeBookingsBetween(tx, blockerId, blockedId);
   });
 }
