@@ -2,7 +2,7 @@ import { hasEmail, hasLink } from "./contact/addresses";
 import { asksToPayOutside } from "./contact/outsidePayments";
 import { hasPhoneNumber } from "./contact/phoneNumbers";
 import { hasSocialHandle } from "./contact/socialHandles";
-import { plainText } from "./phrases";
+import { anyOf, plainText } from "./phrases";
 
 const KINDS = {
   phone: { isIn: hasPhoneNumber, name: "a phone number" },
@@ -13,13 +13,25 @@ const KINDS = {
 };
 export type ContactKind = keyof typeof KINDS;
 
+const WONT = anyOf("dont|do not|wont|cant|never|rather not|not comfortable|not allowed to");
 /** "No cash or PayID" and "I don't have Snapchat" are just what we hope people will say. */
-const TURNING_DOWN =
-  /\b(?:no(?= cash| pay| bank)|(?:dont|do not|wont|cant|never) (?:take|accept|have|do|use|give out|share)) (?!the |this |to |it |outlend)(?:my )?[a-z]+(?: or [a-z]+)?(?=$|[ ,!]|\.(?: |$))/g;
+const TURNING_DOWN = new RegExp(
+  `\\b${anyOf(
+    "no (?:cash|pay ?id|paypal|bank transfers?)",
+    `${WONT} (?:take|accept|have|do|use|give out|share) (?!the |this |to |it |outlend)(?:my )?[a-z]+`,
+    `${WONT} (?:pay|go|chat|talk)(?:t?ing)? (?:outside|off)`,
+  )}(?: or [a-z]+)?(?=$|[ ,!]|\\.(?: |$))`,
+  "g",
+);
+
+/** Such as "i n s t a". */
+const SPACED_OUT = /\b[a-z](?:[ .*-][a-z]){3,}\b/g;
 
 /** The ways in which a text would take a chat or a payment out of Outlend. */
 export function findContactDetails(text: string, phoneRegion: string): ContactKind[] {
-  const plain = plainText(text).replace(TURNING_DOWN, "x");
+  const plain = plainText(text)
+    .replace(SPACED_OUT, (letters) => letters.replace(/[^a-z]/g, ""))
+    .replace(TURNING_DOWN, "x");
   const kinds = Object.keys(KINDS) as ContactKind[];
   return kinds.filter((kind) => KINDS[kind].isIn(plain, phoneRegion));
 }

@@ -11,31 +11,36 @@ const RELATIVE = anyOf(
 const WHOSE = anyOf("my|your|ur|our|his|her|their", `${RELATIVE}s`);
 const DWELLING = anyOf(
   "place|house|home|flat|apartment|apt|unit|room|address|building|street|door|joint|crib|garage",
-  "accommodation|residence|front (?:door|gate|yard)",
+  "accommodation|residence|car(?! ?park)|van|front (?:door|gate|yard)",
 );
 
 const HOME = phrases(
-  `${WHOSE} (?:own |new |family |college |share )?${DWELLING}`,
+  `${WHOSE} (?:own |new |family |college |share |hotel )?${DWELLING}`,
   `(?:at|to|from|outside|my|your|ur) ${RELATIVE}s(?=$|[,.!?]| (?:in|on|at|after)\\b)`,
   "(?<!\\w )(?:mine|yours|urs)|(?:at|to|from|by|past|outside|round|near|of|or) (?:mine|yours|urs)",
   "home(?! ?(?:room|ec|economics|ground|co|hub|centre)\\b)",
+  "(?!customs|campus|arts|sports)[a-z]{2,20}s house",
+  "where (?:i|we|you|u) live|pick (?:you|u|me) up|come to (?:me|you|u)|(?:hotel|motel) room",
   "come (?:over|round|around)(?! to the)",
   "bedroom|dorm|driveway|doorstep|doorbell|porch|letter ?box|mail ?box|back ?yard|buzzer",
   "share ?house|granny flat|town ?house|apartments?|(?:the|a) house|house (?:with|number|\\d+)",
   "(?:unit|apt|flat|villa|u)\\.? ?(?:no\\.? ?|#)?[a-z]?\\d{1,4}[a-z]?",
 );
-/** "Zoe's place" needs its apostrophe, or Customs House would be a home. */
-const SOMEONES_HOME = /\w['’]s (?:place|house|flat|unit|room)\b/i;
+/** "Zoe's place" needs its apostrophe, or Collins Place would be a home. */
+const SOMEONES_HOME = /\w['’]s (?:place|flat|unit|room)\b/i;
 
 const STREET_TYPE = anyOf(
   "st|street|rd|road|ave?|avenue|dr|drive|ct|crt|court|pl|place|cres|cr|crescent|ln|lane|way",
   "pde|parade|tce|terrace|cl|close|blvd|bvd|boulevard|cct|circuit|gr|grove|hwy|highway",
-  "esplanade|rise|mews|loop|circle|row|walk|gardens|promenade|view|chase|parkway",
+  "esplanade|rise|mews|loop|circle|row|walk|gardens|promenade|view|chase|parkway|glen|quay|cove|ridge|heights|vista",
 );
 const NOT_A_HOUSE_NUMBER = "(?<!\\b(?:gate|level|platform|stand|stop|exit|room|year|building) )";
 const STREET_NAME = "(?: (?!(?:am|pm|at|on|in|near|by|food|tennis|netball)\\b)[a-z-]{2,20}){1,3}";
 const STREET_ADDRESS = phrases(
   `${NOT_A_HOUSE_NUMBER}\\d{1,5}[a-z]?,?${STREET_NAME} ${STREET_TYPE}`,
+  // With the kind of street left off: "12 Smith, Randwick" or "number 14".
+  "^\\d{1,4}[a-z]?(?:/\\d{1,4})?(?= (?!oclock|outside|near|after|mins?\\b)[a-z]{4})",
+  "(?:^|at )(?:number|no\\.?) ?\\d{1,4}",
 );
 const NAMED_VENUE = phrases(VENUE);
 /** In "12 Smith St, near the station", the meeting is still at number 12. */

@@ -4,19 +4,24 @@ import { anyOf, phrases } from "../phrases";
 /** Most words are also domain endings, so "cute.love it" needs more than a dot to be a link. */
 const USUAL_ENDING = new RegExp(
   `\\.${anyOf(
-    "com|net|org|edu|gov|au|nz|uk|co|io|me|ly|gg|ee|tv|cc",
+    "com|net|org|edu|gov|au|nz|uk|co|io|ly|gg|ee|tv|cc",
     "app|xyz|info|biz|shop|store|site|online|link|page|bio|club|dev|blog|boutique",
   )}$`,
 );
+/** A path, or a hyphen between two dots, isn't a missed space. */
+const DELIBERATE = /\/|\.[a-z]+-[a-z-]+\./;
 const MAIL_HOST = anyOf("g ?mail|hot ?mail|outlook|icloud|yahoo|proton(?:mail)?|bigpond");
 const EMAIL_IN_WORDS = phrases(
-  `\\w{1,40}(?: ?@ ?| at )${MAIL_HOST}`,
+  `\\w{1,40}(?: ?@ ?| at |\\d )${MAIL_HOST}`,
   `(?:my|your|ur) ${MAIL_HOST}(?! (?:is full|storage|calendar))`,
   `on (?:g ?mail|hot ?mail)`,
-  "e-?mail me",
+  "e-?mail (?:me|(?:it|them) to (?:me|you|u))|(?:ill|can i|i can) e-?mail",
+  "(?:send|flick|shoot|drop) me an e-?mail",
   "my e-?mail(?: address)?(?: is|s [\\w.]{1,40} at|:)",
   "(?:whats|what is|send(?: me)?|give me|get|have|drop) (?:your|ur) e-?mail",
 );
+
+const LINK_IN_WORDS = phrases("www", "https?", "(?:my|our) (?:own )?(?:web ?)?site");
 
 function undisguised(text: string): string {
   return text
@@ -38,8 +43,10 @@ function addressesIn(text: string, type: "url" | "email"): string[] {
 }
 
 export function hasLink(text: string): boolean {
-  return addressesIn(undisguised(text), "url").some(
-    (link) => link.startsWith("www.") || link.includes("/") || USUAL_ENDING.test(link),
+  const links = addressesIn(undisguised(text), "url");
+  return (
+    links.some((link) => DELIBERATE.test(link) || USUAL_ENDING.test(link)) ||
+    LINK_IN_WORDS.test(text)
   );
 }
 

@@ -25,6 +25,7 @@ const EVERYDAY_NUMBER = new RegExp(
     `(?<!\\d[.:])\\b${HOUR}[.:][0-5]\\d(?![.:]?\\d)`,
     "\\b[1-9]\\d{0,2} ?(?:cms?|mm|kg|inch(?:es)?|mins?)\\b",
     "\\b1?\\d ?[ap]m\\b",
+    "(?<=[a-z] )20[0-3]\\d\\b(?!.?\\d)",
     `\\b${NUMBERED_THING}(?: number| no\\.?)?(?: is|:)? #?[a-z]?[1-9]\\d{0,15}`,
   ),
   "g",
@@ -33,7 +34,9 @@ const EVERYDAY_NUMBER = new RegExp(
 /** Digits with only a little spacing or punctuation between them. */
 const DIGIT_RUN = /\+?\d(?:[^a-z\d]{0,3}\d)*/g;
 
-const PHONE = anyOf("number|numba|numbr|num|digits|mobile|mob|cell|phone (?:number|no)");
+const PHONE = anyOf(
+  "number|numba|numbr|num|digits|mobile|mob|cell|#|(?:phone|ph|contact) (?:number|no|details)",
+);
 const DIAL = anyOf("call|ring|text|txt|sms|phone|ph|tel|dial|buzz|(?:reach|contact|msg) me|hmu");
 const PARTIAL_NUMBER = phrases(
   `${anyOf(DIAL, PHONE)}s?[:.]?${skipWords(3)}\\(?(?:[0+](?:[ .-]?\\d){2}|\\d(?: ?\\d){3})\\d*`,
@@ -42,7 +45,11 @@ const PARTIAL_NUMBER = phrases(
 const ASKS_FOR_NUMBER = phrases(
   `(?:your|ur|yr|ya) ${PHONE}(?! (?:one|1)\\b)`,
   `(?:give|send|text|heres|have|take|want)(?: you| u)? my ${PHONE}`,
+  "(?:a|best) (?:contact|phone|mobile) number|number (?:i can|to) (?:text|call|reach|contact)",
   "(?:swap|exchange|trade) (?:phone )?numbers",
+  "(?:text|txt|sms|call|ring)(?:ing)?(?: me| you| u)? (?:instead|is easier|directly)",
+  "(?:(?:can|could) (?:i|we)|lets|easier to|rather) (?:just )?(?:text|txt|call|ring)(?: you| u)?(?=$| ?[,?])",
+  "(?:over|via|move to|switch to) (?:text|sms)",
 );
 
 /** Such as a list of sizes or of free days. */

@@ -3,37 +3,60 @@ import { VENUE } from "../venues";
 
 /** Apps that people name only to move a chat there. */
 const CHAT_APP = anyOf(
-  "whats ?app?|watsapp?|snap ?chat|telegram|discord|we ?chat|kik|viber|imessage|facetime|kakao(?:talk)?",
+  "wh?ats ?app?|snap ?chat|telegram|discord|we ?chat|kik|viber|imessage|face ?time|kakao(?:talk)?|skype",
 );
 /** These also come up innocently: "saw it on TikTok", "snap buttons", "no signal". */
 const APP = anyOf(
-  "[i1]nsta(?:gram)?|ig|(?:the )?gram|sn[a4]p|sc|tik ?tok|face ?book|fb|messenger|signal",
-  "twitter|depop|vsco|bereal|pinterest|reddit|socials",
+  "[i1]n[s5$]t[a4@](?:gram)?|ig|(?:the )?gram|sn[a4@]p|sc|tik ?tok|face ?book|fb|messenger|signal",
+  "twitter|depop|vsco|bereal|pinterest|reddit|socials|social media",
 );
 const REACH = anyOf(
-  "add|added|follow|dm|dms|dmd|pm|message|msg|text|hmu|hit me|find me|find us|search|look me",
-  "chat|talk|speak|move|switch|continue|reach|contact|send|reply|active|take this",
+  "add|added|follow|followed|dm|dms|dmd|pm|message|messaged|msg|text|call|hmu|hit me|search",
+  "find (?:me|us|you|u)|look me|catch me|chat|talk|speak|move|switch|continue|reach|contact",
+  "send|reply|active|take this|hop|jump|easier|better|quicker|faster",
 );
 /** A name with a dot, an underscore or a digit in it. */
-const HANDLE = "[a-z]{2,30}(?:[._]{1,2}[a-z\\d]{1,30}|\\d{1,6}[a-z]{0,10})";
+const HANDLE = "[a-z]{2,30}(?:\\.[a-z\\d]{1,30}|_\\w{0,30}|\\d{1,6}[a-z]{0,10})";
+/** After an app's name, these start a remark: "insta is down", "tiktok viral", "ig so". */
+const REMARK = anyOf(
+  "the|not|too|just|really|down|full|where|how|what|why|bad|broken|loose|thats?|yeah|maybe|then",
+  "pics?|photos?|posts?|feed|story|worthy|viral|famous|trend|dress|find|buttons?|closures?|bag",
+  "sorry|thanks|inspo|\\w{1,20}(?:ing|ed)",
+);
+const NAME = `(?!${REMARK}\\b)[a-z]{4,30}`;
+const CLAUSE_START = "(?<=^|[^a-z\\d] |but |btw |or )";
+const CLAUSE_END =
+  "(?=$| ?[^a-z\\d ]| (?:or|so|tho|though|btw|instead|at all|by any|i|ill|its|we|if|for|x+|lol|pls)\\b)";
 
-const INVITATION = phrases(
-  CHAT_APP,
-  `${REACH}${skipWords(4)}(?:on|via|to|over|through|thru) (?:my |our )?${APP}(?! (?:it|a|some|up|shut)\\b)`,
-  `(?<!\\b(?:on|for|to) )(?:my|our|your|ur|yr) ${APP}s?(?! (?:pics?|photos?|posts?|feed|story)\\b)`,
-  `(?:more|other|rest)${skipWords(4)}on (?:my |our )?${APP}`,
-  `(?:you|u|ya) (?:have|got|use|on) (?:an? )?${APP}`,
-  `got (?:an? )?${APP} ?\\?`,
-  `${APP} (?:me|handle|name|user(?:name)?|is easier|is better|instead)`,
-  `${APP} ?(?::|=|@|->|→) ?@?[a-z_]{3,30}`,
-  `${APP}(?: is| its| -|s)? ${HANDLE}`,
-  `(?:${HANDLE}|(?:im|i am|same name|same user) \\w{1,30}) on ${APP}`,
-  `(?:add|follow|dm|find) (?:me|us)[,:]?${skipWords(2)}${HANDLE}`,
-  "(?:my|your|ur) (?:handle|user ?name|@)",
-  "link ?tree|link in (?:my )?bio",
+const GIVES_A_NAME = phrases(
+  `${APP}(?: is| its|s)?[^a-z\\d]{1,6}${HANDLE}`,
+  `${APP} ?(?::|=|@|-?>|→) ?@?[a-z_]{3,30}`,
+  `${CLAUSE_START}(?!signal)${APP}(?: is|s)?[^a-z\\d]{1,6}${NAME}${CLAUSE_END}`,
+  `(?:${HANDLE}|(?:im|i am|its|same|under) (?!everywhere|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
+  `(?:add|follow|dm|find|search|hmu)(?: me| us)?[,:]?${skipWords(2)}${HANDLE}`,
   "[a-z]{2,30}_{1,2}[a-z]{1,30}",
 );
 
+const INVITES = phrases(
+  CHAT_APP,
+  `${REACH}${skipWords(5)}(?:on|via|to|onto|over|through|thru) ${APP}(?! (?:it|a|some|up|shut)\\b)`,
+  `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) ${APP}s?(?! ${REMARK}\\b)`,
+  `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? )?${APP}(?: account| acc)?${CLAUSE_END}`,
+  `(?:${CLAUSE_START}|got |got an? )${APP}(?: or ${APP})? ?\\?`,
+  `(?:drop|whats|gimme|swap|exchange) (?:the )?${APP}s?${CLAUSE_END}`,
+  `${APP} (?:me|dms?|handle|name|id|user(?:name)?|is (?:easier|better|faster|quicker)|instead)`,
+  `(?:add|follow) me(?: back)?(?=$| ?[^a-z\\d ])|amos|hmos`,
+  "(?:my|your|ur) (?:handle|user ?name|user|@|(?:rental|hire) page)",
+  "link ?tree|link in (?:my )?bio",
+);
+
+const LEAVES_THE_APP = phrases(
+  `(?:chat|talk|convo|conversation|message|msg|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|off (?:of )?(?:here|this)|somewhere (?:more )?private)`,
+  "(?:another|a different|some other|any other) (?:apps?|platform(?= to (?:chat|talk)))",
+);
+
+/** The ghost is Snapchat's logo. */
+const GHOST_AND_NAME = /👻[ :-]{0,3}[a-z][\w.]{3,30}$/;
 const MENTION = /(?<![a-z\d])@[a-z_][\w.]{2,30}/g;
 /** "@library" and "@lunch" mean "at". */
 const PLACE_OR_TIME = new RegExp(
@@ -42,5 +65,8 @@ const PLACE_OR_TIME = new RegExp(
 
 export function hasSocialHandle(text: string): boolean {
   const mentions = text.match(MENTION) ?? [];
-  return INVITATION.test(text) || mentions.some((mention) => !PLACE_OR_TIME.test(mention));
+  return (
+    [GIVES_A_NAME, INVITES, LEAVES_THE_APP, GHOST_AND_NAME].some((rule) => rule.test(text)) ||
+    mentions.some((mention) => !PLACE_OR_TIME.test(mention))
+  );
 }
