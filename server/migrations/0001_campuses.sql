@@ -16,6 +16,8 @@ create table campuses (
   lat double precision not null check (lat between -90 and 90),
   lng double precision not null check (lng between -180 and 180),
   time_zone text not null,
+  -- Breaks ties in search, so that a university's main campus comes before its branches.
+  prominence smallint not null default 0,
   status campus_status not null default 'approved',
   -- A suggestion borrows its point and time zone from this campus until a moderator decides.
   nearest_campus_id uuid references campuses,

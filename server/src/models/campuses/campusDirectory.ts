@@ -33,7 +33,7 @@ function remembered<Value>(load: () => Promise<Value>): { get(): Promise<Value>;
 async function loadIndex(db: Database): Promise<CampusIndex> {
   const campuses = await db
     .selectFrom("campuses")
-    .select([...CAMPUS_COLUMNS, "aliases", "postcode"])
+    .select([...CAMPUS_COLUMNS, "aliases", "postcode", "prominence"])
     .where("status", "=", "approved")
     .execute();
   return buildCampusIndex(campuses);

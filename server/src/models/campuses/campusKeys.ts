@@ -1,13 +1,13 @@
 import type { Campus } from "@outlend/shared/contracts/campuses";
 import type { Database } from "../../db/connection";
 import { CAMPUS_COLUMNS } from "./campusColumns";
-import { normalWords } from "./names";
+import { normalSpelling } from "./names";
 
 type Named = Pick<Campus, "name" | "locality" | "region">;
 
 /** The same for two records of one campus, however each is cased, spaced or punctuated. */
 export function campusKey({ name, locality, region }: Named): string {
-  return [name, locality, region].map((text) => normalWords(text).join("")).join("|");
+  return [name, locality, region].map(normalSpelling).join("|");
 }
 
 /** The listed and pending campuses that share this one's key. */

@@ -1,8 +1,8 @@
-import type { ListedCampus } from "@outlend/shared/contracts/campuses";
+import { campusSchema, type ListedCampus } from "@outlend/shared/contracts/campuses";
 import { roundToHalfKm } from "@outlend/shared/rules/distance";
 import type { Context } from "../../context";
 import { countOutfits } from "./outfitCounts";
-import type { EntryMatch } from "./search/matchWords";
+import type { EntryMatch } from "./search/matchEntry";
 import type { RankedCampus } from "./search/rankCampuses";
 import { pickWords, without } from "./search/wordSets";
 
@@ -21,12 +21,10 @@ export async function listCampuses(
 ): Promise<ListedCampus[]> {
   const ids = ranked.map(({ campus }) => campus.id);
   const counts = await countOutfits(db, ids);
-  return ranked.map(
-    ({ campus: { aliases: _aliases, postcode: _postcode, ...campus }, match, km }) => ({
-      ...campus,
-      ...(match && describeMatch(match)),
-      outfitCount: counts.get(campus.id) ?? 0,
-      distanceKm: km === undefined ? null : roundToHalfKm(km),
-    }),
-  );
+  return ranked.map(({ campus, match, km }) => ({
+    ...campusSchema.parse(campus),
+    ...(match && describeMatch(match)),
+    outfitCount: counts.get(campus.id) ?? 0,
+    distanceKm: km === undefined ? null : roundToHalfKm(km),
+  }));
 }

@@ -50,6 +50,10 @@ export function normalWords(text: string): string[] {
     .map((word) => spellingsOf(word)[0] ?? word);
 }
 
+export function normalSpelling(text: string): string {
+  return normalWords(text).join("");
+}
+
 /** "Monash University - Clayton" is an institution and its branch. */
 export function splitName(name: string): { institution: string; branch: string } {
   const [institution = "", ...branch] = name.split(/(?<=\S)(?: +[-–—(]|[-–—,] )/);

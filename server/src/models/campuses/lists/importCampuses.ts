@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../../db/connection";
 import { retireKey } from "../campusKeys";
+import { normalSpelling } from "../names";
 import { addCampuses, shortNameFor } from "./addCampuses";
 import { inListTransaction } from "./inListTransaction";
 import { matchRows, type Match } from "./matchRows";
@@ -20,12 +21,15 @@ export interface ImportOutcome {
 async function updateCampus(db: Database, { row, campus }: Match): Promise<boolean> {
   const { line: _line, ...details } = row;
   const ownShortName = campus.shortName === campus.name ? "" : campus.shortName;
+  // Students may still search for it by the name that it had.
+  const formerNames = normalSpelling(campus.name) === normalSpelling(row.name) ? [] : [campus.name];
   const changes = {
     ...details,
     shortName: row.shortName || ownShortName || shortNameFor(row),
-    aliases: [...new Set([...campus.aliases, ...row.aliases])],
+    aliases: [...new Set([...campus.aliases, ...row.aliases, ...formerNames])],
     locality: row.locality || campus.locality,
     region: row.region || campus.region,
+    prominence: row.prominence || campus.prominence,
     postcode: row.postcode || campus.postcode,
   };
   if (isDeepStrictEqual({ ...campus, ...changes }, { ...campus })) return false;

@@ -12,6 +12,7 @@ import type { TableRow } from "./readTable";
 export interface CampusRow extends CampusDetails {
   line: number;
   timeZone: string;
+  prominence: number;
 }
 
 const UNIVERSITY_TYPES = /\b(uni|university|universities|tertiary|tafe|polytechnic)\b/i;
@@ -41,8 +42,13 @@ function readDegrees(cell: string, name: string, limit: number): number {
       .replace("−", "-")
       .replace(/(?<=\d)°$/, ""),
   );
-  if (Math.abs(degrees) <= limit) return degrees;
+  if (Math.abs(degrees) <= limit) return Number(degrees.toFixed(6));
   throw invalidField(name, `The ${name} "${cell}" isn't a number from -${limit} to ${limit}.`);
+}
+
+function readProminence(cell: string): number {
+  if (/^\d?$/.test(cell)) return Number(cell);
+  throw invalidField("prominence", `The prominence "${cell}" isn't a number from 0 to 9.`);
 }
 
 /** "NORTH SYDNEY" becomes "North Sydney"; "McKinnon" stays as it is. */
@@ -83,5 +89,11 @@ export function readCampusRow(row: TableRow, fallbackKind: CampusKind | undefine
   }
   // Spreadsheets drop the zero that starts a Northern Territory postcode.
   const lostZero = timeZone.startsWith("Australia/") && /^\d{3}$/.test(campus.postcode);
-  return { ...campus, line, timeZone, postcode: `${lostZero ? "0" : ""}${campus.postcode}` };
+  return {
+    ...campus,
+    line,
+    timeZone,
+    prominence: readProminence(cells.prominence),
+    postcode: `${lostZero ? "0" : ""}${campus.postcode}`,
+  };
 }

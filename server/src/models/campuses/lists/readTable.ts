@@ -13,6 +13,7 @@ const HEADINGS = {
   timeZone: ["time zone"],
   shortName: ["short name"],
   aliases: ["aliases", "alias", "ialias"],
+  prominence: ["prominence"],
   status: ["status"],
 };
 export type Field = keyof typeof HEADINGS;

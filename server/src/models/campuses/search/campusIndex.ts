@@ -1,12 +1,12 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { entriesOf, type Entry, type IndexedCampus } from "./entries";
+import { toEntry, type Entry, type IndexedCampus } from "./entries";
 import { initialTerms, joinedTerms, wordTerms, type Term } from "./terms";
 import type { WordSet } from "./wordSets";
 
 /** One place where a term occurs. */
 export interface Posting {
-  entry: Entry;
+  entryNumber: number;
   covers: WordSet;
   minTyped: number;
   cost: number;
@@ -17,6 +17,7 @@ export type Vocabulary = SearchableMap<Posting[]>;
 
 export interface CampusIndex {
   campuses: IndexedCampus[];
+  entries: Entry[];
   words: Vocabulary;
   joined: Vocabulary;
   initials: Vocabulary;
@@ -27,20 +28,23 @@ const CAMPUSES_PER_TURN = 200;
 
 function addTerms(vocabulary: Vocabulary, terms: Term[], entry: Entry, cost: number): void {
   for (const { text, covers, minTyped } of terms) {
-    vocabulary.fetch(text, () => []).push({ entry, covers, minTyped, cost });
+    vocabulary.fetch(text, () => []).push({ entryNumber: entry.number, covers, minTyped, cost });
   }
 }
 
 export async function buildCampusIndex(campuses: IndexedCampus[]): Promise<CampusIndex> {
   const index: CampusIndex = {
     campuses,
+    entries: [],
     words: new SearchableMap(),
     joined: new SearchableMap(),
     initials: new SearchableMap(),
   };
   for (const [done, campus] of campuses.entries()) {
     if (done % CAMPUSES_PER_TURN === 0) await nextTurn();
-    for (const { entry, phrases } of entriesOf(campus)) {
+    for (const name of new Set([campus.name, campus.shortName, ...campus.aliases])) {
+      const { entry, phrases } = toEntry(index.entries.length, campus, name);
+      index.entries.push(entry);
       for (const phrase of phrases) {
         addTerms(index.words, wordTerms(phrase), entry, phrase.cost);
         addTerms(index.joined, joinedTerms(phrase), entry, phrase.cost);

@@ -1,12 +1,14 @@
 import type { Campus } from "@outlend/shared/contracts/campuses";
 import { plainWords } from "@outlend/shared/rules/spelling";
 import { FILLER_WORDS, GENERIC_WORDS, splitName } from "../names";
+import { cityAround } from "./cities";
 import { COSTS } from "./costs";
 import { wordsAt, type WordSet } from "./wordSets";
 
 export interface IndexedCampus extends Campus {
   aliases: string[];
   postcode: string;
+  prominence: number;
 }
 
 /** Neighbouring words of an entry, such as its suburb. */
@@ -17,6 +19,8 @@ export interface Phrase {
 
 /** One name by which a campus is known, followed by its branch, place and kind. */
 export interface Entry {
+  /** Its place in the index. */
+  number: number;
   campus: IndexedCampus;
   name: string;
   words: string[];
@@ -27,7 +31,11 @@ export interface Entry {
   place: WordSet;
 }
 
-function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: Phrase[] } {
+export function toEntry(
+  number: number,
+  campus: IndexedCampus,
+  name: string,
+): { entry: Entry; phrases: Phrase[] } {
   const words: string[] = [];
   // The limits add up to less than the 31 positions of a WordSet.
   function phrase(text: string, limit: number, cost: number): Phrase {
@@ -37,12 +45,13 @@ function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: 
   }
   const setOf = (some: Phrase["words"]): WordSet => wordsAt(...some.map((word) => word.position));
 
-  const institution = phrase(splitName(name).institution, 14, 0);
-  const branch = phrase(splitName(campus.name).branch, 6, 0);
+  const institution = phrase(splitName(name).institution, 13, 0);
+  const branch = phrase(splitName(campus.name).branch, 6, COSTS.inPlace);
   const place = [
     phrase(campus.locality, 4, COSTS.inPlace),
-    phrase(campus.region, 3, COSTS.inPlace),
+    phrase(campus.region, 2, COSTS.inPlace),
     phrase(campus.postcode, 2, COSTS.inPlace),
+    phrase(cityAround(campus), 2, COSTS.inCity),
   ];
   const kind = phrase(campus.kind, 1, COSTS.kindOnly);
 
@@ -55,6 +64,7 @@ function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: 
   return {
     phrases: [institution, branch, ...place, kind],
     entry: {
+      number,
       campus,
       name,
       words,
@@ -63,9 +73,4 @@ function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: 
       place: setOf(place.flatMap((part) => part.words)),
     },
   };
-}
-
-export function entriesOf(campus: IndexedCampus): ReturnType<typeof toEntry>[] {
-  const names = new Set([campus.name, campus.shortName, ...campus.aliases]);
-  return [...names].map((name) => toEntry(campus, name));
 }

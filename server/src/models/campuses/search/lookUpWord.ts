@@ -1,15 +1,27 @@
 import { GENERIC_WORDS } from "../names";
 import type { CampusIndex, Posting, Vocabulary } from "./campusIndex";
 import { COSTS } from "./costs";
+import type { WordSet } from "./wordSets";
 
 /** A term that a typed word may have been meant as. */
-export interface Meaning {
+interface Meaning {
   postings: Posting[];
   cost: number;
 }
 
+/** Words of an entry that a typed word may stand for, chained to its other hits in that entry. */
+export interface Hit {
+  covers: WordSet;
+  cost: number;
+  next: Hit | undefined;
+}
+
+/** By entry number. */
+export type WordHits = (Hit | undefined)[];
+
 /** How long a word must be before it is read as a typo. */
 const MIN_LETTERS = { unknown: 3, known: 4, twoTypos: 6 };
+const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 
 function startingWith(vocabulary: Vocabulary, typed: string, cost: number): Meaning[] {
   return Array.from(vocabulary.atPrefix(typed), ([term, postings]) => ({
@@ -32,19 +44,31 @@ function swapsOf(word: string): string[] {
   ).filter((swapped) => swapped !== word);
 }
 
+/** The word with one letter wrong, missing or extra, short of its first and last. */
+function slipsIn(word: string): string[] {
+  return Array.from({ length: word.length - 2 }, (_, before) => before + 1).flatMap((at) => [
+    word.slice(0, at) + word.slice(at + 1),
+    ...ALPHABET.map((letter) => word.slice(0, at) + letter + word.slice(at + 1)),
+    ...ALPHABET.map((letter) => word.slice(0, at) + letter + word.slice(at)),
+  ]);
+}
+
 /** An `unknown` word starts nothing in the index. It is surely a slip, so more is tried for it. */
 function typosFor({ words, joined }: CampusIndex, typed: string, unknown: boolean): Meaning[] {
   if (typed.length < (unknown ? MIN_LETTERS.unknown : MIN_LETTERS.known)) return [];
   const tryHard = unknown && typed.length >= MIN_LETTERS.twoTypos;
+  const wholeWords = withinEdits(words, typed, tryHard ? 2 : 1);
+  const halfTyped = tryHard && !wholeWords.some(({ cost }) => cost === COSTS.typo);
+  const starts = new Set([...swapsOf(typed), ...(halfTyped ? slipsIn(typed) : [])]);
   return [
-    ...withinEdits(words, typed, tryHard ? 2 : 1),
+    ...wholeWords,
     ...(tryHard ? withinEdits(joined, typed, 1) : []),
-    ...swapsOf(typed).flatMap((swapped) => startingWith(words, swapped, COSTS.typo)),
+    ...[...starts].flatMap((start) => startingWith(words, start, COSTS.typo)),
   ];
 }
 
 /** Everything that one typed word could stand for. */
-export function lookUpWord(index: CampusIndex, typed: string): Meaning[] {
+function meaningsOf(index: CampusIndex, typed: string): Meaning[] {
   const asWords = [
     ...startingWith(index.words, typed, 0),
     ...(typed.length > 2 ? startingWith(index.joined, typed, 0) : []),
@@ -54,4 +78,15 @@ export function lookUpWord(index: CampusIndex, typed: string): Meaning[] {
   const meantAsTyped = GENERIC_WORDS.has(typed) || /^\d+$/.test(typed);
   const asTypos = meantAsTyped ? [] : typosFor(index, typed, asWords.length === 0);
   return [...asWords, ...asInitials, ...asTypos];
+}
+
+export function lookUpWord(index: CampusIndex, typed: string): WordHits {
+  const hits: WordHits = new Array(index.entries.length);
+  for (const meaning of meaningsOf(index, typed)) {
+    for (const { entryNumber, covers, minTyped, cost } of meaning.postings) {
+      if (typed.length < minTyped) continue;
+      hits[entryNumber] = { covers, cost: cost + meaning.cost, next: hits[entryNumber] };
+    }
+  }
+  return hits;
 }

@@ -1,8 +1,7 @@
 import type { CampusIndex } from "./campusIndex";
 import { COST_WINDOW, COSTS } from "./costs";
 import type { IndexedCampus } from "./entries";
-import { lookUpWord, type Meaning } from "./lookUpWord";
-import { matchWords, type EntryMatch } from "./matchWords";
+import { matchEntry, toReading, type EntryMatch } from "./matchEntry";
 import { readingsOf } from "./readings";
 
 /** Each wanted campus's cheapest match, over all of its names and all readings of the query. */
@@ -11,20 +10,23 @@ export function matchCampuses(
   query: string,
   wanted: (campus: IndexedCampus) => boolean,
 ): EntryMatch[] {
-  const readings = readingsOf(index, query);
-  const meanings = new Map<string, Meaning[]>();
-  for (const word of new Set(readings.flat())) meanings.set(word, lookUpWord(index, word));
+  const readings = readingsOf(index, query).map((words, at) =>
+    toReading(index, words, at === 0 ? 0 : COSTS.rewritten),
+  );
 
-  const best = new Map<IndexedCampus, EntryMatch>();
-  let lowestCost = Infinity;
-  for (const words of readings) {
-    for (const match of matchWords(words, (word) => meanings.get(word) ?? [])) {
-      const { campus } = match.entry;
-      if (words !== readings[0]) match.cost += COSTS.rewritten;
-      if (match.cost > lowestCost + COST_WINDOW || !wanted(campus)) continue;
-      if (match.cost < (best.get(campus)?.cost ?? Infinity)) best.set(campus, match);
-      lowestCost = Math.min(lowestCost, match.cost);
+  const matches: EntryMatch[] = [];
+  let maxCost = Infinity;
+  for (const entry of index.entries) {
+    for (const reading of readings) {
+      const match = matchEntry(entry, reading, maxCost);
+      if (!match || !wanted(entry.campus)) continue;
+      maxCost = Math.min(maxCost, match.cost + COST_WINDOW);
+
+      // A campus's entries are next to each other in the index.
+      const previous = matches.at(-1);
+      if (previous?.entry.campus !== entry.campus) matches.push(match);
+      else if (match.cost < previous.cost) matches[matches.length - 1] = match;
     }
   }
-  return [...best.values()].filter((match) => match.cost <= lowestCost + COST_WINDOW);
+  return matches.filter((match) => match.cost <= maxCost);
 }

@@ -5,7 +5,7 @@ import type { CampusIndex } from "./campusIndex";
 import type { IndexedCampus } from "./entries";
 import { firstInOrder } from "./firstInOrder";
 import { matchCampuses } from "./matchCampuses";
-import type { EntryMatch } from "./matchWords";
+import type { EntryMatch } from "./matchEntry";
 import { sizeOf, without } from "./wordSets";
 
 export interface RankedCampus {
@@ -25,7 +25,7 @@ export function campusOrder(counts: OutfitCounts): (a: RankedCampus, b: RankedCa
     (a.match?.cost ?? 0) - (b.match?.cost ?? 0) ||
     (a.km ?? 0) - (b.km ?? 0) ||
     outfits(b) - outfits(a) ||
-    b.campus.aliases.length - a.campus.aliases.length ||
+    b.campus.prominence - a.campus.prominence ||
     wordsLeft(a) - wordsLeft(b) ||
     a.campus.name.length - b.campus.name.length ||
     (a.campus.id < b.campus.id ? -1 : 1);

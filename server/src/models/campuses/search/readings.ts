@@ -23,10 +23,11 @@ function joinLetters(words: string[]): string[] {
     .split(" ");
 }
 
-/** "new south wales" is indexed as "nsw". */
-function shortenStates(words: string[]): string[] {
-  const text = ` ${words.join(" ")} `;
-  return plainWords(STATE_NAMES.reduce((soFar, { name, code }) => soFar.replace(name, code), text));
+/** A place has its state's code, and a name spells it out: "uni of nsw", "kew victoria". */
+function rewriteStates(words: string[], from: "name" | "code", to: "name" | "code"): string[] {
+  let text = ` ${words.join(" ")} `;
+  for (const state of STATE_NAMES) text = text.replace(state[from], state[to]);
+  return plainWords(text);
 }
 
 /** "north lakes" may be Northlakes. */
@@ -67,7 +68,8 @@ export function readingsOf(index: CampusIndex, query: string): string[][] {
   const readings = [
     typed,
     joinLetters(typed),
-    shortenStates(typed),
+    rewriteStates(typed, "name", "code"),
+    rewriteStates(typed, "code", "name"),
     typed.flatMap((word) => splitRunOn(index, word)).slice(0, MAX_WORDS),
     ...joinPairs(index, typed),
   ];

@@ -15,7 +15,7 @@ export function firstOf(set: WordSet): WordSet {
 
 /** Every position from the set's first word to its last. */
 export function spanOf(set: WordSet): WordSet {
-  return set === 0 ? 0 : 2 ** (32 - Math.clz32(set)) - firstOf(set);
+  return set === 0 ? 0 : (1 << (32 - Math.clz32(set))) - firstOf(set);
 }
 
 export function sizeOf(set: WordSet): number {

@@ -1,0 +1,80 @@
+import { GENERIC_WORDS } from "../names";
+import type { CampusIndex } from "./campusIndex";
+import { costOfFit } from "./costOfFit";
+import { COSTS } from "./costs";
+import type { Entry } from "./entries";
+import { lookUpWord, type Hit, type WordHits } from "./lookUpWord";
+import { firstOf, without, type WordSet } from "./wordSets";
+
+export interface EntryMatch {
+  entry: Entry;
+  covered: WordSet;
+  cost: number;
+}
+
+interface TypedWord {
+  hits: WordHits;
+  /** Its share of what the query is about. */
+  weight: number;
+  costIfAbsent: number;
+}
+
+/** One way to read a query, looked up and ready to hold against each entry. */
+export interface Reading {
+  words: TypedWord[];
+  weight: number;
+  cost: number;
+}
+
+export function toReading(index: CampusIndex, texts: string[], cost: number): Reading {
+  const allGeneric = texts.every((text) => GENERIC_WORDS.has(text));
+  const words = texts.map((text) => {
+    const optional = GENERIC_WORDS.has(text) && !allGeneric;
+    return {
+      hits: lookUpWord(index, text),
+      weight: optional ? 0 : text.length,
+      costIfAbsent: optional ? COSTS.absentGenericWord : COSTS.absentWord,
+    };
+  });
+  return { words, cost, weight: words.reduce((sum, word) => sum + word.weight, 0) };
+}
+
+/** The cheapest hit on a word that no earlier typed word has taken; on a tie, the earliest. */
+function bestHit(first: Hit | undefined, taken: WordSet): Hit | undefined {
+  let best: Hit | undefined;
+  for (let hit = first; hit; hit = hit.next) {
+    if (without(hit.covers, taken) === 0) continue;
+    if (!best || (hit.cost - best.cost || hit.covers - best.covers) < 0) best = hit;
+  }
+  return best;
+}
+
+/** No match if over half of the query, by weight, is absent, or if it costs more than `maxCost`. */
+export function matchEntry(
+  entry: Entry,
+  reading: Reading,
+  maxCost: number,
+): EntryMatch | undefined {
+  let covered = 0;
+  let cost = reading.cost;
+  let absentWeight = 0;
+  let lastInTitle = 0;
+  let outOfOrder = false;
+
+  for (const word of reading.words) {
+    const hit = bestHit(word.hits[entry.number], covered);
+    cost += hit ? hit.cost : word.costIfAbsent;
+    absentWeight += hit ? 0 : word.weight;
+    if (cost > maxCost || absentWeight > reading.weight / 2) return undefined;
+    if (!hit) continue;
+
+    const inTitle = firstOf(without(hit.covers, covered) & entry.title);
+    covered |= hit.covers;
+    outOfOrder ||= inTitle !== 0 && inTitle < lastInTitle;
+    lastInTitle = inTitle || lastInTitle;
+  }
+
+  cost += costOfFit(entry, covered) + (outOfOrder ? COSTS.outOfOrder : 0);
+  const exact = cost === reading.cost && without(entry.title, covered) === 0;
+  return { entry, covered, cost: exact ? cost : cost + COSTS.inexact };
+}
