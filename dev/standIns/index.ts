@@ -12,7 +12,7 @@ import { printedMailer, printedPush } from "./printed";
 export async function standIns(settings: Settings, db: Database): Promise<Services> {
   return {
     clock: systemClock,
-    payments: new FakeGateway(),
+    payments: new FakeGateway(settings.DATABASE_URL, systemClock),
     faces: new FakeFaceMatcher(),
     push: printedPush(createSocketPushSender(db)),
     issuerKeys: createIssuerKeys(),

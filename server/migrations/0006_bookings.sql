@@ -74,6 +74,7 @@ create table bookings (
   code_misses integer not null default 0,
   -- An earlier borrower still had the outfit when this rental started.
   item_was_out boolean not null default false,
+  accepted_at timestamptz,
   handed_over_at timestamptz,
   return_claimed_at timestamptz,
   returned_at timestamptz,

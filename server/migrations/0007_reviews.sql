@@ -13,4 +13,3 @@ create table reviews (
   unique (booking_id, author_id)
 );
 create index on reviews (target_id, created_at desc, id desc);
-create index on reviews (created_at) where revealed_at is null;

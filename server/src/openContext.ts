@@ -18,7 +18,8 @@ export async function openContext(
   return { db, broadcasts, campusDirectory, settings, logger, ...(await createServices(db)) };
 }
 
-export async function closeContext({ db, broadcasts }: Context): Promise<void> {
+export async function closeContext({ db, broadcasts, payments }: Context): Promise<void> {
   await broadcasts.close();
+  await payments.close?.();
   await db.destroy();
 }

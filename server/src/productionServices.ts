@@ -5,11 +5,13 @@ import { systemClock } from "./services/clock";
 import { createIssuerKeys } from "./services/issuers/issuerKeys";
 import { createSmtpMailer } from "./services/mail/smtpMailer";
 import { createFolderStorage } from "./services/photoStorage/folderStorage";
+import { loadPaymentGateway } from "./services/payments/loadPaymentGateway";
 import { loadPushSender } from "./services/push/loadPushSender";
 import { settingsSchema } from "./settings";
 
 /** The settings that only the real services need. */
 export const productionSettingsSchema = settingsSchema.extend({
+  PAYMENT_ADAPTER: z.string().optional(),
   PUSH_ADAPTER: z.string().optional(),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -24,7 +26,7 @@ export async function productionServices(
 ): Promise<Services> {
   return {
     clock: systemClock,
-    payments: { holdDays: 7 },
+    payments: await loadPaymentGateway(settings.PAYMENT_ADAPTER),
     faces: { compare: () => Promise.reject(new Error("No face matcher is set up")) },
     push: await loadPushSender(db, settings.PUSH_ADAPTER),
     issuerKeys: createIssuerKeys(),

@@ -24,6 +24,8 @@ export const settingsSchema = databaseSettingsSchema.extend({
   SIGN_INS_PER_HOUR_BY_ADDRESS: wholeNumber.min(1).default(5000),
   OIDC_PROVIDERS: providersSetting,
   PASSWORD_COST: wholeNumber.min(4).max(15).default(12),
+  // Checkout makes two calls in a row, and the app gives up at 15 s.
+  PAYMENT_TIMEOUT_MS: wholeNumber.min(1).max(7000).default(5000),
   CURRENCY: z.string().toUpperCase().length(3).default(DEFAULT_MARKET.currency),
   PHONE_REGION: z.string().toUpperCase().length(2).default(DEFAULT_MARKET.phoneRegion),
   MINIMUM_AGE: wholeNumber.default(DEFAULT_MARKET.minimumAge),

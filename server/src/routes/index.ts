@@ -1,11 +1,14 @@
 import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
+import { bookingRoutes } from "./bookings";
 import { campusRoutes } from "./campuses";
 import { deploymentRoutes } from "./deployment";
+import { earningsRoutes } from "./earnings";
 import { messageRoutes } from "./messages";
 import { itemRoutes } from "./items";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
+import { reviewRoutes } from "./reviews";
 import type { Route } from "./route";
 import { safetyRoutes } from "./safety";
 import { savedRoutes } from "./saved";
@@ -26,4 +29,7 @@ export const routes: Route[] = [
   ...messageRoutes,
   ...storeRoutes,
   ...itemRoutes,
+  ...bookingRoutes,
+  ...reviewRoutes,
+  ...earningsRoutes,
 ];

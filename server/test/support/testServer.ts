@@ -34,7 +34,7 @@ export async function startServer(environment, services = {}) {
   const clock = services.clock ?? new FakeClock();
   const context = await openContext(settings, logger, () => ({
     clock,
-    payments: new FakeGateway(),
+    payments: new FakeGateway(settings.DATABASE_URL, clock),
     faces: new FakeFaceMatcher(),
     push: new FakePushSender(),
     issuerKeys: createIssuerKeys(),
@@ -75,7 +75,7 @@ export async function startServer(environment, services = {}) {
 async function emptyTables(db) {
   const { rows } = await sql`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname = 'public' and tablename <> 'migrations'`.execute(db);
+    where schemaname in ('public', 'fake_gateway') and tablename <> 'migrations'`.execute(db);
   await sql`truncate ${sql.raw(rows.map((row) => row.name).join())}`.execute(db);
   await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
     db,

@@ -1,0 +1,60 @@
+import type { BookingState } from "@outlend/shared/rules/bookingStates";
+import type { Context } from "../../context";
+import { inTransaction } from "../../db/transaction";
+import { Refusal } from "../../refusal";
+import { hasParty, roleIn } from "./bookingRow";
+import { forEachOpenBooking } from "./forEachOpenBooking";
+import { saveBooking } from "./saveBooking";
+import { takeStep } from "./takeStep";
+
+const BLOCKING_STATES: BookingState[] = ["accepted", "handed_over", "late", "disputed"];
+
+const whyNotYet = (itemTitle: string): string =>
+  `Your booking for ${itemTitle} is still under way. Once it's over, you can delete your account.`;
+
+/** A booking that has to end before this account can be deleted, if there is one. */
+export async function deletionBlocker(
+  { db }: Context,
+  userId: string,
+): Promise<{ bookingId: string; message: string } | null> {
+  const booking = await db
+    .selectFrom("bookings")
+    .select(["id", "itemTitle"])
+    .where(hasParty(userId))
+    .where("state", "in", BLOCKING_STATES)
+    .orderBy("dueAt")
+    .executeTakeFirst();
+  return booking ? { bookingId: booking.id, message: whyNotYet(booking.itemTitle) } : null;
+}
+
+/**
+ * Call it before anonymising the account. It refuses while a booking is under way, and otherwise
+ * cancels open requests. A returned booking runs its course, and is still paid out.
+ */
+export function closeBookingsOfDeleted(context: Context, userId: string): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    const { payoutAccountId } = await tx.db
+      .selectFrom("users")
+      .select("payoutAccountId")
+      .where("id", "=", userId)
+      .executeTakeFirstOrThrow();
+
+    await forEachOpenBooking(tx, [userId], async (_tx, booking) => {
+      const role = roleIn(booking, userId);
+      if (BLOCKING_STATES.includes(booking.state)) {
+        throw new Refusal("conflict", whyNotYet(booking.itemTitle));
+      } else if (booking.state === "requested") {
+        const note = `The ${role} deleted their account.`;
+        await takeStep(tx, booking, { step: "cancel", actor: "outlend", note });
+      } else if (role === "lister") {
+        await saveBooking(tx, booking, { partingPayoutAccountId: payoutAccountId });
+      }
+    });
+
+    await tx.db
+      .updateTable("users")
+      .set({ payoutAccountId: null, payoutAccountLast4: null })
+      .where("id", "=", userId)
+      .execute();
+  });
+}

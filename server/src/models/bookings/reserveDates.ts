@@ -1,0 +1,41 @@
+import type { DateRange } from "@outlend/shared/rules/dates";
+import { sql, type Expression } from "kysely";
+import type { Context } from "../../context";
+import { Refusal } from "../../refusal";
+import type { BookingRow } from "./bookingRow";
+
+/** A condition on a row with a start and an end date. */
+export function overlaps({ startDate, endDate }: DateRange): Expression<boolean> {
+  return sql<boolean>`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`;
+}
+
+const datesTaken = (): Refusal =>
+  new Refusal("dates_taken", "Some of those days are already taken.");
+
+export async function requireFreeDates(
+  { db }: Context,
+  itemId: string,
+  range: DateRange,
+): Promise<void> {
+  const block = await db
+    .selectFrom("blocks")
+    .select("id")
+    .where("itemId", "=", itemId)
+    .where(overlaps(range))
+    .executeTakeFirst();
+  if (block) throw datesTaken();
+}
+
+export async function reserveDates({ db }: Context, booking: BookingRow): Promise<void> {
+  const { id: bookingId, itemId, startDate, endDate } = booking;
+  await db
+    .insertInto("blocks")
+    .values({ bookingId, itemId, startDate, endDate, reason: "booking" })
+    .onConflict((conflict) => conflict.constraint("blocks_never_overlap").doNothing())
+    .returning("id")
+    .executeTakeFirstOrThrow(datesTaken);
+}
+
+export async function freeDates({ db }: Context, booking: BookingRow): Promise<void> {
+  await db.deleteFrom("blocks").where("bookingId", "=", booking.id).execute();
+}

@@ -1,0 +1,39 @@
+import { isFinished } from "@outlend/shared/rules/bookingStates";
+import type { Context } from "../../context";
+import { withLockedBooking, type BookingRow } from "../bookings/bookingRow";
+import { earningsByBooking } from "../earnings/earningsByBooking";
+import { owedToLister } from "./ledger";
+import { orderTransfer, pendingTransfers } from "./orderTransfer";
+
+/** Pays the lister once the booking is finished and its other money has stopped moving. */
+export async function payOutIfDue(tx: Context, booking: BookingRow): Promise<void> {
+  const bookingId = booking.id;
+  if (!isFinished(booking.state) || (await pendingTransfers(tx, bookingId)).length > 0) return;
+  const amountMinor = await owedToLister(tx, bookingId);
+  if (amountMinor === 0) return;
+
+  const earnedAt = booking.earnedAt ?? tx.clock.now();
+  await tx.db.updateTable("bookings").set({ earnedAt }).where("id", "=", bookingId).execute();
+
+  // The lock waits for an account that is being added right now.
+  const lister = await tx.db
+    .selectFrom("users")
+    .select("payoutAccountId")
+    .where("id", "=", booking.listerId)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  const payoutAccountId = lister.payoutAccountId ?? booking.partingPayoutAccountId;
+  if (payoutAccountId) {
+    await orderTransfer(tx, { bookingId, kind: "payout", amountMinor, payoutAccountId });
+  }
+}
+
+/** Pays everything that was waiting for this lister's payout account. */
+export async function payOutLister(context: Context, listerId: string): Promise<void> {
+  const waiting = await context.db
+    .selectFrom(earningsByBooking(listerId).as("earnings"))
+    .select("bookingId")
+    .where("status", "=", "ready")
+    .execute();
+  for (const { bookingId } of waiting) await withLockedBooking(context, bookingId, payOutIfDue);
+}

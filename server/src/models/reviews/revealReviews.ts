@@ -1,0 +1,29 @@
+import type { Context } from "../../context";
+import { roleIn, type BookingRow } from "../bookings/bookingRow";
+import { saveBooking } from "../bookings/saveBooking";
+import { tell } from "../bookings/tell";
+import { rowJob } from "../payments/jobs";
+import { refreshRating } from "./refreshRating";
+
+export const revealReviewsJob = rowJob("reveal_reviews");
+
+/** Shows a locked booking's waiting reviews, and counts them in the ratings. */
+export async function revealReviews(tx: Context, booking: BookingRow): Promise<void> {
+  const revealed = await tx.db
+    .updateTable("reviews")
+    .set({ revealedAt: tx.clock.now() })
+    .where("bookingId", "=", booking.id)
+    .where("revealedAt", "is", null)
+    .returning("targetId")
+    .execute();
+  if (revealed.length === 0) return;
+
+  for (const targetId of revealed.map((review) => review.targetId).sort()) {
+    await refreshRating(tx, targetId);
+    await tell(tx, booking, [roleIn(booking, targetId)], {
+      title: "You have a new review",
+      body: `See what they said about the booking for ${booking.itemTitle}.`,
+    });
+  }
+  await saveBooking(tx, booking, {});
+}
