@@ -41,3 +41,33 @@ test("someone can join on their 13th birthday", async () => {
 
   expect(body.user.under18).toBe(true);
 });
+
+test.each(["Mia 0412 345 678", "mia@example.com", "Mia www.miasclothes.com"])(
+  "the contact details in the name %p are refused",
+  async (displayName) => {
+    const { body } = await signUp({ displayName }).expect(400);
+
+    expect(body.error.fields.displayName).toMatch(/contact details/);
+  },
+);
+
+test.each(["Zoë O'Brien-Smith", "李明", "J.R. St. John"])(
+  "the name %p is kept as written",
+  async (displayName) => {
+    const { body } = await signUp({ displayName }).expect(201);
+
+    expect(body.user.displayName).toBe(displayName);
+  },
+);
+
+test("nobody joins without accepting the terms", async () => {
+  const { body } = await signUp({ acceptedTerms: false }).expect(400);
+
+  expect(body.error.fields.acceptedTerms).toMatch(/Accept the terms/);
+});
+
+test("a password longer than bcrypt reads is refused, not cut short", async () => {
+  const { body } = await signUp({ password: "é".repeat(37) }).expect(400);
+
+  expect(body.error.fields.password).toMatch(/too long/);
+});

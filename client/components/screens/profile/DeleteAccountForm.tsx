@@ -15,7 +15,7 @@ import { useDeleteAccount } from "@/hooks/auth/useDeleteAccount";
 import { askToConfirm } from "@/stores/confirmation";
 
 export function DeleteAccountForm(): ReactNode {
-  const { hasPassword } = useAccount();
+  const { hasPassword, payoutAccountId } = useAccount();
   const deletion = useDeleteAccount();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(accountEndpoints.delete.body),
@@ -48,7 +48,11 @@ export function DeleteAccountForm(): ReactNode {
       <Notice
         tone="warning"
         title="This can't be undone"
-        message="If you have earnings on the way, wait until they're paid out."
+        message={
+          payoutAccountId
+            ? "Earnings from a returned outfit are still paid out."
+            : "If you have earnings waiting, add a payout account first, or you'll lose them."
+        }
       />
       {hasPassword && (
         <PasswordField

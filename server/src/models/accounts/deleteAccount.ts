@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import type { Context } from "../../context";
+import { inTransaction } from "../../db/transaction";
+import { notFound } from "../../refusal";
+import { endSignInsOf } from "../auth/signIns";
+import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
+import { eraseListingsOf } from "../items/eraseListingsOf";
+import { erasePhotos } from "../photos/erasePhotos";
+import { eraseSavedOf } from "../saved/eraseSavedOf";
+
+/**
+ * Refuses, with the reason, while a booking is under way. The user's row stays, emptied, because
+ * their messages and past bookings are kept.
+ */
+export function deleteAccount(context: Context, userId: string): Promise<void> {
+  return inTransaction(context, async (tx) => {
+    await tx.db
+      .selectFrom("users")
+      .select("id")
+      .where("id", "=", userId)
+      .where("deletedAt", "is", null)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => notFound("account"));
+
+    await closeBookingsOfDeleted(tx, userId);
+    await eraseListingsOf(tx, userId);
+    await eraseSavedOf(tx, userId);
+    await eraseVerificationsOf(tx, userId);
+    for (const table of ["socialIdentities", "passwordResets", "notifications"] as const) {
+      await tx.db.deleteFrom(table).where("userId", "=", userId).execute();
+    }
+    await anonymise(tx, userId);
+    await endSignInsOf(tx, userId);
+  });
+}
+
+async function eraseVerificationsOf(tx: Context, userId: string): Promise<void> {
+  await tx.db.deleteFrom("verifications").where("userId", "=", userId).execute();
+  const photos = await tx.db
+    .selectFrom("photos")
+    .select("id")
+    .where("ownerId", "=", userId)
+    .where("kind", "=", "identity")
+    .execute();
+  await erasePhotos(
+    tx,
+    photos.map((photo) => photo.id),
+  );
+}
+
+async function anonymise({ db, clock }: Context, userId: string): Promise<void> {
+  await db
+    .updateTable("users")
+    .set({
+      authUid: randomUUID(),
+      // Unique, and not an address, so that nobody can sign in with it or be mailed at it.
+      email: `deleted-${userId}`,
+      passwordHash: null,
+      displayName: "Deleted account",
+      dob: "1900-01-01",
+      campusId: null,
+      verification: "none",
+      mutedTopics: [],
+      deletedAt: clock.now(),
+    })
+    .where("id", "=", userId)
+    .execute();
+}
