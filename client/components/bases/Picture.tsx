@@ -14,9 +14,9 @@ interface Props extends Pick<ImageProps, "alt" | "blurRadius" | "contentFit"> {
 export function Picture({ url, className, alt = "", ...props }: Props): ReactNode {
   const { apiUrl } = useServices();
   // A private link's pass changes each time, so the cache goes by the path alone.
-  const source = url.startsWith("/")
-    ? { uri: apiUrl + url, cacheKey: url.split("?")[0] }
-    : { uri: url };
+  // A public one keeps the usual key, which is the one that prefetching fills.
+  const cacheKey = url.includes("?") ? url.split("?")[0] : undefined;
+  const source = url.startsWith("/") ? { uri: apiUrl + url, cacheKey } : { uri: url };
   return (
     <View className={twMerge("overflow-hidden bg-line", className)}>
       <Image

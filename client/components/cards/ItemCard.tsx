@@ -1,28 +1,34 @@
 import type { ItemSummary } from "@outlend/shared/contracts/items";
 import { describeDistance } from "@outlend/shared/rules/distance";
 import { sizePhrase } from "@outlend/shared/rules/lists";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { Badge } from "@/components/bases/Badge";
 import { Card } from "@/components/bases/Card";
 import { Icon } from "@/components/bases/Icon";
 import { Picture } from "@/components/bases/Picture";
 import { Text } from "@/components/bases/Text";
 import { formatPrice } from "@/format/money";
 import { CAMPUS_ICONS } from "./campusIcons";
+import { SaveButton } from "./SaveButton";
 
-interface Props {
-  item: ItemSummary;
-  onPress(): void;
-  /** A control over the photo's top right corner. */
-  corner?: ReactNode;
-}
+/** Only a saved outfit can be unavailable: other lists leave those out. */
+export type GridItem = ItemSummary & { available?: boolean };
 
-export function ItemCard({ item, onPress, corner }: Props): ReactNode {
+export function ItemCard({ item }: { item: GridItem }): ReactNode {
   return (
     <Card className="grow gap-0 p-0">
-      <Pressable role="button" onPress={onPress} className="grow active:opacity-70">
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/item/${item.id}`)}
+        className="grow active:opacity-70"
+      >
         <View>
           <Picture url={item.coverUrl} className="aspect-[3/4]" />
+          {item.available === false && (
+            <Badge tone="warning" label="Paused" className="absolute left-2 top-2.5" />
+          )}
           {item.distanceKm !== null && (
             <View className="absolute bottom-2 left-2 rounded-full bg-surface px-2 py-0.5">
               <Text className="font-medium text-xs">{describeDistance(item.distanceKm)}</Text>
@@ -48,7 +54,9 @@ export function ItemCard({ item, onPress, corner }: Props): ReactNode {
           </View>
         </View>
       </Pressable>
-      <View className="absolute right-0.5 top-0.5">{corner}</View>
+      <View className="absolute right-0.5 top-0.5">
+        <SaveButton item={item} />
+      </View>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { accountAnswers } from "./accounts";
 import { campusAnswers } from "./campuses";
 import { notificationAnswers } from "./notifications";
 import { messageAnswers } from "./messages";
+import { searchAnswers } from "./search";
 import { storeAnswers } from "./stores";
 
 /** What the server says until a test says otherwise: pairs of an endpoint and its answer. */
@@ -10,5 +11,6 @@ export const usualAnswers = () => [
   ...campusAnswers(),
   ...notificationAnswers(),
   ...messageAnswers(),
+  ...searchAnswers(),
   ...storeAnswers(),
 ];

@@ -1,0 +1,38 @@
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { View } from "react-native";
+import type { PagedQuery } from "@/api/paging";
+import { PagedList } from "@/components/bases/PagedList";
+import { ItemCard, type GridItem } from "./ItemCard";
+import { ItemGridSkeleton } from "./ItemGridSkeleton";
+
+interface Props {
+  ref?: Ref<FlashListRef<GridItem>>;
+  query: PagedQuery<GridItem>;
+  empty: ReactElement;
+  /** Scrolls away with the outfits. */
+  header?: ReactElement;
+}
+
+function renderCell({ item, index }: ListRenderItemInfo<GridItem>): ReactElement {
+  return (
+    <View className={index % 2 === 0 ? "grow pb-3 pr-1.5" : "grow pb-3 pl-1.5"}>
+      <ItemCard item={item} />
+    </View>
+  );
+}
+
+/** Outfits in two columns, for Browse, Saved and a store's page. */
+export function ItemGrid({ header, ...props }: Props): ReactNode {
+  return (
+    <PagedList
+      aria-label="Outfits"
+      numColumns={2}
+      renderItem={renderCell}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={header}
+      skeleton={<ItemGridSkeleton />}
+      {...props}
+    />
+  );
+}
