@@ -18,7 +18,8 @@ const WONT = anyOf("dont|do not|wont|cant|never|rather not|not comfortable|not a
 const TURNING_DOWN = new RegExp(
   `\\b${anyOf(
     "no (?:cash|pay ?id|paypal|bank transfers?)",
-    `${WONT} (?:take|accept|have|do|use|give out|share) (?!the |this |to |it |outlend)(?:my )?[a-z]+`,
+    `${WONT} (?:take|accept|have|do|use|bring|need|give out|share) (?!the |this |to |it |outlend)(?:my )?[a-z]+`,
+    `${WONT} (?:need|have) to (?:pay (?:me|anything)|bring (?:any )?[a-z]+)`,
     `${WONT} (?:pay|go|chat|talk)(?:t?ing)? (?:outside|off)`,
   )}(?: or [a-z]+)?(?=$|[ ,!]|\\.(?: |$))`,
   "g",

@@ -16,14 +16,14 @@ const DWELLING = anyOf(
 
 const HOME = phrases(
   `${WHOSE} (?:own |new |family |college |share |hotel )?${DWELLING}`,
-  `(?:at|to|from|outside|my|your|ur) ${RELATIVE}s(?=$|[,.!?]| (?:in|on|at|after)\\b)`,
-  "(?<!\\w )(?:mine|yours|urs)|(?:at|to|from|by|past|outside|round|near|of|or) (?:mine|yours|urs)",
+  `(?:^|(?:at|to|from|outside|my|your|ur) )${RELATIVE}s(?=$|[,.!?]| (?:in|on|at|after)\\b)`,
+  "(?<!\\w )(?:mine|yours|urs|ours)|(?:at|to|from|by|past|outside|round|near|of|or) (?:mine|yours|urs|ours)",
   "home(?! ?(?:room|ec|economics|ground|co|hub|centre)\\b)",
   "(?!customs|campus|arts|sports)[a-z]{2,20}s house",
-  "where (?:i|we|you|u) live|pick (?:you|u|me) up|come to (?:me|you|u)|(?:hotel|motel) room",
+  "where(?:ver)? (?:i|we|you|u) live|pick (?:you|u|me) up|(?:come|drive) to (?:me|you|u)|(?:hotel|motel) room",
   "come (?:over|round|around)(?! to the)",
   "bedroom|dorm|driveway|doorstep|doorbell|porch|letter ?box|mail ?box|back ?yard|buzzer",
-  "share ?house|granny flat|town ?house|apartments?|(?:the|a) house|house (?:with|number|\\d+)",
+  "share ?house|granny flat|town ?house|apartments?|(?:the|a|big|white|blue|red|grey|green|yellow|brick|corner) house|house (?:with|number|\\d+)",
   "(?:unit|apt|flat|villa|u)\\.? ?(?:no\\.? ?|#)?[a-z]?\\d{1,4}[a-z]?",
 );
 /** "Zoe's place" needs its apostrophe, or Collins Place would be a home. */

@@ -26,7 +26,7 @@ const LINK_IN_WORDS = phrases("www", "https?", "(?:my|our) (?:own )?(?:web ?)?si
 function undisguised(text: string): string {
   return text
     .replace(/\b(?:(?:polka|swiss)[ -]dot|co-? ?ord|net-a-porter)/g, "x")
-    .replace(/ ?[([{<*] ?(?:dot|d0t|\.) ?[)\]}>*] ?|[ _-](?:dot|d0t)[ _-]/g, ".")
+    .replace(/ ?[([{<*] ?(?:dot|d0t|\.) ?[)\]}>*] ?|[ _-](?:dot|d0t)[ _-]|。/g, ".")
     .replace(/ ?[([{<*] ?(?:at|@) ?[)\]}>*] ?/g, "@")
     .replace(/(?: ?[.,] ?| ?dot)c ?[o0] ?m\b/g, ".com")
     .replace(/ com au\b/g, ".com.au")

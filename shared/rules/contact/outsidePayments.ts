@@ -6,7 +6,7 @@ const PAY = anyOf(
   "pay|paying|paid|payment|transfer|settle|sort (?:out )?(?:the )?(?:money|payment)",
 );
 const MONEY = anyOf(
-  "(?:the )?(?:money(?! back)|\\$+(?![\\d$]))",
+  "(?:the )?(?:money(?! back)|notes(?= *$)|\\$+(?![\\d$]))",
   "\\$\\d{1,4}\\b(?! off)",
   "\\d{1,4} ?(?:\\$|bucks|dollars|on the day)",
 );
@@ -18,17 +18,14 @@ const BY_ANOTHER_SERVICE = phrases(
   "(?:bank|direct|wire)[ -](?:transfer|deposit|trans|xfer|deets|details)",
   "(?:acc|acct|account) (?:number|no|num|details|deets)",
   "(?:your|ur) card (?:number|details|deets)",
-  `(?:transfer|send|put|pay|chuck)${skipWords(4)}(?:to|into|in) (?:my|your|ur) (?:\\w{1,20} )?(?:bank|acc|acct|account)`,
+  `(?:transfer|send|sent|put|pay|chuck)${skipWords(4)}(?:to|into|in) (?:my|your|ur) (?:\\w{1,20} )?(?:bank|acc|acct|account)`,
   "(?:transfer|wire|xfer) (?:me|you|u|ya|is fine|is ok|instead|the (?:money|deposit|bond|rest))",
-  "(?:just|ill|by|via|do an?|or|(?:i|you|u) (?:can|could)|(?:can|could) (?:i|you|u)) transfer(?! (?:at|the booking))",
-  `(?:pay|send|buy|get me|take|accept)${skipWords(4)}(?:gift ?cards?|vouchers?)`,
+  `(?:pay|send|buy|get me|take|accept)${skipWords(4)}(?:(?:gift|itunes|steam|prepaid) ?cards?|vouchers?|prezzee)`,
 );
 
 const IN_CASH = phrases(
-  `(?:pay|paying|paid|bring|give|take|accept|prefer|do|just|for|in|with|only|rather|have|got|want|if)${skipWords(3)}(?<!(?:extra|of|on|save|some|spare|no|enough) )ca[s$5]h`,
-  "\\d{1,4}(?: ?\\$| bucks| dollars)? cash",
-  "cash (?:only|in hand|on|at|when|instead|is|ok|okay|alright|all good|fine|works|preferred|accepted|welcome|price|deal|discount|payments?|upfront|pls|please|or|would|if)",
-  "cash ?\\?",
+  // Unless it only means money: "a bit of cash", "need the cash".
+  "(?<!(?:extra|of|on|low|save|saving|make|making|earn|need|need the|some|spare|much|enough|quick|easy|strapped for) )ca[s$5]h(?![ -](?:out|strapped|flow|register))",
   `(?:give|hand|bring|send|transfer|slip)(?: me| you| u| ya| the)? ${MONEY}`,
 );
 
@@ -38,12 +35,29 @@ const AROUND_OUTLEND = phrases(
   `(?:${PAY}|it|this|go|chat|talk|deal|cheaper|less|me|you|u) off(?: of)? ${OUTLEND}`,
   "off[ -](?:app|platform(?! \\d)|the books|the record)",
   `(?:dont|do not|no need to|(?:lets|we|rather) not|instead of|without|rather than)(?: even)?(?: (?:need|have|want) to| wanna| bother)? (?:book|pay|go|do|request|us)(?:e|ing)?(?: it| this)? (?:(?:${THROUGH} )?${OUTLEND}|${THROUGH} here)(?! (?:much|often|yet|until)\\b)`,
-  `(?:avoid|skip|dodge|save|saves|get around|bypass|lose|(?:way|so|we|of us)${skipWords(2)}(?:no|dont pay|pays))${skipWords(3)}${OUR_CHARGE}`,
+  `(?:avoid|skip|dodge|save|saves|get around|bypass|lose|why pay|(?:way|so|we|of us)${skipWords(2)}(?:no|dont pay|pays))${skipWords(3)}${OUR_CHARGE}(?! (?:to cancel|for cancel|if i cancel))`,
   `(?:app|outlend|they) (?:doesnt|dont|wont) (?:take|get) (?:a |their |its )?(?:cut|${OUR_CHARGE})`,
-  `(?:deal|do|sort|work|rent|hire|arrange|keep)${skipWords(3)}(?:privately|between us|ourselves)`,
+  `(?:deal|do|sort|work|rent|hire|book|arrange|keep)(?! (?:out )?(?:a |the )?(?:time|place|day))${skipWords(3)}(?:privately|between us|ourselves|direct(?:ly)?(?! ${THROUGH} ${OUTLEND}))`,
+  "(?:bother with|worry about|skip|forget|no need for) (?:the |a )?(?:checkout|booking|request)",
+  "(?:deal|book) (?:with|through|thru) me|(?:straight|direct|directly) to me|no app(?! payments)",
   "under the table|(?:private|side) deal",
 );
 
+/** At checkout people pay Outlend, so paying a person is suspect unless the app comes into it. */
+const PAYS_A_PERSON = phrases(
+  "(?<!(?:they|it|(?:how|when) do i|do i) )pay (?:me|you|u|ya)(?! back| for (?:the )?(?:dry|clean|damage|repair))",
+);
+const IN_OUTLEND = phrases(`${THROUGH} (?:${OUTLEND}|here)`, `${OUTLEND} pay`, "checkout");
+
+const TRANSFER = phrases("transfer(?! (?:at|to|onto|from|the booking|my booking|it to next))");
+const OTHER_TRANSFER = phrases(
+  "tan|make ?up|colou?r|dye|lipstick|foundation|glitter|train|bus|student",
+);
+
 export function asksToPayOutside(text: string): boolean {
-  return [BY_ANOTHER_SERVICE, IN_CASH, AROUND_OUTLEND].some((rule) => rule.test(text));
+  return (
+    [BY_ANOTHER_SERVICE, IN_CASH, AROUND_OUTLEND].some((rule) => rule.test(text)) ||
+    (PAYS_A_PERSON.test(text) && !IN_OUTLEND.test(text)) ||
+    (TRANSFER.test(text) && !OTHER_TRANSFER.test(text))
+  );
 }

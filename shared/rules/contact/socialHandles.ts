@@ -7,7 +7,7 @@ const CHAT_APP = anyOf(
 );
 /** These also come up innocently: "saw it on TikTok", "snap buttons", "no signal". */
 const APP = anyOf(
-  "[i1]n[s5$]t[a4@](?:gram)?|ig|(?:the )?gram|sn[a4@]p|sc|tik ?tok|face ?book|fb|messenger|signal",
+  "[i1]n[s5$]t[a4@](?:gram)?|ig|(?:the )?gram|sn[a4@]p|sc|tik ?tok|tt|face ?book|fb|messenger|signal",
   "twitter|depop|vsco|bereal|pinterest|reddit|socials|social media",
 );
 const REACH = anyOf(
@@ -26,14 +26,15 @@ const REMARK = anyOf(
 const NAME = `(?!${REMARK}\\b)[a-z]{4,30}`;
 const CLAUSE_START = "(?<=^|[^a-z\\d] |but |btw |or )";
 const CLAUSE_END =
-  "(?=$| ?[^a-z\\d ]| (?:or|so|tho|though|btw|instead|at all|by any|i|ill|its|we|if|for|x+|lol|pls)\\b)";
+  "(?=$| ?[^a-z\\d ]| (?:or|so|tho|though|btw|instead|at all|by any|i|ill|its|we|if|for|x+|lol|pls|right|yeah|too)\\b)";
 
 const GIVES_A_NAME = phrases(
   `${APP}(?: is| its|s)?[^a-z\\d]{1,6}${HANDLE}`,
   `${APP} ?(?::|=|@|-?>|→) ?@?[a-z_]{3,30}`,
   `${CLAUSE_START}(?!signal)${APP}(?: is|s)?[^a-z\\d]{1,6}${NAME}${CLAUSE_END}`,
-  `(?:${HANDLE}|(?:im|i am|its|same|under) (?!everywhere|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
+  `(?:${HANDLE}|(?:^|(?:im|i am|its|same|under) )(?!every|some|people|girls|seen|found|spotted|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
   `(?:add|follow|dm|find|search|hmu)(?: me| us)?[,:]?${skipWords(2)}${HANDLE}`,
+  `(?:im @|at me|user|id|app|acc|account|page)(?: is)?[,:]? ${HANDLE}`,
   "[a-z]{2,30}_{1,2}[a-z]{1,30}",
 );
 
@@ -41,17 +42,17 @@ const INVITES = phrases(
   CHAT_APP,
   `${REACH}${skipWords(5)}(?:on|via|to|onto|over|through|thru) ${APP}(?! (?:it|a|some|up|shut)\\b)`,
   `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) ${APP}s?(?! ${REMARK}\\b)`,
-  `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? )?${APP}(?: account| acc)?${CLAUSE_END}`,
+  `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? |any )?${APP}(?: account| acc)?${CLAUSE_END}`,
   `(?:${CLAUSE_START}|got |got an? )${APP}(?: or ${APP})? ?\\?`,
   `(?:drop|whats|gimme|swap|exchange) (?:the )?${APP}s?${CLAUSE_END}`,
   `${APP} (?:me|dms?|handle|name|id|user(?:name)?|is (?:easier|better|faster|quicker)|instead)`,
-  `(?:add|follow) me(?: back)?(?=$| ?[^a-z\\d ])|amos|hmos`,
+  `(?:add|follow) me(?: back)?(?=$| on\\b| ?[^a-z\\d ])|amos|hmos`,
   "(?:my|your|ur) (?:handle|user ?name|user|@|(?:rental|hire) page)",
   "link ?tree|link in (?:my )?bio",
 );
 
 const LEAVES_THE_APP = phrases(
-  `(?:chat|talk|convo|conversation|message|msg|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|off (?:of )?(?:here|this)|somewhere (?:more )?private)`,
+  `(?:chat|talk|convo|conversation|message|msg|contact|reach|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|(?:off|outside) (?:of )?(?:here|this)|somewhere (?:more )?private)`,
   "(?:another|a different|some other|any other) (?:apps?|platform(?= to (?:chat|talk)))",
 );
 
