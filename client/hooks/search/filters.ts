@@ -89,3 +89,9 @@ export function filtersOfSaved({ filters, campuses }: SavedSearch): Filters {
   const dates = startDate ? { startDate, endDate: to ?? startDate } : null;
   return { ...NO_FILTERS, ...alike, campuses, dates };
 }
+
+/** Whether anything but distance narrows the search. */
+export function isNarrowed(filters: Filters): boolean {
+  const { radiusKm, ...others } = toQuery(filters);
+  return Object.values(others).some((value) => value !== undefined);
+}

@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/components/screens/app/UnknownLinkScreen";
+export { BrowseScreen as default } from "@/components/screens/browse/BrowseScreen";

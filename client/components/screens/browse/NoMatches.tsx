@@ -1,0 +1,99 @@
+import type { RemovableFilter } from "@outlend/shared/contracts/search";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Button } from "@/components/bases/Button";
+import { NextStep } from "@/components/bases/NextStep";
+import { Skeleton } from "@/components/bases/Skeleton";
+import { formatCount } from "@/format/counts";
+import { describeFilter } from "@/format/filters";
+import { useMarket } from "@/hooks/app/useMarket";
+import { useSavedMatch } from "@/hooks/saved/useSavedMatch";
+import { useSaveSearch } from "@/hooks/saved/useSaveSearch";
+import { cleared, isNarrowed, OPENING_FILTERS } from "@/hooks/search/filters";
+import { useAlternatives } from "@/hooks/search/useAlternatives";
+import type { Search } from "@/hooks/search/useSearch";
+import { changeFilters } from "@/stores/search";
+
+interface Props {
+  search: Search;
+}
+
+function RemoveFilterButton({
+  search,
+  filter,
+  count,
+}: Props & { filter: RemovableFilter; count: number }): ReactNode {
+  const { currency } = useMarket();
+  const name = filter === "campusId" ? "campuses" : filter;
+  const action =
+    name === "radiusKm"
+      ? "Look everywhere"
+      : `Remove ${describeFilter(name, search.filters, currency).join(", ")}`;
+  return (
+    <Button
+      variant="secondary"
+      label={`${action} · ${formatCount(count, "outfit")}`}
+      onPress={() => changeFilters(cleared(name))}
+    />
+  );
+}
+
+function WaysOut({ search }: Props): ReactNode {
+  const { data, isLoading } = useAlternatives(search);
+  if (isLoading) return <Skeleton className="h-12" />;
+
+  const { widerRadius, withoutFilter } = data ?? {};
+  if (!widerRadius && !withoutFilter) {
+    return isNarrowed(search.filters) ? (
+      <Button label="Start again" onPress={() => changeFilters(OPENING_FILTERS)} />
+    ) : (
+      <Button label="List one of yours" onPress={() => router.navigate("/my-store")} />
+    );
+  }
+  return (
+    <>
+      {widerRadius && (
+        <Button
+          label={`Widen to ${widerRadius.radiusKm} km · ${formatCount(widerRadius.count, "outfit")}`}
+          onPress={() => changeFilters({ radiusKm: widerRadius.radiusKm })}
+        />
+      )}
+      {withoutFilter && <RemoveFilterButton search={search} {...withoutFilter} />}
+    </>
+  );
+}
+
+export function NoMatches({ search }: Props): ReactNode {
+  const saved = useSavedMatch(search);
+  const save = useSaveSearch();
+
+  if (!isNarrowed(search.filters)) {
+    return (
+      <NextStep
+        icon="shirt-outline"
+        title="No outfits here yet"
+        message="Nobody around here has listed one so far."
+      >
+        <WaysOut search={search} />
+      </NextStep>
+    );
+  }
+  return (
+    <NextStep
+      icon="search-outline"
+      title="Nothing quite like that"
+      message="Loosen your search to see more."
+    >
+      <WaysOut search={search} />
+      {!saved && (
+        <Button
+          variant="link"
+          icon="notifications-outline"
+          label="Tell me when one is listed"
+          busy={save.isPending}
+          onPress={() => save.mutate(search)}
+        />
+      )}
+    </NextStep>
+  );
+}

@@ -1,0 +1,30 @@
+import { MAX_QUERY_LENGTH } from "@outlend/shared/contracts/search";
+import type { ReactNode } from "react";
+import { useDebouncedCallback } from "use-debounce";
+import { SearchField } from "@/components/bases/SearchField";
+import { changeFilters, useSearchStore } from "@/stores/search";
+
+const TYPING_PAUSE_MS = 300;
+
+/** Nothing else reads `typed`, so a keystroke redraws this field alone. */
+export function OutfitSearchField(): ReactNode {
+  const typed = useSearchStore((state) => state.typed);
+  const searchSoon = useDebouncedCallback(
+    () => changeFilters({ q: useSearchStore.getState().typed }),
+    TYPING_PAUSE_MS,
+  );
+  return (
+    <SearchField
+      label="Search outfits"
+      placeholder="Dresses, suits, labels"
+      className="flex-1"
+      maxLength={MAX_QUERY_LENGTH}
+      value={typed}
+      onChangeText={(text) => {
+        useSearchStore.setState({ typed: text });
+        searchSoon();
+      }}
+      onSubmitEditing={() => searchSoon.flush()}
+    />
+  );
+}
