@@ -1,5 +1,6 @@
 import type { Context } from "@outlend/server/src/context";
 import { inTransaction } from "@outlend/server/src/db/transaction";
+import { seedChats } from "./chats";
 import { drawnOutfits } from "./drawnOutfits";
 import { seedListings } from "./listings";
 import { photographedOutfits } from "./photographedOutfits";
@@ -16,6 +17,7 @@ export async function seedIfEmpty(context: Context, photoFolder?: string): Promi
   await inTransaction(context, async (tx) => {
     const students = await seedStudents(tx);
     const stores = await seedStores(tx, students);
-    await seedListings(tx, stores, outfits);
+    const listings = await seedListings(tx, stores, outfits);
+    await seedChats(tx, students, listings);
   });
 }

@@ -19,11 +19,14 @@ export function mergeMessages(known: Message[], arrived: Message[]): Message[] {
 /** A thread that hasn't been opened is left to load when it is. */
 export function addToThread(client: QueryClient, conversationId: string, arrived: Message[]): void {
   const key = threadKey(conversationId);
-  if (!client.getQueryState(key)) return;
+  const state = client.getQueryState(key);
+  if (!state) return;
   client.setQueryData<Thread>(key, (thread) => ({
     messages: mergeMessages(thread?.messages ?? [], arrived),
     earlierCursor: thread?.earlierCursor ?? null,
   }));
+  // Otherwise these few would pass for the whole of a thread that failed to load.
+  if (state.status === "error") client.invalidateQueries({ queryKey: key });
 }
 
 /** Where to catch up from: a live message may have arrived after some that were missed. */

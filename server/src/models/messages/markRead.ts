@@ -2,8 +2,9 @@ import type { ReadMark } from "@outlend/shared/contracts/messages";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { broadcast } from "../../realtime/broadcasts";
+import { markInboxRead } from "../notifications/unread";
 import { lockConversation } from "./lockConversation";
-import { markNoticeRead } from "./messageNotices";
+import { conversationLink } from "./messageNotices";
 import { messagesReadTopic } from "./topics";
 
 /** A read position only moves forward, and never past the last message. */
@@ -11,7 +12,7 @@ export function markRead(context: Context, userId: string, mark: ReadMark): Prom
   const { conversationId } = mark;
   return inTransaction(context, async (tx) => {
     const conversation = await lockConversation(tx, userId, conversationId);
-    await markNoticeRead(tx, userId, conversationId);
+    await markInboxRead(tx, userId, conversationLink(conversationId));
 
     const position = Math.min(mark.position ?? Infinity, conversation.lastPosition);
     if (position <= conversation.ownReadPosition) return;

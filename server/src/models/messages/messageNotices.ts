@@ -7,7 +7,8 @@ import type { LockedConversation } from "./lockConversation";
 /** Messages this close together are one run, and an unread run is announced once. */
 export const MESSAGE_RUN_MS = 30 * MINUTE_MS;
 
-const linkTo = (conversationId: string): string => `/conversation/${conversationId}`;
+export const conversationLink = (conversationId: string): string =>
+  `/conversation/${conversationId}`;
 
 /** Tells the recipient who wrote, never what. The inbox keeps one entry a conversation. */
 export async function announceMessage(
@@ -28,26 +29,12 @@ export async function announceMessage(
   await db
     .deleteFrom("notifications")
     .where("userId", "=", otherId)
-    .where("link", "=", linkTo(id))
+    .where("link", "=", conversationLink(id))
     .execute();
   await notify(context, otherId, {
     topic: "messages",
     title: `${publicName(sender.displayName)} sent you a message`,
     body: "Open the chat to read it.",
-    link: linkTo(id),
+    link: conversationLink(id),
   });
-}
-
-export async function markNoticeRead(
-  { db, clock }: Context,
-  userId: string,
-  conversationId: string,
-): Promise<void> {
-  await db
-    .updateTable("notifications")
-    .set({ readAt: clock.now() })
-    .where("userId", "=", userId)
-    .where("link", "=", linkTo(conversationId))
-    .where("readAt", "is", null)
-    .execute();
 }
