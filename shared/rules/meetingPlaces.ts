@@ -15,15 +15,15 @@ const DWELLING = anyOf(
 );
 
 const HOME = phrases(
-  `${WHOSE} (?:own |new |family |college |share |hotel )?${DWELLING}`,
+  `${WHOSE} (?:own |new |family |college |share |student |uni )?${DWELLING}`,
   `(?:^|(?:at|to|from|outside|my|your|ur) )${RELATIVE}s(?=$|[,.!?]| (?:in|on|at|after)\\b)`,
-  "(?<!\\w )(?:mine|yours|urs|ours)|(?:at|to|from|by|past|outside|round|near|of|or) (?:mine|yours|urs|ours)",
+  "mine|yours|urs|ours",
   "home(?! ?(?:room|ec|economics|ground|co|hub|centre)\\b)",
-  "(?!customs|campus|arts|sports)[a-z]{2,20}s house",
+  "(?!customs|campus|arts|sports|students)[a-z]{2,20}s house",
   "where(?:ver)? (?:i|we|you|u) live|pick (?:you|u|me) up|(?:come|drive) to (?:me|you|u)|(?:hotel|motel) room",
   "come (?:over|round|around)(?! to the)",
   "bedroom|dorm|driveway|doorstep|doorbell|porch|letter ?box|mail ?box|back ?yard|buzzer",
-  "share ?house|granny flat|town ?house|apartments?|(?:the|a|big|white|blue|red|grey|green|yellow|brick|corner) house|house (?:with|number|\\d+)",
+  "share ?house|granny flat|town ?house|apartments?|(?:the|a|big|white|blue|red|grey|green|yellow|brick|corner|first|last) house|house (?:with|number|\\d+)",
   "(?:unit|apt|flat|villa|u)\\.? ?(?:no\\.? ?|#)?[a-z]?\\d{1,4}[a-z]?",
 );
 /** "Zoe's place" needs its apostrophe, or Collins Place would be a home. */
@@ -53,12 +53,12 @@ function isBareAddress(text: string): boolean {
 
 /** Why people shouldn't meet here, in words fit to show, or null if it reads as a public place. */
 export function meetingPlaceProblem(place: string): string | null {
-  const text = plainText(place);
+  const text = plainText(place).replace(/(\d)(?=[a-z]{3})/g, "$1 ");
   if (HOME.test(text) || SOMEONES_HOME.test(place)) {
     return "That sounds like someone's home. Meet somewhere public, like the library, the main entrance or a shopping centre.";
   }
   if (isBareAddress(text)) {
-    return "That address could be someone's home. Name a public place there, like a café, a library or a shopping centre.";
+    return "That address could be someone's home. If it's a shop or a café, say so. Or meet at a library or a shopping centre.";
   }
   return null;
 }

@@ -10,4 +10,5 @@ export const VENUE = anyOf(
   "westfield|stockland|coles|woolworths|woolies|aldi|iga|kmart|target|big w|myer|david jones",
   "officeworks|bunnings|7[ -]?eleven|hoyts|mcdonalds|maccas|kfc|hungry jacks|subway|starbucks",
   "gloria jeans|boost|chatime|gong cha|guzman|gyg|grilld|nandos|yo-?chi",
+  "priceline|mecca|sephora|zara|uniqlo|cotton on|jb hi-?fi|dominos|oporto|red rooster",
 );

@@ -16,7 +16,7 @@ const EMAIL_IN_WORDS = phrases(
   `(?:my|your|ur) ${MAIL_HOST}(?! (?:is full|storage|calendar))`,
   `on (?:g ?mail|hot ?mail)`,
   "e-?mail (?:me|(?:it|them) to (?:me|you|u))|(?:ill|can i|i can) e-?mail",
-  "(?:send|flick|shoot|drop) me an e-?mail",
+  "(?:send|flick|shoot|drop) me an e-?mail|(?:what|which|best) e-?mail (?:should|can|to|do)",
   "my e-?mail(?: address)?(?: is|s [\\w.]{1,40} at|:)",
   "(?:whats|what is|send(?: me)?|give me|get|have|drop) (?:your|ur) e-?mail",
 );

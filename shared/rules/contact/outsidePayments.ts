@@ -14,10 +14,10 @@ const OUR_CHARGE = "(?<!(?:late|cleaning|damage|cancellation) )(?:fees?|commissi
 
 const BY_ANOTHER_SERVICE = phrases(
   "p[a4@]y[ .-]?[i1]\\.?d|p[a4@]y ?p[a4@]l|beem(?: ?it)?|osko|venmo|cash ?app|zelle|revolut|alipay",
-  "western union|bitcoin|btc|crypto|bsb|iban|eft",
-  "(?:bank|direct|wire)[ -](?:transfer|deposit|trans|xfer|deets|details)",
+  "western union|bitcoin|btc|crypto|bsb|iban|eft|eftpos|(?:card|square) reader",
+  "(?:bank|direct|wire)[ -](?:transfer|deposit|debit|trans|xfer|deets|details)",
   "(?:acc|acct|account) (?:number|no|num|details|deets)",
-  "(?:your|ur) card (?:number|details|deets)",
+  "(?:your|ur) card (?:number|details|deets)|(?:photo|pic|picture) of (?:your|ur) card",
   `(?:transfer|send|sent|put|pay|chuck)${skipWords(4)}(?:to|into|in) (?:my|your|ur) (?:\\w{1,20} )?(?:bank|acc|acct|account)`,
   "(?:transfer|wire|xfer) (?:me|you|u|ya|is fine|is ok|instead|the (?:money|deposit|bond|rest))",
   `(?:pay|send|buy|get me|take|accept)${skipWords(4)}(?:(?:gift|itunes|steam|prepaid) ?cards?|vouchers?|prezzee)`,
@@ -30,7 +30,7 @@ const IN_CASH = phrases(
 );
 
 const AROUND_OUTLEND = phrases(
-  `${PAY}${skipWords(4)}(?:direct(?:ly)?|in person|privately|irl|separately|on the side|(?:another|some other|a different) way|on the day|when (?:we meet|i see)|(?:at|on) (?:pick ?up|collection|handover))(?! ${THROUGH} ${OUTLEND})`,
+  `${PAY}${skipWords(4)}(?:direct(?:ly)?|in person|privately|irl|separately|on the side|(?:another|some other|a different) way|on the day|when (?:we|i|you|u) (?:meet|see|pick|collect|grab|come|drop|get (?:it|there|here))|(?:at|on) (?:pick ?up|collection|handover))(?! ${THROUGH} ${OUTLEND})`,
   `(?:outside(?: of)?|skip|bypass|ditch|forget|without|cut out|(?:go|get) around) ${OUTLEND}`,
   `(?:${PAY}|it|this|go|chat|talk|deal|cheaper|less|me|you|u) off(?: of)? ${OUTLEND}`,
   "off[ -](?:app|platform(?! \\d)|the books|the record)",
@@ -40,6 +40,8 @@ const AROUND_OUTLEND = phrases(
   `(?:deal|do|sort|work|rent|hire|book|arrange|keep)(?! (?:out )?(?:a |the )?(?:time|place|day))${skipWords(3)}(?:privately|between us|ourselves|direct(?:ly)?(?! ${THROUGH} ${OUTLEND}))`,
   "(?:bother with|worry about|skip|forget|no need for) (?:the |a )?(?:checkout|booking|request)",
   "(?:deal|book) (?:with|through|thru) me|(?:straight|direct|directly) to me|no app(?! payments)",
+  `(?:cancel|dont book|dont request|decline)${skipWords(6)}(?:for \\$?\\d{2,3}(?! days)\\b|cheaper|for less)`,
+  "(?:fix|square) (?:me|you|u) up",
   "under the table|(?:private|side) deal",
 );
 

@@ -7,7 +7,7 @@ const CHAT_APP = anyOf(
 );
 /** These also come up innocently: "saw it on TikTok", "snap buttons", "no signal". */
 const APP = anyOf(
-  "[i1]n[s5$]t[a4@](?:gram)?|ig|(?:the )?gram|sn[a4@]p|sc|tik ?tok|tt|face ?book|fb|messenger|signal",
+  "[i1]n[s5$]t[a4@]{1,4}(?:gram)?|i\\.?g\\.?|(?:the )?gram|sn[a4@]p{1,3}|sc|tik ?tok|tt|face ?book|fb|messenger|signal",
   "twitter|depop|vsco|bereal|pinterest|reddit|socials|social media",
 );
 const REACH = anyOf(
@@ -34,7 +34,7 @@ const GIVES_A_NAME = phrases(
   `${CLAUSE_START}(?!signal)${APP}(?: is|s)?[^a-z\\d]{1,6}${NAME}${CLAUSE_END}`,
   `(?:${HANDLE}|(?:^|(?:im|i am|its|same|under) )(?!every|some|people|girls|seen|found|spotted|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
   `(?:add|follow|dm|find|search|hmu)(?: me| us)?[,:]?${skipWords(2)}${HANDLE}`,
-  `(?:im @|at me|user|id|app|acc|account|page)(?: is)?[,:]? ${HANDLE}`,
+  `(?:im @|at me|user(?:name)?|handle|id|app|acc|account|page)(?: is)?[,:]? ${HANDLE}`,
   "[a-z]{2,30}_{1,2}[a-z]{1,30}",
 );
 
@@ -45,7 +45,10 @@ const INVITES = phrases(
   `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? |any )?${APP}(?: account| acc)?${CLAUSE_END}`,
   `(?:${CLAUSE_START}|got |got an? )${APP}(?: or ${APP})? ?\\?`,
   `(?:drop|whats|gimme|swap|exchange) (?:the )?${APP}s?${CLAUSE_END}`,
-  `${APP} (?:me|dms?|handle|name|id|user(?:name)?|is (?:easier|better|faster|quicker)|instead)`,
+  `${APP} (?:me|dms?|handle|name|id|user(?:name)?|in (?:my )?bio)`,
+  `(?!signal)${APP}s?${skipWords(3)}(?:easier|easiest|better|best|faster|quicker|instead)`,
+  `(?:lets|we|wanna|just) (?:go|come|head)(?: over)? (?:to|on) ${APP}`,
+  `(?:name|user|account|page) on ${APP}`,
   `(?:add|follow) me(?: back)?(?=$| on\\b| ?[^a-z\\d ])|amos|hmos`,
   "(?:my|your|ur) (?:handle|user ?name|user|@|(?:rental|hire) page)",
   "link ?tree|link in (?:my )?bio",
@@ -53,6 +56,7 @@ const INVITES = phrases(
 
 const LEAVES_THE_APP = phrases(
   `(?:chat|talk|convo|conversation|message|msg|contact|reach|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|(?:off|outside) (?:of )?(?:here|this)|somewhere (?:more )?private)`,
+  `(?:dont|cant|not|stop|hate)${skipWords(2)}(?:talk|chat|say|messag)\\w{0,4}${skipWords(1)}(?:on )?here`,
   "(?:another|a different|some other|any other) (?:apps?|platform(?= to (?:chat|talk)))",
 );
 
