@@ -30,7 +30,7 @@ function remembered<Value>(load: () => Promise<Value>): { get(): Promise<Value>;
   return { get, forget };
 }
 
-async function loadIndex(db: Database): Promise<CampusIndex> {
+export async function loadCampusIndex(db: Database): Promise<CampusIndex> {
   const campuses = await db
     .selectFrom("campuses")
     .select([...CAMPUS_COLUMNS, "aliases", "postcode", "prominence"])
@@ -40,7 +40,7 @@ async function loadIndex(db: Database): Promise<CampusIndex> {
 }
 
 export function createCampusDirectory(db: Database, broadcasts: Broadcasts): CampusDirectory {
-  const index = remembered(() => loadIndex(db));
+  const index = remembered(() => loadCampusIndex(db));
   broadcasts.on(campusesChangedTopic, index.forget);
   broadcasts.onReconnect(index.forget);
 

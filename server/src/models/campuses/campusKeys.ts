@@ -10,12 +10,13 @@ export function campusKey({ name, locality, region }: Named): string {
   return [name, locality, region].map(normalSpelling).join("|");
 }
 
-/** The listed and pending campuses that share this one's key. */
+/** The listed and then the pending campuses that share this one's key. */
 export async function findByKey(db: Database, named: Named): Promise<Campus[]> {
   const inSimilarSuburbs = await db
     .selectFrom("campuses")
     .select(CAMPUS_COLUMNS)
     .where((eb) => eb(eb.fn("similarity", ["locality", eb.val(named.locality)]), ">", 0.3))
+    .orderBy("status", "desc")
     .execute();
   return inSimilarSuburbs.filter((campus) => campusKey(campus) === campusKey(named));
 }

@@ -9,6 +9,11 @@ export function timeZoneAt({ lat, lng, region }: Point & { region: string }): st
   if (zone.startsWith("Etc/")) {
     throw invalidField("lat", `${lat}, ${lng} is out at sea. Check the signs and the order.`);
   }
-  const state = zone.startsWith("Australia/") ? findState(region) : undefined;
-  return !state || state.timeZones.includes(zone) ? zone : state.timeZones[0];
+  // WA is also Washington, and NT the Northwest Territories.
+  const state = zone.startsWith("America/") ? undefined : findState(region);
+  if (state && lat > 0) {
+    throw invalidField("lat", `The latitude ${lat} needs a minus sign to be in ${state.code}.`);
+  }
+  const overBorder = state && zone.startsWith("Australia/") && !state.timeZones.includes(zone);
+  return overBorder ? state.timeZones[0] : zone;
 }

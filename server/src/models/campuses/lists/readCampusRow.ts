@@ -7,6 +7,7 @@ import { IANAZone } from "luxon";
 import { invalidField } from "../../../refusal";
 import { findState } from "../states";
 import { timeZoneAt } from "../timeZoneAt";
+import { readDegrees, readPostcode, readProminence } from "./readNumbers";
 import type { TableRow } from "./readTable";
 
 export interface CampusRow extends CampusDetails {
@@ -31,24 +32,6 @@ function readKind(type: string, fallback: CampusKind | undefined): CampusKind {
   }
   if (fallback) return fallback;
   throw invalidField("kind", `Is "${type}" a school or a university? Say which with --kind.`);
-}
-
-/** No coordinate reaches a thousand, so a comma can only be a decimal mark. */
-function readDegrees(cell: string, name: string, limit: number): number {
-  if (cell === "") throw invalidField(name, `It has no ${name}.`);
-  const degrees = Number(
-    cell
-      .replace(",", ".")
-      .replace("−", "-")
-      .replace(/(?<=\d)°$/, ""),
-  );
-  if (Math.abs(degrees) <= limit) return Number(degrees.toFixed(6));
-  throw invalidField(name, `The ${name} "${cell}" isn't a number from -${limit} to ${limit}.`);
-}
-
-function readProminence(cell: string): number {
-  if (/^\d?$/.test(cell)) return Number(cell);
-  throw invalidField("prominence", `The prominence "${cell}" isn't a number from 0 to 9.`);
 }
 
 /** "NORTH SYDNEY" becomes "North Sydney"; "McKinnon" stays as it is. */
@@ -87,13 +70,6 @@ export function readCampusRow(row: TableRow, fallbackKind: CampusKind | undefine
   if (!IANAZone.create(timeZone).isValid) {
     throw invalidField("timeZone", `"${timeZone}" isn't a time zone, such as Australia/Sydney.`);
   }
-  // Spreadsheets drop the zero that starts a Northern Territory postcode.
-  const lostZero = timeZone.startsWith("Australia/") && /^\d{3}$/.test(campus.postcode);
-  return {
-    ...campus,
-    line,
-    timeZone,
-    prominence: readProminence(cells.prominence),
-    postcode: `${lostZero ? "0" : ""}${campus.postcode}`,
-  };
+  const postcode = readPostcode(campus.postcode, timeZone);
+  return { ...campus, line, timeZone, postcode, prominence: readProminence(cells.prominence) };
 }

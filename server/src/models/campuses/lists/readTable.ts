@@ -48,7 +48,7 @@ function readLines(text: string, options: Options): { line: number; cells: strin
     ltrim: options.delimiter !== "\t",
     ...options,
     on_record: (record, { lines: line }) => {
-      const cells = record.map((cell) => cell.normalize().replace(/\s+/g, " ").trim());
+      const cells = record.map((cell) => cell.normalize("NFKC").replace(/\s+/g, " ").trim());
       if (cells.some(Boolean)) lines.push({ line, cells });
       return null;
     },

@@ -1,7 +1,7 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { toEntry, type Entry, type IndexedCampus } from "./entries";
-import { initialTerms, joinedTerms, wordTerms, type Term } from "./terms";
+import { initialTerms, joinedTerms, trigramsOf, wordTerms, type Term } from "./terms";
 import type { WordSet } from "./wordSets";
 
 /** One place where a term occurs. */
@@ -21,6 +21,8 @@ export interface CampusIndex {
   words: Vocabulary;
   joined: Vocabulary;
   initials: Vocabulary;
+  /** For each run of three letters, the numbers of the entries whose names hold it. */
+  trigrams: SearchableMap<number[]>;
 }
 
 /** Other requests get a turn after this many. */
@@ -39,12 +41,15 @@ export async function buildCampusIndex(campuses: IndexedCampus[]): Promise<Campu
     words: new SearchableMap(),
     joined: new SearchableMap(),
     initials: new SearchableMap(),
+    trigrams: new SearchableMap(),
   };
   for (const [done, campus] of campuses.entries()) {
     if (done % CAMPUSES_PER_TURN === 0) await nextTurn();
     for (const name of new Set([campus.name, campus.shortName, ...campus.aliases])) {
       const { entry, phrases } = toEntry(index.entries.length, campus, name);
       index.entries.push(entry);
+      for (const trigram of trigramsOf(name))
+        index.trigrams.fetch(trigram, () => []).push(entry.number);
       for (const phrase of phrases) {
         addTerms(index.words, wordTerms(phrase), entry, phrase.cost);
         addTerms(index.joined, joinedTerms(phrase), entry, phrase.cost);

@@ -16,6 +16,7 @@ export const COSTS = {
   /** Only the suburb, state or postcode was typed. */
   placeOnly: 6,
   typo: 8,
+  nickname: 9,
   twoTypos: 12,
   /** "High" was typed for a secondary college. */
   absentGenericWord: 10,
@@ -24,3 +25,6 @@ export const COSTS = {
 
 /** A campus that costs this much more than the best one is noise. */
 export const COST_WINDOW = 12;
+
+/** When even the best match costs this much, the query was probably misread. */
+export const DOUBTFUL_COST = 18;

@@ -53,7 +53,7 @@ export function toEntry(
     phrase(campus.postcode, 2, COSTS.inPlace),
     phrase(cityAround(campus), 2, COSTS.inCity),
   ];
-  const kind = phrase(campus.kind, 1, COSTS.kindOnly);
+  const kind = phrase(words.includes(campus.kind) ? "" : campus.kind, 1, COSTS.kindOnly);
 
   const title = institution.words.filter(({ text }) => !FILLER_WORDS.has(text));
   // The suburb tells in "Randwick High School", but is an afterthought in "Marist College Ashgrove".

@@ -67,6 +67,16 @@ function typosFor({ words, joined }: CampusIndex, typed: string, unknown: boolea
   ];
 }
 
+/** Australians clip a name and add an ending: "bundy", "brissie", "freo". */
+function nicknamed({ words }: CampusIndex, typed: string): Meaning[] {
+  const stem = typed.match(/^(.{2,}?(.))\2?(?:y|ie|o)$/)?.[1];
+  if (!stem) return [];
+  return Array.from(words.atPrefix(stem).values(), (postings) => ({
+    postings,
+    cost: COSTS.nickname,
+  }));
+}
+
 /** Everything that one typed word could stand for. */
 function meaningsOf(index: CampusIndex, typed: string): Meaning[] {
   const asWords = [
@@ -76,8 +86,10 @@ function meaningsOf(index: CampusIndex, typed: string): Meaning[] {
   const asInitials = typed.length > 1 ? startingWith(index.initials, typed, COSTS.initials) : [];
   // A postcode one digit out is another place, not a typo.
   const meantAsTyped = GENERIC_WORDS.has(typed) || /^\d+$/.test(typed);
-  const asTypos = meantAsTyped ? [] : typosFor(index, typed, asWords.length === 0);
-  return [...asWords, ...asInitials, ...asTypos];
+  const asSlips = meantAsTyped
+    ? []
+    : [...typosFor(index, typed, asWords.length === 0), ...nicknamed(index, typed)];
+  return [...asWords, ...asInitials, ...asSlips];
 }
 
 export function lookUpWord(index: CampusIndex, typed: string): WordHits {

@@ -1,11 +1,12 @@
 import type { CampusIndex } from "./campusIndex";
-import { COST_WINDOW, COSTS } from "./costs";
+import { COST_WINDOW, COSTS, DOUBTFUL_COST } from "./costs";
 import type { IndexedCampus } from "./entries";
+import { findLookAlikes } from "./lookAlikes";
 import { matchEntry, toReading, type EntryMatch } from "./matchEntry";
 import { readingsOf } from "./readings";
 
 /** Each wanted campus's cheapest match, over all of its names and all readings of the query. */
-export function matchCampuses(
+function matchByWords(
   index: CampusIndex,
   query: string,
   wanted: (campus: IndexedCampus) => boolean,
@@ -29,4 +30,18 @@ export function matchCampuses(
     }
   }
   return matches.filter((match) => match.cost <= maxCost);
+}
+
+/** The campuses that a query may mean, each once, in no order. */
+export function matchCampuses(
+  index: CampusIndex,
+  query: string,
+  wanted: (campus: IndexedCampus) => boolean,
+): EntryMatch[] {
+  const byWords = matchByWords(index, query, wanted);
+  if (byWords.some((match) => match.cost < DOUBTFUL_COST)) return byWords;
+
+  const lookAlikes = findLookAlikes(index, query).filter(({ entry }) => wanted(entry.campus));
+  const dearestFirst = [...byWords, ...lookAlikes].sort((a, b) => b.cost - a.cost);
+  return [...new Map(dearestFirst.map((match) => [match.entry.campus, match])).values()];
 }

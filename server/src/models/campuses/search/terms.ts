@@ -1,3 +1,4 @@
+import { plainWords } from "@outlend/shared/rules/spelling";
 import { FILLER_WORDS, GENERIC_WORDS, spellingsOf } from "../names";
 import type { Phrase } from "./entries";
 import { wordsAt, type WordSet } from "./wordSets";
@@ -56,4 +57,10 @@ export function initialTerms({ words }: Phrase): Term[] {
       covers: wordsAt(...run.map(({ position }) => position)),
       minTyped: Math.min(run.length, 3),
     }));
+}
+
+/** Spaces are ignored, so it doesn't matter where a word was split or joined. */
+export function trigramsOf(text: string): Set<string> {
+  const letters = plainWords(text).join("");
+  return new Set(Array.from(letters.slice(2), (_, at) => letters.slice(at, at + 3)));
 }
