@@ -18,17 +18,19 @@ const OFFLINE_MS = 7 * DAY_MS;
 /** Spread into a query's options to keep its answer on the phone, through restarts. */
 export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: OFFLINE_MS };
 
-export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "outlend.cache" }),
-  maxAge: OFFLINE_MS,
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: {
-    // Also after a failed refresh, which is just when the old answer is wanted.
-    shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.keptOffline === true && state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-};
+export function createPersistOptions(): Omit<PersistQueryClientOptions, "queryClient"> {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "outlend.cache" }),
+    maxAge: OFFLINE_MS,
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      // Also after a failed refresh, which is just when the old answer is wanted.
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.keptOffline === true && state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

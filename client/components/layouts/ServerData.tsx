@@ -2,7 +2,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { Image } from "expo-image";
 import { useEffect, useState, type ReactNode } from "react";
 import { createApi } from "@/api/createApi";
-import { createQueryClient, persistOptions } from "@/api/queryCache";
+import { createPersistOptions, createQueryClient } from "@/api/queryCache";
 import { ApiContext } from "@/hooks/app/useApi";
 import { useConnectionWatch } from "@/hooks/app/useConnectionWatch";
 import { useServices } from "@/services/services";
@@ -13,6 +13,7 @@ export function ServerData({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [api] = useState(() => createApi(services));
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
 
   useConnectionWatch(api);
   useEffect(
@@ -22,7 +23,7 @@ export function ServerData({ children }: { children: ReactNode }): ReactNode {
         persistOptions.persister.removeClient();
         Image.clearDiskCache();
       }),
-    [queryClient],
+    [queryClient, persistOptions],
   );
 
   return (

@@ -3,6 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { cleanup } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 import path from "node:path";
+import { endCacheTimers } from "./cacheTimers";
 
 const STORES_FOLDER = path.join(__dirname, "../../stores");
 
@@ -15,6 +16,7 @@ export function everyStore() {
 /** Ends the app as the phone would: memory is lost, and what was written to storage stays. */
 export async function endApp() {
   cleanup();
+  endCacheTimers();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of everyStore()) store.setState(store.getInitialState(), true);
   await AsyncStorage.multiSet(stored);
