@@ -6,6 +6,9 @@ export const MAX_DEPOSIT_MINOR = 500_000;
 /** How far ahead a lister can keep days for themselves. */
 export const MAX_KEPT_DAYS_AHEAD = 365;
 
+/** On every listing, ahead of the lister's own care note. */
+export const CLEANING_NOTE = "The lister cleans it between rentals.";
+
 interface Publishable {
   photoIds: string[];
   title: string;

@@ -35,9 +35,7 @@ export function DatesStep(props: StepProps): ReactNode {
 
   return (
     <>
-      <Text className="-mt-3 text-muted">
-        Need it yourself? Block those days. Otherwise, carry on.
-      </Text>
+      <Text className="-mt-3 text-muted">Need it yourself? Block those days.</Text>
       <Card className="gap-1">
         <RangeCalendar
           today={today}

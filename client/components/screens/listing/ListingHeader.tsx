@@ -11,9 +11,15 @@ import type { Draft } from "@/stores/listingDrafts";
 import { showDone } from "@/stores/snackbar";
 import { STEP_ORDER } from "./steps";
 
-export function ListingHeader({ draft, onBack }: { draft: Draft; onBack(): void }): ReactNode {
+interface Props {
+  draft: Draft;
+  publishing: boolean;
+  onBack(): void;
+}
+
+export function ListingHeader({ draft, publishing, onBack }: Props): ReactNode {
   const discardDraft = useDiscardDraft();
-  const changed = useMyDrafts().some(({ id }) => id === draft.id);
+  const unsent = useMyDrafts().some(({ id }) => id === draft.id) && !publishing;
 
   function leaveAsDraft(): void {
     showDone("Draft saved on this phone");
@@ -35,11 +41,11 @@ export function ListingHeader({ draft, onBack }: { draft: Draft; onBack(): void 
 
   if (isPublished(draft)) {
     const discard = <Button label="Discard" variant="destructiveLink" onPress={discardChanges} />;
-    return <BackHeader title="Edit item" onBack={onBack} actions={changed && discard} />;
+    return <BackHeader title="Edit item" onBack={onBack} actions={unsent && discard} />;
   }
   const save = <Button label="Save draft" variant="link" onPress={leaveAsDraft} />;
   return (
-    <BackHeader title="List an item" onBack={onBack} actions={changed && save}>
+    <BackHeader title="List an item" onBack={onBack} actions={unsent && save}>
       <StepProgress step={STEP_ORDER.indexOf(draft.step) + 1} count={STEP_ORDER.length} />
     </BackHeader>
   );

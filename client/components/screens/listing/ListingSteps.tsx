@@ -11,7 +11,6 @@ import { goBack } from "@/components/header/goBack";
 import { useBackButton } from "@/hooks/app/useBackButton";
 import { useOnline } from "@/hooks/app/useOnline";
 import { isPublished } from "@/hooks/drafts/draftListings";
-import { useOfferNotifications } from "@/hooks/notifications/useOfferNotifications";
 import type { Draft } from "@/stores/listingDrafts";
 import { showDone } from "@/stores/snackbar";
 import { DatesStep } from "./DatesStep";
@@ -35,7 +34,6 @@ const STEP_VIEWS = {
 export function ListingSteps({ start, store }: { start: Draft; store: OwnStore }): ReactNode {
   const [published, setPublished] = useState<Listing | null>(null);
   const online = useOnline();
-  const offerNotifications = useOfferNotifications();
   const editing = isPublished(start);
 
   function finish(listing: Listing): void {
@@ -46,7 +44,6 @@ export function ListingSteps({ start, store }: { start: Draft; store: OwnStore }
     }
     setPublished(listing);
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    offerNotifications("listing");
   }
 
   const { back, forward, publishing, ...stepProps } = useListingFlow(start, finish);
@@ -83,7 +80,7 @@ export function ListingSteps({ start, store }: { start: Draft; store: OwnStore }
   return (
     <ScrollScreen
       key={draft.step}
-      header={<ListingHeader draft={draft} onBack={back} />}
+      header={<ListingHeader draft={draft} publishing={publishing} onBack={back} />}
       footer={footer}
     >
       <Text variant="title">{STEPS[draft.step].title}</Text>

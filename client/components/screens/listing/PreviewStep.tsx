@@ -1,7 +1,9 @@
 import { countDays } from "@outlend/shared/rules/dates";
+import { CLEANING_NOTE } from "@outlend/shared/rules/listings";
 import { COLOUR_DETAILS, EVENT_TYPE_NAMES, sizePhrase } from "@outlend/shared/rules/lists";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { PricePerDay } from "@/components/badges/PricePerDay";
 import { Card } from "@/components/bases/Card";
 import type { IconName } from "@/components/bases/Icon";
 import { Row } from "@/components/bases/Row";
@@ -44,10 +46,7 @@ export function PreviewStep({ store, draft, problems, goTo }: StepProps): ReactN
           <View className="flex-1 gap-1">
             <Text variant="heading">{draft.title}</Text>
             <Text variant="detail">{facts.filter(Boolean).join(" · ")}</Text>
-            <Text className="mt-1 font-bold text-xl text-brand">
-              {formatPrice(pricePerDayMinor, currency)}
-              <Text variant="caption"> / day</Text>
-            </Text>
+            <PricePerDay minor={pricePerDayMinor} currency={currency} />
             <Text variant="detail">
               {depositMinor > 0 ? `${formatPrice(depositMinor, currency)} deposit` : "No deposit"}
             </Text>
@@ -55,7 +54,7 @@ export function PreviewStep({ store, draft, problems, goTo }: StepProps): ReactN
           </View>
         </View>
         {draft.description ? <Text>{draft.description}</Text> : null}
-        <Text variant="caption">{`Cleaned by the lister between rentals. ${draft.careNote}`}</Text>
+        <Text variant="caption">{`${CLEANING_NOTE} ${draft.careNote}`}</Text>
       </Card>
       <RowGroup>
         {stepRow("photos", "images-outline", "Photos", formatCount(draft.photos.length, "photo"))}

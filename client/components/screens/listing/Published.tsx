@@ -10,9 +10,17 @@ import { Picture } from "@/components/bases/Picture";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { Text } from "@/components/bases/Text";
 import { BackHeader } from "@/components/header/BackHeader";
+import { useOfferNotifications } from "@/hooks/notifications/useOfferNotifications";
 
 export function Published({ listing, store }: { listing: Listing; store: OwnStore }): ReactNode {
   const [cover] = listing.photos;
+  const offerNotifications = useOfferNotifications();
+
+  function finish(): void {
+    router.dismissTo("/my-store?group=live");
+    offerNotifications("listing");
+  }
+
   const footer = (
     <View className="flex-row gap-2">
       <Button
@@ -21,11 +29,7 @@ export function Published({ listing, store }: { listing: Listing; store: OwnStor
         className="flex-1"
         onPress={() => router.replace("/listing/new")}
       />
-      <Button
-        label="Done"
-        className="flex-1"
-        onPress={() => router.dismissTo("/my-store?group=live")}
-      />
+      <Button label="Done" className="flex-1" onPress={finish} />
     </View>
   );
   return (

@@ -55,8 +55,9 @@ export function useListingFlow(start: Draft, onPublished: (listing: Listing) => 
       problemIn(step, problems),
     );
     setChecking(needsFixing);
-    if (needsFixing) return;
-    if (next) goTo(draft.previewed ? "preview" : next);
+    // The field at fault may be scrolled out of sight.
+    if (needsFixing) showFailure({ message: "Nearly there. Check what's marked." });
+    else if (next) goTo(draft.previewed ? "preview" : next);
     else publish.mutate(undefined, { onSuccess: onPublished, onError: showFailure });
   }
 

@@ -65,7 +65,7 @@ export function ListingActions({ listing, open, onClose }: Props): ReactNode {
           <Row
             icon="pause-outline"
             title="Pause item"
-            detail="Takes it out of Browse. Your bookings go ahead."
+            detail="Hides it. Your bookings go ahead."
             onPress={() => report(setStatus.mutateAsync({ id, status: "paused" }), "Item paused")}
           />
         )}

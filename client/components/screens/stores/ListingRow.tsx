@@ -4,11 +4,11 @@ import { sizePhrase } from "@outlend/shared/rules/lists";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { PricePerDay } from "@/components/badges/PricePerDay";
 import { Badge } from "@/components/bases/Badge";
 import { IconButton } from "@/components/bases/IconButton";
 import { Text } from "@/components/bases/Text";
 import { formatDay } from "@/format/dates";
-import { formatPrice } from "@/format/money";
 import { toDraftPhoto } from "@/hooks/drafts/draftListings";
 import { titleOf, WardrobeRow } from "./WardrobeRow";
 
@@ -40,12 +40,7 @@ export function ListingRow({ listing, friend, edited, onMore }: Props): ReactNod
         {[size && sizePhrase(size), label].filter(Boolean).join(" · ")}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        {pricePerDayMinor > 0 && (
-          <Text className="font-bold text-brand">
-            {formatPrice(pricePerDayMinor, currency)}
-            <Text variant="caption"> / day</Text>
-          </Text>
-        )}
+        {pricePerDayMinor > 0 && <PricePerDay minor={pricePerDayMinor} currency={currency} />}
         {friend && <Badge tone="neutral" icon="person-outline" label={friend.label} />}
         {nextBooking && (
           <Badge tone="safety" label={`Booked ${formatDay(nextBooking.startDate)}`} />
