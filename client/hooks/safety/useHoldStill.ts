@@ -1,22 +1,25 @@
-import { useEffect, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useServices } from "@/services/services";
 
 /** True under Reduce Motion or a screen reader, and until the phone has said either way. */
 export function useHoldStill(): boolean {
   const { screenReader } = useServices();
-  const [reduceMotion, setReduceMotion] = useState(false);
-  const [screenReaderOn, setScreenReaderOn] = useState(true);
+  const { data: holdStill = true, refetch } = useQuery({
+    queryKey: ["hold-still"],
+    queryFn: async () => (await AccessibilityInfo.isReduceMotionEnabled()) || screenReader.isOn(),
+    networkMode: "always",
+    staleTime: 0,
+  });
 
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then((on) => on && setReduceMotion(true));
-    screenReader.isOn().then((on) => !on && setScreenReaderOn(false));
     const subscriptions = [
-      AccessibilityInfo.addEventListener("reduceMotionChanged", setReduceMotion),
-      AccessibilityInfo.addEventListener("screenReaderChanged", setScreenReaderOn),
+      AccessibilityInfo.addEventListener("reduceMotionChanged", () => refetch()),
+      AccessibilityInfo.addEventListener("screenReaderChanged", () => refetch()),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [screenReader]);
+  }, [refetch]);
 
-  return reduceMotion || screenReaderOn;
+  return holdStill;
 }
