@@ -19,8 +19,11 @@ export const DEADLINE_KINDS = [
 ] as const;
 export type DeadlineKind = (typeof DEADLINE_KINDS)[number];
 
-export interface Deadline {
-  kind: DeadlineKind;
+/** Passing one of these changes the state. A missed handover only prompts a question. */
+export type FinalDeadlineKind = Exclude<DeadlineKind, "handover">;
+
+export interface Deadline<Kind = DeadlineKind> {
+  kind: Kind;
   at: Date;
 }
 
@@ -41,10 +44,10 @@ export function requestExpiresAt({ createdAt, dueAt }: BookingTimes): Date {
 }
 
 /** Every moment at which the booking moves on by itself, soonest first. */
-export function deadlinesOf(booking: BookingTimes): Deadline[] {
+export function deadlinesOf(booking: BookingTimes): Deadline<FinalDeadlineKind>[] {
   const { state, dueAt, returnClaimedAt, returnedAt } = booking;
-  const deadlines: Deadline[] = [];
-  const add = (kind: DeadlineKind, at: Date): number => deadlines.push({ kind, at });
+  const deadlines: Deadline<FinalDeadlineKind>[] = [];
+  const add = (kind: FinalDeadlineKind, at: Date): number => deadlines.push({ kind, at });
 
   if (state === "requested") add("answer", requestExpiresAt(booking));
   if (state === "accepted") add("report_missed_handover", endOfSpeakingUp(dueAt));

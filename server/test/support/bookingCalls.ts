@@ -1,4 +1,5 @@
 import { bookingSchema } from "@outlend/shared/contracts/bookingViews";
+import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { aCheckout } from "../builders/bookings";
 import { runScheduledTask } from "./runJobs";
@@ -29,6 +30,12 @@ export function bookingCalls(server) {
     /** Moves the clock, and runs the jobs that are then due. */
     passTime: (ms = 0) => passTimeUntil(new Date(server.clock.now().getTime() + ms)),
     passTimeUntil,
+
+    /** As good as having them locked by a worker that died. */
+    loseJobs: () =>
+      sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+        server.db,
+      ),
 
     pushesTo: (student) =>
       server.push.sent.filter(({ userId }) => userId === student.id).map(({ title }) => title),

@@ -1,23 +1,26 @@
 import {
   DAYS_LATE_BEFORE_DISPUTE,
   deadlinesOf,
-  type DeadlineKind,
+  type FinalDeadlineKind,
 } from "@outlend/shared/rules/bookingDeadlines";
 import { cancellationRefund } from "@outlend/shared/rules/settlement";
 import type { Context } from "../../context";
-import { enqueueFor } from "../payments/jobs";
+import { enqueueFor } from "../../jobs/rowJob";
 import { withLockedBooking, type BookingRow } from "./bookingRow";
 import { nextReminder } from "./nextReminder";
 import { checkBookingJob } from "./saveBooking";
 import { sendReminder } from "./sendReminder";
 import { takeStep } from "./takeStep";
 
-function passDeadline(tx: Context, booking: BookingRow, kind: DeadlineKind): Promise<BookingRow> {
+function passDeadline(
+  tx: Context,
+  booking: BookingRow,
+  kind: FinalDeadlineKind,
+): Promise<BookingRow> {
   const actor = "outlend";
   switch (kind) {
     case "answer":
       return takeStep(tx, booking, { step: "expire", actor });
-    case "handover":
     case "report_missed_handover": {
       const note = "It wasn't handed over, and nobody reported why.";
       const refundMinor = cancellationRefund(booking, "borrower", tx.clock.now());

@@ -4,7 +4,6 @@ import { inTransaction } from "../../db/transaction";
 import { Refusal } from "../../refusal";
 import { hasParty, roleIn } from "./bookingRow";
 import { forEachOpenBooking } from "./forEachOpenBooking";
-import { saveBooking } from "./saveBooking";
 import { takeStep } from "./takeStep";
 
 const BLOCKING_STATES: BookingState[] = ["accepted", "handed_over", "late", "disputed"];
@@ -33,24 +32,24 @@ export async function deletionBlocker(
  */
 export function closeBookingsOfDeleted(context: Context, userId: string): Promise<void> {
   return inTransaction(context, async (tx) => {
-    const { payoutAccountId } = await tx.db
-      .selectFrom("users")
-      .select("payoutAccountId")
-      .where("id", "=", userId)
-      .executeTakeFirstOrThrow();
-
     await forEachOpenBooking(tx, [userId], async (_tx, booking) => {
-      const role = roleIn(booking, userId);
       if (BLOCKING_STATES.includes(booking.state)) {
         throw new Refusal("conflict", whyNotYet(booking.itemTitle));
-      } else if (booking.state === "requested") {
-        const note = `The ${role} deleted their account.`;
+      }
+      if (booking.state === "requested") {
+        const note = `The ${roleIn(booking, userId)} deleted their account.`;
         await takeStep(tx, booking, { step: "cancel", actor: "outlend", note });
-      } else if (role === "lister") {
-        await saveBooking(tx, booking, { partingPayoutAccountId: payoutAccountId });
       }
     });
 
+    const account = tx.db.selectFrom("users").select("payoutAccountId").where("id", "=", userId);
+    await tx.db
+      .updateTable("bookings")
+      .set({ partingPayoutAccountId: account })
+      .where("listerId", "=", userId)
+      .where("acceptedAt", "is not", null)
+      .where("earnedAt", "is", null)
+      .execute();
     await tx.db
       .updateTable("users")
       .set({ payoutAccountId: null, payoutAccountLast4: null })

@@ -3,9 +3,10 @@ import { deadlinesOf } from "@outlend/shared/rules/bookingDeadlines";
 import { isFinished, type BookingRole } from "@outlend/shared/rules/bookingStates";
 import { settle } from "@outlend/shared/rules/settlement";
 import type { Context } from "../../context";
+import { enqueueFor, rowJob } from "../../jobs/rowJob";
 import { broadcast } from "../../realtime/broadcasts";
 import { bookingChangedTopic } from "../../realtime/userEvents";
-import { enqueueFor, renewDepositJob, rowJob } from "../payments/jobs";
+import { renewDepositJob } from "../payments/jobs";
 import type { BookingColumns, BookingRow } from "./bookingRow";
 import { nextReminder } from "./nextReminder";
 

@@ -1,10 +1,11 @@
 import type { BankAccount, PayoutAccount } from "@outlend/shared/contracts/earnings";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
+import { enqueueFor } from "../../jobs/rowJob";
 import { invalidField } from "../../refusal";
 import { notify } from "../notifications/notify";
 import { askGateway } from "../payments/askGateway";
-import { enqueueFor, payOutListerJob } from "../payments/jobs";
+import { payOutListerJob } from "../payments/jobs";
 
 export async function setPayoutAccount(
   context: Context,

@@ -1,7 +1,8 @@
 import type { Selectable } from "kysely";
 import type { Context } from "../../context";
 import type { DB } from "../../db/tables.generated";
-import { enqueueFor, performTransferJob } from "./jobs";
+import { enqueueFor } from "../../jobs/rowJob";
+import { performTransferJob } from "./jobs";
 
 export type Transfer = Selectable<DB["transfers"]>;
 

@@ -8,7 +8,9 @@ import { orderTransfer, pendingTransfers } from "./orderTransfer";
 /** Pays the lister once the booking is finished and its other money has stopped moving. */
 export async function payOutIfDue(tx: Context, booking: BookingRow): Promise<void> {
   const bookingId = booking.id;
-  if (!isFinished(booking.state) || (await pendingTransfers(tx, bookingId)).length > 0) return;
+  // A charge for a request that was never accepted is the borrower's, and is about to go back.
+  if (!isFinished(booking.state) || !booking.acceptedAt) return;
+  if ((await pendingTransfers(tx, bookingId)).length > 0) return;
   const amountMinor = await owedToLister(tx, bookingId);
   if (amountMinor === 0) return;
 

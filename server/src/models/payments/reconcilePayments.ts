@@ -1,5 +1,6 @@
 import type { Context } from "../../context";
-import { enqueueFor, performTransferJob, renewDepositJob, voidHoldJob } from "./jobs";
+import { enqueueFor } from "../../jobs/rowJob";
+import { performTransferJob, renewDepositJob, voidHoldJob } from "./jobs";
 
 /**
  * Queues all payment work that is due and not done. It reads our own tables, so it finds work whose

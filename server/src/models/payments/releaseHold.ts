@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { enqueueFor } from "../../jobs/rowJob";
 import { askGateway } from "./askGateway";
-import { enqueueFor, voidHoldJob } from "./jobs";
+import { voidHoldJob } from "./jobs";
 import { withAnswer } from "./placeHold";
 
 async function markUnwanted(context: Context, id: string, claimed: boolean): Promise<void> {

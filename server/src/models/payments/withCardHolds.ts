@@ -64,10 +64,10 @@ export async function withCardHolds<Result>(
           cardToken: saved.id,
           renews: null,
         });
-  const [rental, deposit] = await Promise.all([
-    hold("rental", rentalMinor),
-    hold("deposit", depositMinor),
-  ]);
+  const asked = [hold("rental", rentalMinor), hold("deposit", depositMinor)] as const;
+  // If one gets no answer, the other is still seen through, so that no work outlives the request.
+  await Promise.allSettled(asked);
+  const [rental, deposit] = await Promise.all(asked);
 
   const placed = [rental, deposit].filter((each) => each !== null);
   try {

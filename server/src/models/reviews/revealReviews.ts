@@ -1,8 +1,8 @@
 import type { Context } from "../../context";
+import { rowJob } from "../../jobs/rowJob";
 import { roleIn, type BookingRow } from "../bookings/bookingRow";
 import { saveBooking } from "../bookings/saveBooking";
 import { tell } from "../bookings/tell";
-import { rowJob } from "../payments/jobs";
 import { refreshRating } from "./refreshRating";
 
 export const revealReviewsJob = rowJob("reveal_reviews");
