@@ -25,8 +25,9 @@ const BY_ANOTHER_SERVICE = phrases(
 
 const IN_CASH = phrases(
   // Unless it only means money: "a bit of cash", "need the cash".
-  "(?<!(?:extra|of|on|low|save|saving|make|making|earn|need|need the|some|spare|much|enough|quick|easy|strapped for) )ca[s$5]h(?![ -](?:out|strapped|flow|register))",
-  `(?:give|hand|bring|send|transfer|slip)(?: me| you| u| ya| the)? ${MONEY}`,
+  "(?<!(?:extra|of|on|low|save|saving|make|making|earn|need|need the|some|spare|much|enough|quick|easy|strapped for) )ca[s$5]h(?![ -](?:out my|strapped|flow|register))",
+  `(?:give|hand|bring|send|transfer|slip)(?: me| you| u| ya)?(?: the)? ${MONEY}`,
+  "(?:give|hand|slip) (?:me|you|u|ya) (?:a )?(?:[1-9]0(?<=a \\d0)|fiver|tenner|twenty|fifty)(?! ?(?:%|min|percent))",
 );
 
 const AROUND_OUTLEND = phrases(

@@ -13,7 +13,8 @@ const APP = anyOf(
 const REACH = anyOf(
   "add|added|follow|followed|dm|dms|dmd|pm|message|messaged|msg|text|call|hmu|hit me|search",
   "find (?:me|us|you|u)|look me|catch me|chat|talk|speak|move|switch|continue|reach|contact",
-  "send|reply|active|take this|hop|jump|easier|better|quicker|faster",
+  "send|reply|active|take this|hop|jump|easier|quicker|faster",
+  "inbox|ping|ask me|look up|check out|enquire|enquiries|inquiries|bookings?|book|get in touch",
 );
 /** A name with a dot, an underscore or a digit in it. */
 const HANDLE = "[a-z]{2,30}(?:\\.[a-z\\d]{1,30}|_\\w{0,30}|\\d{1,6}[a-z]{0,10})";
@@ -24,14 +25,14 @@ const REMARK = anyOf(
   "sorry|thanks|inspo|\\w{1,20}(?:ing|ed)",
 );
 const NAME = `(?!${REMARK}\\b)[a-z]{4,30}`;
-const CLAUSE_START = "(?<=^|[^a-z\\d] |but |btw |or )";
+const CLAUSE_START = "(?<=^|[^a-z\\d] |\\b(?:but|btw|or) )";
 const CLAUSE_END =
   "(?=$| ?[^a-z\\d ]| (?:or|so|tho|though|btw|instead|at all|by any|i|ill|its|we|if|for|x+|lol|pls|right|yeah|too)\\b)";
 
 const GIVES_A_NAME = phrases(
   `${APP}(?: is| its|s)?[^a-z\\d]{1,6}${HANDLE}`,
   `${APP} ?(?::|=|@|-?>|→) ?@?[a-z_]{3,30}`,
-  `${CLAUSE_START}(?!signal)${APP}(?: is|s)?[^a-z\\d]{1,6}${NAME}${CLAUSE_END}`,
+  `${CLAUSE_START}(?!signal)${APP}(?: is|s)?[^a-z\\d,.!?]{1,6}${NAME}${CLAUSE_END}`,
   `(?:${HANDLE}|(?:^|(?:im|i am|its|same|under) )(?!every|some|people|girls|seen|found|spotted|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
   `(?:add|follow|dm|find|search|hmu)(?: me| us)?[,:]?${skipWords(2)}${HANDLE}`,
   `(?:im @|at me|user(?:name)?|handle|id|app|acc|account|page)(?: is)?[,:]? ${HANDLE}`,
@@ -41,12 +42,13 @@ const GIVES_A_NAME = phrases(
 const INVITES = phrases(
   CHAT_APP,
   `${REACH}${skipWords(5)}(?:on|via|to|onto|over|through|thru) ${APP}(?! (?:it|a|some|up|shut)\\b)`,
-  `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) ${APP}s?(?! ${REMARK}\\b)`,
+  `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) ${APP}s?(?![ -]${REMARK}\\b)`,
   `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? |any )?${APP}(?: account| acc)?${CLAUSE_END}`,
   `(?:${CLAUSE_START}|got |got an? )${APP}(?: or ${APP})? ?\\?`,
-  `(?:drop|whats|gimme|swap|exchange) (?:the )?${APP}s?${CLAUSE_END}`,
+  `(?:drop|prefer|try|how about|what about|whats|gimme|swap|exchange) (?:the )?${APP}s?${CLAUSE_END}`,
+  `(?:ill|can i|i can) ${APP} (?:you|u|it to)`,
   `${APP} (?:me|dms?|handle|name|id|user(?:name)?|in (?:my )?bio)`,
-  `(?!signal)${APP}s?${skipWords(3)}(?:easier|easiest|better|best|faster|quicker|instead)`,
+  `(?!signal)${APP}(?:s| is| would be| might be| works)?${skipWords(2)}(?:easier|easiest|better|best|faster|quicker|instead)`,
   `(?:lets|we|wanna|just) (?:go|come|head)(?: over)? (?:to|on) ${APP}`,
   `(?:name|user|account|page) on ${APP}`,
   `(?:add|follow) me(?: back)?(?=$| on\\b| ?[^a-z\\d ])|amos|hmos`,
@@ -56,7 +58,8 @@ const INVITES = phrases(
 
 const LEAVES_THE_APP = phrases(
   `(?:chat|talk|convo|conversation|message|msg|contact|reach|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|(?:off|outside) (?:of )?(?:here|this)|somewhere (?:more )?private)`,
-  `(?:dont|cant|not|stop|hate)${skipWords(2)}(?:talk|chat|say|messag)\\w{0,4}${skipWords(1)}(?:on )?here`,
+  `(?:dont|cant|not|stop|hate)(?: really)?(?: wanna| want to| like)? (?:talk|chat|say|messag)\\w{0,4}${skipWords(1)}(?:on )?here`,
+  `(?:any(?:thing|where) else|(?:other|another|better|easier) way)${skipWords(2)}(?:message|msg|contact|reach|chat|talk|text)`,
   "(?:another|a different|some other|any other) (?:apps?|platform(?= to (?:chat|talk)))",
 );
 
