@@ -21,7 +21,7 @@ runCommand(async () => {
   await seedIfEmpty(context, process.env.SEED_PHOTOS);
 
   // The browser preview is served from another port. A phone needs no such permission.
-  const app = express().use(cors(), issuer.router, createApp(context));
+  const app = express().use(cors(), createApp(context));
   console.log(`API: http://localhost:${settings.PORT}`);
-  await serveUntilStopped(context, app);
+  await serveUntilStopped(context, issuer.inFrontOf(app));
 });

@@ -115,7 +115,20 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
       if (!tokens || !isUnauthenticated(error)) throw error;
       await renewTokens(tokens);
       if (!currentTokens()) throw error;
-      return send(endpoint, request);
+      return sendOrSignOut(endpoint, request);
+    }
+  }
+
+  /** A call gets one refresh. If even new tokens are turned down, the sign-in is over. */
+  async function sendOrSignOut<Result>(endpoint: Endpoint, request: AnyRequest): Promise<Result> {
+    const tokens = currentTokens();
+    try {
+      return await send(endpoint, request);
+    } catch (error) {
+      if (isUnauthenticated(error) && currentTokens() === tokens) {
+        useSignInStore.getState().setTokens(null);
+      }
+      throw error;
     }
   }
 

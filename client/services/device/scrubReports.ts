@@ -6,9 +6,10 @@ const QUOTED_DATA = [
   /["“{[].*/gs,
   // Links, files and inline photos.
   /\b[a-z]+:\S{6,}/gi,
-  /\S+@\S+/g,
   // Tokens and ids.
   /[\w.-]{32,}/g,
+  // Emails.
+  /\S+@\S+/g,
   // Cards, phone numbers and coordinates.
   /\d[\d .-]{3,}\d/g,
 ];
@@ -19,7 +20,7 @@ function scrubText(text: string | undefined): string | undefined {
   return text && QUOTED_DATA.reduce((rest, pattern) => rest.replace(pattern, "<removed>"), text);
 }
 
-/** Keeps only requests, without their queries. Console lines and taps can quote the screen. */
+/** Keeps only API calls, without their queries. Console lines and taps can quote the screen. */
 export function scrubBreadcrumb({
   type,
   category,

@@ -78,6 +78,15 @@ test("a refused refresh signs out", async () => {
   expect(tokens()).toBeNull();
 });
 
+test("a call that is still refused after its one refresh signs out", async () => {
+  const api = aStaleClient();
+  server.on(accountEndpoints.get, refuse("unauthenticated"));
+
+  await expect(readAccount(api)).rejects.toMatchObject({ code: "unauthenticated" });
+  expect(server.callsTo(authEndpoints.refresh)).toHaveLength(1);
+  expect(tokens()).toBeNull();
+});
+
 test("a refresh that fails on the server's side doesn't sign out", async () => {
   const api = aStaleClient();
   server.on(authEndpoints.refresh, refuse("unavailable"));

@@ -29,10 +29,7 @@ export function SignInScreen(): ReactNode {
       header={<BackHeader title="Sign in" />}
       footer={<SubmitButton label="Sign in" mutation={logIn} onPress={submit} />}
     >
-      <FormIntro
-        title="Welcome back"
-        message="Your bookings and messages are where you left them."
-      />
+      <FormIntro title="Welcome back" message="Pick up where you left off." />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
       <PasswordField
         control={control}

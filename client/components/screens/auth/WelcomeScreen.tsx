@@ -16,10 +16,15 @@ export function WelcomeScreen(): ReactNode {
       <ScrollView bounces={false} contentContainerClassName="grow">
         <View className="min-h-14 flex-row items-center justify-between pl-5 pr-3">
           <Wordmark className="text-3xl" />
-          <Button variant="link" label="Sign in" onPress={() => router.push("/sign-in")} />
+          <Button
+            variant="link"
+            icon="shield-checkmark-outline"
+            label="Staying safe"
+            onPress={() => router.push("/safety")}
+          />
         </View>
         <OfflineBanner />
-        <View className="min-h-44 grow">
+        <View className="min-h-40 grow">
           <OutfitRail />
         </View>
         <View
@@ -33,17 +38,14 @@ export function WelcomeScreen(): ReactNode {
             </Text>
           </Text>
           <Text className="mb-3 text-muted">
-            Rent outfits from students at your school or uni, and earn from the ones in your
-            wardrobe.
+            Rent outfits from students at your school or uni, and earn from your own.
           </Text>
           <Button label="Create account" onPress={() => router.push("/sign-up")} />
           <SocialButtons />
-          <Button
-            variant="link"
-            icon="shield-checkmark-outline"
-            label="How to stay safe"
-            onPress={() => router.push("/safety")}
-          />
+          <View className="flex-row flex-wrap items-center justify-center">
+            <Text className="text-muted">Already have an account?</Text>
+            <Button variant="link" label="Sign in" onPress={() => router.push("/sign-in")} />
+          </View>
         </View>
       </ScrollView>
     </View>

@@ -14,6 +14,7 @@ import { NameField } from "@/components/screens/auth/NameField";
 import { OwnCampusField } from "@/components/screens/auth/OwnCampusField";
 import { SubmitButton } from "@/components/screens/auth/SubmitButton";
 import { formatDayAs } from "@/format/dates";
+import { useAskBeforeLeaving } from "@/hooks/app/useAskBeforeLeaving";
 import { useAccount } from "@/hooks/auth/useAccount";
 import { useUpdateAccount } from "@/hooks/auth/useUpdateAccount";
 import { showDone } from "@/stores/snackbar";
@@ -23,10 +24,12 @@ const detailsSchema = z.object({ displayName: displayNameSchema, campus: campusS
 export function DetailsScreen(): ReactNode {
   const account = useAccount();
   const update = useUpdateAccount();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(detailsSchema),
     defaultValues: { displayName: account.displayName, campus: account.campus },
   });
+
+  useAskBeforeLeaving(formState.isDirty && (update.isIdle || update.isError));
 
   const submit = handleSubmit(({ displayName, campus }) =>
     update.mutate(

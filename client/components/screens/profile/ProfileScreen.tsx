@@ -1,7 +1,6 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Notice } from "@/components/bases/Notice";
 import { Row } from "@/components/bases/Row";
 import { RowGroup } from "@/components/bases/RowGroup";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
@@ -13,6 +12,7 @@ import { askToConfirm } from "@/stores/confirmation";
 import { LinkGroup } from "./LinkGroup";
 import { ProfileCard } from "./ProfileCard";
 import { settingsGroups } from "./settingsGroups";
+import { SuspendedNotice } from "./SuspendedNotice";
 import { VerifyPrompt } from "./VerifyPrompt";
 
 export function ProfileScreen(): ReactNode {
@@ -23,8 +23,7 @@ export function ProfileScreen(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const confirmed = await askToConfirm({
       title: "Sign out?",
-      message:
-        "Drafts and reminders on this phone are cleared. Your bookings and messages are safe.",
+      message: "This phone won't get messages or return reminders until you sign in again.",
       action: "Yes, sign out",
     });
     if (confirmed) signOut();
@@ -33,15 +32,8 @@ export function ProfileScreen(): ReactNode {
   return (
     <ScrollScreen header={<TabHeader title="Profile" />} onRefresh={refetch}>
       <ProfileCard account={account} />
-      {account.suspended ? (
-        <Notice
-          tone="danger"
-          title="Your account is suspended"
-          message="You can still view your bookings, but you can't browse, list or message. To appeal, or to delete your account, choose Contact us below."
-        />
-      ) : (
-        <VerifyPrompt state={account.verification} />
-      )}
+      <SuspendedNotice />
+      {!account.suspended && <VerifyPrompt state={account.verification} />}
       {settingsGroups(account).map((group) => (
         <LinkGroup key={group.title} {...group} />
       ))}

@@ -19,7 +19,6 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       .select("id")
       .where("id", "=", userId)
       .where("deletedAt", "is", null)
-      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => notFound("account"));
 
     await closeBookingsOfDeleted(tx, userId);

@@ -32,7 +32,7 @@ export function LoginStep({ form: { control, setFocus }, onSubmit }: Props): Rea
         variant="link"
         label="I already have an account"
         className="-ml-2 self-start"
-        onPress={() => router.replace("/sign-in")}
+        onPress={() => router.push("/sign-in")}
       />
     </>
   );
