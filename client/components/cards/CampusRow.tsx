@@ -1,7 +1,7 @@
 import type { Campus, ListedCampus } from "@outlend/shared/contracts/campuses";
 import { describeDistance } from "@outlend/shared/rules/distance";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/bases/Icon";
 import { IconCircle } from "@/components/bases/IconCircle";
 import { Text } from "@/components/bases/Text";
@@ -20,6 +20,8 @@ interface Props {
 
 /** Past this, half a kilometre is noise. */
 const WHOLE_KM_FROM = 20;
+/** On a narrower phone, or with large text, the count goes below the name. */
+const ROOMY_WIDTH = 350;
 
 function notesOn({ distanceKm, status }: Props["campus"]): string[] {
   if (status === "pending") return ["being checked"];
@@ -29,10 +31,13 @@ function notesOn({ distanceKm, status }: Props["campus"]): string[] {
 
 export function CampusRow({ campus, selected = false, multiple, onPress }: Props): ReactNode {
   const { shortName, kind, outfitCount, matchedName, matchedWords = [] } = campus;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOMY_WIDTH;
   const searched = matchedWords.length > 0;
   const otherName = [matchedName, campus.name].find((name) => name && name !== shortName);
   const place = [formatPlace(campus), ...notesOn(campus)].filter(Boolean).join(" · ");
   const outfits = outfitCount === undefined ? "" : formatOutfitCount(outfitCount);
+  const count = outfits ? <Text variant="caption">{outfits}</Text> : null;
 
   return (
     <Pressable
@@ -43,23 +48,28 @@ export function CampusRow({ campus, selected = false, multiple, onPress }: Props
       onPress={() => onPress()}
       className="min-h-16 flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
     >
-      <IconCircle icon={CAMPUS_ICONS[kind]} />
+      {selected && !multiple ? (
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-brand">
+          <Icon name="checkmark" colour="on-fill" />
+        </View>
+      ) : (
+        <IconCircle icon={CAMPUS_ICONS[kind]} />
+      )}
       <View className="flex-1">
         <Text className={searched ? "font-normal" : "font-medium"}>
           <MatchedWords text={shortName} words={matchedWords} />
         </Text>
         {searched && otherName ? (
           <Text variant="caption">
-            <MatchedWords text={otherName} words={matchedWords} />
+            <MatchedWords text={otherName.replace(/ - .*/, "")} words={matchedWords} />
           </Text>
         ) : null}
         <Text variant="caption">
           <MatchedWords text={place} words={campus.matchedPlaceWords ?? []} />
         </Text>
+        {!roomy && count}
       </View>
-      <Text variant="caption" className="max-w-[28%] text-right">
-        {outfits}
-      </Text>
+      {roomy && count}
       {multiple && (
         <Icon
           name={selected ? "checkbox" : "square-outline"}
@@ -67,7 +77,6 @@ export function CampusRow({ campus, selected = false, multiple, onPress }: Props
           colour={selected ? "brand" : "muted"}
         />
       )}
-      {!multiple && selected && <Icon name="checkmark-circle" size={22} colour="brand" />}
     </Pressable>
   );
 }

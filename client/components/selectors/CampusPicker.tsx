@@ -9,6 +9,7 @@ import {
 import type { Point } from "@outlend/shared/rules/distance";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { Keyboard, View } from "react-native";
 import { FullScreenModal } from "@/components/bases/FullScreenModal";
 import { FindCampus } from "@/components/screens/campuses/FindCampus";
 import { SuggestCampus } from "@/components/screens/campuses/SuggestCampus";
@@ -31,6 +32,8 @@ interface Props {
   onPickOnMap?(campus: Campus): void;
 }
 
+const BLANK_SUGGESTION = { name: "", kind: "school", locality: "" } as const;
+
 /** The one campus picker: search, map and suggestion. It also works signed out. */
 export function CampusPicker(props: Props): ReactNode {
   const { open, onClose, onPick, onPickOnMap, selected = [], multiple = false, ...view } = props;
@@ -38,7 +41,7 @@ export function CampusPicker(props: Props): ReactNode {
   const [suggesting, setSuggesting] = useState(false);
   const suggestion = useForm<CampusSuggestion>({
     resolver: zodResolver(campusSuggestionSchema),
-    defaultValues: { name: "", kind: "school", locality: "" },
+    defaultValues: BLANK_SUGGESTION,
   });
 
   function handOver(row: Campus, receive: (campus: Campus) => void): void {
@@ -47,16 +50,15 @@ export function CampusPicker(props: Props): ReactNode {
     if (campus.status === "approved") remember(campus);
     receive(campus);
     setSuggesting(false);
+    suggestion.reset(BLANK_SUGGESTION);
     if (!multiple) onClose();
   }
 
   function startSuggesting({ name, kind }: { name: string; kind?: CampusKind }): void {
-    const typed = suggestion.getValues();
-    suggestion.reset({
-      name: name || typed.name,
-      kind: kind ?? typed.kind,
-      locality: typed.locality,
-    });
+    if (!suggestion.getFieldState("name").isDirty) suggestion.setValue("name", name);
+    if (kind) suggestion.setValue("kind", kind);
+    suggestion.unregister("nearestCampusId");
+    Keyboard.dismiss();
     setSuggesting(true);
   }
 
@@ -64,9 +66,9 @@ export function CampusPicker(props: Props): ReactNode {
   const back = suggesting ? () => setSuggesting(false) : onClose;
   return (
     <FullScreenModal open={open} onClose={back}>
-      {suggesting ? (
-        <SuggestCampus form={suggestion} onPick={pick} onBack={back} />
-      ) : (
+      {suggesting && <SuggestCampus form={suggestion} onPick={pick} onBack={back} />}
+      {/* Hidden, not removed, so that the search is still there on the way back. */}
+      <View className="flex-1" style={{ display: suggesting ? "none" : "flex" }}>
         <FindCampus
           {...view}
           title={view.title ?? (multiple ? "Choose campuses" : "Choose a campus")}
@@ -75,7 +77,7 @@ export function CampusPicker(props: Props): ReactNode {
           onShowOutfits={onPickOnMap && ((campus) => handOver(campus, onPickOnMap))}
           onSuggest={multiple ? undefined : startSuggesting}
         />
-      )}
+      </View>
     </FullScreenModal>
   );
 }

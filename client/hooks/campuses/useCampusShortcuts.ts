@@ -6,8 +6,7 @@ import { allResults, type PagedQuery } from "@/api/paging";
 import { useAccountQuery } from "@/hooks/auth/useAccount";
 import { useRecentCampusesStore } from "@/stores/recentCampuses";
 import { useCampusSearch } from "./useCampusSearch";
-
-const NEARBY_PAGE_SIZE = 8;
+import { useNearbyCampuses } from "./useNearbyCampuses";
 
 interface Shortcuts {
   groups: { title: string; campuses: Campus[] }[];
@@ -18,17 +17,17 @@ interface Shortcuts {
 export function useCampusShortcuts(
   origin: Point | null,
   kind: CampusKind | undefined,
-  selected: Campus[],
+  ticked: Campus[],
 ): Shortcuts {
   const ownCampus = useAccountQuery().data?.campus;
   const own = ownCampus ? [ownCampus] : [];
   // As they were at first, so that ticking a row doesn't move it.
-  const [chosen] = useState(selected);
+  const [chosen] = useState(ticked);
   const [recent] = useState(useRecentCampusesStore((state) => state.recent));
 
   const id = [...own, ...chosen, ...recent].slice(0, MAX_PAGE_SIZE).map((campus) => campus.id);
   const known = useCampusSearch({ id, limit: MAX_PAGE_SIZE, ...origin }, id.length > 0);
-  const nearby = useCampusSearch({ kind, limit: NEARBY_PAGE_SIZE, ...origin });
+  const nearby = useNearbyCampuses(origin, kind);
 
   const listed = new Map(allResults(known.data).map((campus) => [campus.id, campus]));
   const stillListed = (campus: Campus): boolean => !known.data || listed.has(campus.id);
@@ -36,7 +35,7 @@ export function useCampusShortcuts(
     { title: "Your campus", campuses: own },
     { title: "Selected", campuses: chosen },
     { title: "Recent", campuses: recent.filter(stillListed) },
-    { title: origin ? "Nearby" : "Popular", campuses: allResults(nearby.data) },
+    { title: origin ? "Near you" : "Popular", campuses: allResults(nearby.data) },
   ];
   const firstGroupOf = ({ id: wanted }: Campus): number =>
     groups.findIndex((group) => group.campuses.some((campus) => campus.id === wanted));

@@ -52,15 +52,15 @@ export function DrawnMap({ initialRegion, pins, onRegionChange }: MapProps): Rea
       {pins.map(({ key, point, label, look, layer, onPress }) => (
         <View
           key={key}
-          className="absolute h-0 w-0 items-center justify-center"
-          style={{ left: x(point.lng), top: y(point.lat), zIndex: layer }}
+          className="absolute items-center justify-center"
+          style={{ left: x(point.lng), top: y(point.lat), width: 0, height: 0, zIndex: layer }}
         >
           <Pressable role="button" aria-label={label} onPress={onPress}>
             {look}
           </Pressable>
         </View>
       ))}
-      <Card className="absolute right-3 top-3 z-10 gap-0 p-0">
+      <Card className="absolute gap-0 p-0" style={{ right: 12, top: 12, zIndex: 10 }}>
         <IconButton icon="add" label="Zoom in" onPress={() => zoom(0.5)} />
         <IconButton icon="remove" label="Zoom out" onPress={() => zoom(2)} />
       </Card>

@@ -31,7 +31,7 @@ function MapAround(props: Props & { centre: Point; found?: ListedCampus }): Reac
   const [tapped, setTapped] = useState(found);
   const query = useCampusesOnMap({ ...areaOf(region), kind });
   const campuses = query.data?.results ?? [];
-  const counted = withRoomForCount(campuses, region);
+  const counted = withRoomForCount(tapped ? [tapped, ...campuses] : campuses, region);
 
   function styleOf(campus: ListedCampus): PinStyle {
     if (campus.id === tapped?.id || (choice.multiple && isSelected(choice, campus)))

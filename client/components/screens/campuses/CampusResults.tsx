@@ -10,8 +10,10 @@ import { useCampusSearch } from "@/hooks/campuses/useCampusSearch";
 import { CampusGroup } from "./CampusGroup";
 import type { CampusChoice } from "./choice";
 import { MoreCampuses } from "./MoreCampuses";
+import { NearYou } from "./NearYou";
 
 const PAGE_SIZE = 12;
+const SHORT_LIST = 4;
 const TYPING_PAUSE_MS = 120;
 
 interface Props {
@@ -42,6 +44,9 @@ export function CampusResults({ text, kind, origin, choice }: Props): ReactNode 
     <>
       <CampusGroup campuses={campuses} choice={choice} />
       <MoreCampuses query={search} />
+      {origin && campuses.length <= SHORT_LIST && (
+        <NearYou origin={origin} kind={kind} alreadyShown={campuses} choice={choice} />
+      )}
     </>
   );
 }

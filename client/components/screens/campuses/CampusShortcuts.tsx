@@ -18,7 +18,8 @@ interface Props extends PickerOrigin {
 
 export function CampusShortcuts(props: Props): ReactNode {
   const { origin, askForLocation, kind, choice, topRow } = props;
-  const { groups, nearby } = useCampusShortcuts(origin, kind, choice.selected);
+  const ticked = choice.multiple ? choice.selected : [];
+  const { groups, nearby } = useCampusShortcuts(origin, kind, ticked);
   const firstRow =
     topRow ??
     (askForLocation && (
