@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
 import { browserServices } from "./standIns";
+import "./coveredScreens.css";
 
 registerRootComponent(() => <App services={browserServices} />);
