@@ -35,8 +35,8 @@ export function ItemCard({ item }: { item: GridItem }): ReactNode {
             </View>
           )}
         </View>
-        <View className="gap-0.5 p-2.5">
-          <Text numberOfLines={1} className="font-semibold">
+        <View className="grow gap-0.5 p-2.5">
+          <Text numberOfLines={2} className="grow font-semibold text-[15px] leading-5">
             {item.title}
           </Text>
           <Text variant="caption" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import type { ItemSummary } from "@outlend/shared/contracts/items";
 import type { Sort } from "@outlend/shared/contracts/search";
-import { hashKey, queryOptions, skipToken } from "@tanstack/react-query";
+import { hashKey, queryOptions, skipToken, type QueryClient } from "@tanstack/react-query";
 import { KEPT_OFFLINE } from "@/api/queryCache";
 import { useSearchStore } from "@/stores/search";
 import { toQuery, type Filters } from "./filters";
@@ -33,4 +33,9 @@ export function withLatest(kept: KeptSearch[], { key, results }: KeptSearch): Ke
   return [{ key, results: undistanced }, ...kept.filter((other) => other.key !== key)].filter(
     (search, place) => place < KEPT_SEARCHES || search.key === openingKey,
   );
+}
+
+/** For when they may hold outfits that the student must no longer see. */
+export function forgetKeptResults(queryClient: QueryClient): void {
+  queryClient.setQueryData(keptSearchesQuery.queryKey, []);
 }

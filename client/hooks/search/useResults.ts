@@ -46,7 +46,7 @@ export function useResults({ query, key, sort, origin }: Search): PagedQuery<Ite
     // The grid loads only the photos that it draws, and the rest are wanted offline too.
     const covers = results.slice(0, KEPT_RESULTS).map((item) => apiUrl + item.coverUrl);
     if (covers.length > 0) Image.prefetch(covers, "disk");
-  }, [answer, apiUrl, keptKey, queryClient]);
+  }, [answer, found.dataUpdatedAt, apiUrl, keptKey, queryClient]);
 
   return found;
 }

@@ -2,11 +2,10 @@ import { searchEndpoints } from "@outlend/shared/contracts/search";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { anItemSummary } from "../server/items";
 import { aPage } from "../server/stores";
+import { findButton, pressButton } from "../support/forms";
 
-export const button = (name) => screen.findByRole("button", { name });
-export const option = (name) => screen.findByRole("checkbox", { name });
-export const press = async (name) => userEvent.press(await button(name));
-export const tick = async (name) => userEvent.press(await option(name));
+export const findOption = (name) => screen.findByRole("checkbox", { name });
+export const tick = async (name) => userEvent.press(await findOption(name));
 
 /** Opens Browse on one outfit, "Velvet mini". */
 export async function openBrowse(server, options) {
@@ -18,13 +17,13 @@ export async function openBrowse(server, options) {
 
 /** Chooses one option through its filter's chip, and shows the results. */
 export async function filterBy(chip, optionName) {
-  await press(chip);
+  await pressButton(chip);
   await tick(new RegExp(`^${optionName}(,|$)`));
   await showResults();
-  await button(`Remove ${optionName}`);
+  await findButton(`Remove ${optionName}`);
 }
 
-export const showResults = () => press(/^(Show .*outfits?|No matches.*)$/);
+export const showResults = () => pressButton(/^(Show .*outfits?|No matches.*)$/);
 
 export const lastSearch = (server) => server.callsTo(searchEndpoints.items).at(-1)?.query;
 

@@ -6,7 +6,8 @@ import { anItemSummary } from "../server/items";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { someFacets } from "../server/search";
 import { aPage } from "../server/stores";
-import { button, expectSearch, filterBy, openBrowse, press } from "./browse";
+import { findButton, pressButton } from "../support/forms";
+import { expectSearch, filterBy, openBrowse } from "./browse";
 
 const server = memoryServerForEachTest();
 
@@ -15,7 +16,7 @@ const searchField = () => screen.getByLabelText("Search outfits");
 test("a card shows the price a day, the distance and the campus", async () => {
   await openBrowse(server);
 
-  const card = await button(/Velvet mini/);
+  const card = await findButton(/Velvet mini/);
   expect(card).toHaveTextContent(/\$7\.50 \/ day/);
   expect(card).toHaveTextContent(/1\.5 km/);
   expect(card).toHaveTextContent(/UNSW Kensington/);
@@ -44,7 +45,7 @@ test("the count line gives the total and the radius", async () => {
 test("a skeleton stands in while the first results load", async () => {
   server.on(searchEndpoints.items, never);
   await server.open("/");
-  await button("Filters");
+  await findButton("Filters");
 
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });
@@ -52,10 +53,10 @@ test("a skeleton stands in while the first results load", async () => {
 test("a search that failed can be tried again", async () => {
   server.on(searchEndpoints.items, refuse("internal"));
   await server.open("/");
-  await button("Try again");
+  await findButton("Try again");
 
   server.on(searchEndpoints.items, aPage(anItemSummary()));
-  await press("Try again");
+  await pressButton("Try again");
 
   expect(await screen.findByText("Velvet mini")).toBeOnTheScreen();
 });
@@ -63,7 +64,7 @@ test("a search that failed can be tried again", async () => {
 test("the results can be sorted by price", async () => {
   await openBrowse(server);
 
-  await press("Sort: Nearest");
+  await pressButton("Sort: Nearest");
   await userEvent.press(screen.getByRole("radio", { name: "Lowest price" }));
 
   await expectSearch(server, { sort: "price" });
@@ -120,9 +121,9 @@ describe("with 45 results in pages of 20", () => {
   test("opening result 25 and going back keeps the filters, order and scroll position", async () => {
     const app = await server.open("/");
     await filterBy("Size", "Size 10");
-    await button("Show more");
+    await findButton("Show more");
     await userEvent.scrollTo(grid(), { y: 1500 });
-    const result25 = await button(/Outfit 25/);
+    const result25 = await findButton(/Outfit 25/);
     const before = { grid: grid(), titles: titlesOnShow() };
     scrolling.mockClear();
 
@@ -130,7 +131,7 @@ describe("with 45 results in pages of 20", () => {
     expect(app.pathname()).toBe(`/item/${outfits[24].id}`);
     await act(async () => router.back());
 
-    expect(await button("Remove Size 10")).toBeOnTheScreen();
+    expect(await findButton("Remove Size 10")).toBeOnTheScreen();
     expect(titlesOnShow().slice(0, before.titles.length)).toEqual(before.titles);
     expect(grid() === before.grid).toBe(true);
     expect(scrolling).not.toHaveBeenCalled();

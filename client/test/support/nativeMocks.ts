@@ -23,5 +23,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 
+// A list says that it has loaded a frame later, which may be between a test's steps.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad"),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
+
 // A real sheet never finishes closing without a layout.
 jest.mock("@gorhom/bottom-sheet", () => require("./instantSheet"));

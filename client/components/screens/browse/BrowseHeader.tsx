@@ -33,14 +33,15 @@ export function BrowseHeader(): ReactNode {
         <IconButton
           icon="heart-outline"
           label="Saved"
-          className="h-12 w-12 rounded-control border border-line"
+          className="h-12 w-12 rounded-lg border border-line"
           onPress={() => router.push("/saved")}
         />
         <IconButton
           icon="options-outline"
           colour="on-fill"
+          count={active.length}
           label={active.length > 0 ? `Filters, ${active.length} on` : "Filters"}
-          className="h-12 w-12 rounded-control bg-brand"
+          className="h-12 w-12 rounded-lg bg-brand"
           onPress={editor.openAll}
         />
       </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Chip } from "@/components/bases/Chip";
 import { FILTER_TITLES, type ActiveFilter } from "@/format/filters";
@@ -15,8 +15,18 @@ interface Props {
 export function FilterChips({ active, hasOrigin, onOpen }: Props): ReactNode {
   const offered = FILTER_NAMES.filter((name) => hasOrigin || name !== "radiusKm");
   const unused = offered.filter((name) => !active.some((filter) => filter.name === name));
+
+  // A new chip joins at the start of the row, which may have been scrolled out of sight.
+  const row = useRef<ScrollView>(null);
+  const chipsBefore = useRef(active.length);
+  useEffect(() => {
+    if (active.length > chipsBefore.current) row.current?.scrollTo({ x: 0, animated: false });
+    chipsBefore.current = active.length;
+  }, [active.length]);
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -66,13 +66,15 @@ function WaysOut({ search }: Props): ReactNode {
 export function NoMatches({ search }: Props): ReactNode {
   const saved = useSavedMatch(search);
   const save = useSaveSearch();
+  const { radiusKm } = search.filters;
+  const reach = radiusKm === null ? "" : ` within ${radiusKm} km of ${search.origin.name}`;
 
   if (!isNarrowed(search.filters)) {
     return (
       <NextStep
         icon="shirt-outline"
         title="No outfits here yet"
-        message="Nobody around here has listed one so far."
+        message={`Nobody has listed one${reach} so far.`}
       >
         <WaysOut search={search} />
       </NextStep>
@@ -82,7 +84,7 @@ export function NoMatches({ search }: Props): ReactNode {
     <NextStep
       icon="search-outline"
       title="Nothing quite like that"
-      message="Loosen your search to see more."
+      message={`No outfit matches${reach}.`}
     >
       <WaysOut search={search} />
       {!saved && (

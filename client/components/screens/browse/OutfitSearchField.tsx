@@ -1,5 +1,6 @@
 import { MAX_QUERY_LENGTH } from "@outlend/shared/contracts/search";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { SearchField } from "@/components/bases/SearchField";
 import { changeFilters, useSearchStore } from "@/stores/search";
@@ -9,6 +10,7 @@ const TYPING_PAUSE_MS = 300;
 /** Nothing else reads `typed`, so a keystroke redraws this field alone. */
 export function OutfitSearchField(): ReactNode {
   const typed = useSearchStore((state) => state.typed);
+  const narrow = useWindowDimensions().width < 360;
   const searchSoon = useDebouncedCallback(
     () => changeFilters({ q: useSearchStore.getState().typed }),
     TYPING_PAUSE_MS,
@@ -16,7 +18,7 @@ export function OutfitSearchField(): ReactNode {
   return (
     <SearchField
       label="Search outfits"
-      placeholder="Dresses, suits, labels"
+      placeholder={narrow ? "Search" : "Dresses, suits, labels"}
       className="flex-1"
       maxLength={MAX_QUERY_LENGTH}
       value={typed}

@@ -19,6 +19,7 @@ import { SortButton } from "./SortButton";
 export function Results(): ReactNode {
   const search = useSearch();
   const results = useResults(search);
+  const nothingFound = results.data?.pages[0]?.results.length === 0;
   const grid = useRef<FlashListRef<GridItem>>(null);
   useScrollToTop(grid);
 
@@ -34,12 +35,14 @@ export function Results(): ReactNode {
       header={
         <View>
           <SafetyBanner />
-          <LocationOffer />
-          <View className="min-h-12 flex-row items-center">
-            <ResultCount search={search} results={results} />
-            <SaveSearchButton search={search} />
-            <SortButton search={search} />
-          </View>
+          {!nothingFound && <LocationOffer />}
+          {!nothingFound && (
+            <View className="min-h-12 flex-row items-center">
+              <ResultCount search={search} results={results} />
+              <SaveSearchButton search={search} />
+              <SortButton search={search} />
+            </View>
+          )}
         </View>
       }
       empty={

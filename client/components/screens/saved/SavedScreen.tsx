@@ -18,7 +18,7 @@ export function SavedScreen(): ReactNode {
   const [tab, setTab] = useState<Tab>(linkedId ? "searches" : "outfits");
   const header = (
     <BackHeader title="Saved">
-      <SegmentedTabs value={tab} onChange={setTab} tabs={TABS} />
+      <SegmentedTabs<Tab> value={tab} onChange={setTab} tabs={TABS} />
     </BackHeader>
   );
   if (tab === "outfits") return <SavedOutfits header={header} />;
