@@ -114,6 +114,17 @@ describe("blocking", () => {
     expect(await stateOf(booking)).toBe(expected);
   });
 
+  test("leaves no request open, even one sent at the same moment", async () => {
+    const { mia, zoe } = await twoStudents();
+    const items = await Promise.all([1, 2, 3, 4].map(() => anItem(server, zoe)));
+
+    const requests = items.map((item) => aBooking(server, { borrower: mia, item }));
+    await Promise.allSettled([...requests, block(zoe, mia)]);
+
+    const bookings = await server.db.selectFrom("bookings").select("state").execute();
+    expect(bookings).not.toContainEqual({ state: "requested" });
+  });
+
   test("leaves bookings with other people alone", async () => {
     const booking = await aBooking(server);
     await block(await aStudent(server), booking.lister).expect(204);

@@ -3,6 +3,21 @@ import { inTransaction } from "../../db/transaction";
 import { invalidField, notFound } from "../../refusal";
 import { closeBookingsBetween } from "../bookings/closeBookingsBetween";
 
+/** A request locks its item too, so one in flight either sees the block or is seen by it. */
+async function lockItemsOf({ db }: Context, userIds: string[]): Promise<void> {
+  await db
+    .selectFrom("items")
+    .select("id")
+    .where(
+      "storeId",
+      "in",
+      db.selectFrom("stores").select("id").where("ownerUserId", "in", userIds),
+    )
+    .orderBy("id")
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export async function blockUser(
   context: Context,
   blockerId: string,
@@ -18,6 +33,7 @@ export async function blockUser(
       .executeTakeFirst();
     if (!user) throw notFound("user");
 
+    await lockItemsOf(tx, [blockerId, blockedId]);
     await tx.db
       .insertInto("blockedUsers")
       .values({ blockerId, blockedId, createdAt: tx.clock.now() })
