@@ -8,11 +8,12 @@ import {
 } from "@outlend/shared/contracts/safety";
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { z } from "zod";
 import { FieldError } from "@/components/bases/FieldError";
 import { FormField } from "@/components/bases/FormField";
-import { Icon } from "@/components/bases/Icon";
+import { Radio } from "@/components/bases/Radio";
 import { Text } from "@/components/bases/Text";
 
 interface Props {
@@ -22,30 +23,22 @@ interface Props {
 
 export function ReportFields({ kind, control }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: "reason" });
+  // The other reasons make way, so that the keyboard can't cover what is being typed.
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const reasons = REPORT_REASONS[kind].filter((reason) => !typing || reason === field.value);
   return (
     <>
       <View role="radiogroup" aria-label="What's wrong?">
         <Text variant="subheading">What's wrong?</Text>
         <FieldError message={fieldState.error?.message} />
-        {REPORT_REASONS[kind].map((reason) => {
-          const chosen = reason === field.value;
-          return (
-            <Pressable
-              key={reason}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => field.onChange(reason)}
-              className="min-h-11 flex-row items-center gap-3 py-1.5 active:opacity-60"
-            >
-              <Icon
-                name={chosen ? "radio-button-on" : "radio-button-off"}
-                size={24}
-                colour={chosen ? "brand" : "muted"}
-              />
-              <Text className="flex-1">{REPORT_REASON_LABELS[reason]}</Text>
-            </Pressable>
-          );
-        })}
+        {reasons.map((reason) => (
+          <Radio
+            key={reason}
+            label={REPORT_REASON_LABELS[reason]}
+            chosen={reason === field.value}
+            onChoose={() => field.onChange(reason)}
+          />
+        ))}
       </View>
       <FormField
         control={control}

@@ -13,7 +13,14 @@ export function RotatingTips({ tips }: { tips: Tip[] }): ReactNode {
   const [size, setSize] = useState<LayoutRectangle>();
   const [index, setIndex] = useState(0);
   const [paused, setPaused] = useState(false);
+  // The end of a swipe mustn't count as a tap on the tip.
+  const [sliding, setSliding] = useState(false);
   const focused = useIsFocused();
+
+  function settleOn(settled: number): void {
+    setIndex(settled);
+    setSliding(false);
+  }
 
   return (
     <>
@@ -33,12 +40,15 @@ export function RotatingTips({ tips }: { tips: Tip[] }): ReactNode {
           <View className="absolute inset-0">
             <Carousel
               data={tips}
-              renderItem={({ item }) => <TipCard tip={item} className="flex-1 justify-center" />}
+              renderItem={({ item }) => (
+                <TipCard tip={item} disabled={sliding} className="flex-1 justify-center" />
+              )}
               style={{ width: size.width, height: size.height }}
               loop
               autoplay={focused && !paused}
               autoplayInterval={READING_TIME_MS}
-              onSnapToItem={setIndex}
+              onScrollStart={() => setSliding(true)}
+              onSnapToItem={settleOn}
               // Leaves upward and downward drags to the list.
               onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
             />

@@ -3,6 +3,7 @@ import { newReportSchema, type ReportKind } from "@outlend/shared/contracts/safe
 import type { PublicUser } from "@outlend/shared/contracts/users";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { FieldError } from "@/components/bases/FieldError";
 import { Notice } from "@/components/bases/Notice";
@@ -39,7 +40,7 @@ function SheetForSubject({ open, onClose, person, about, onBlocked }: Props): Re
     resolver: zodResolver(newReportSchema),
     defaultValues: { kind, targetId: about?.id ?? person.id, details: "" },
   });
-  const send = form.handleSubmit((values) => report.mutate(values));
+  const send = form.handleSubmit((values) => report.mutate(values), Keyboard.dismiss);
 
   function close(): void {
     onClose();

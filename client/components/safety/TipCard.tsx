@@ -8,15 +8,17 @@ import { openGuide } from "./openGuide";
 interface Props {
   tip: Tip;
   trailing?: ReactNode;
+  disabled?: boolean;
   className?: string;
 }
 
-export function TipCard({ tip, trailing, className }: Props): ReactNode {
+export function TipCard({ tip, trailing, disabled, className }: Props): ReactNode {
   return (
     <Pressable
       role="link"
       aria-label={`Safety tip: ${tip.title}. ${tip.message}`}
       accessibilityHint="Opens the safety guide"
+      disabled={disabled}
       onPress={() => openGuide(tip.section)}
       className={twMerge("active:opacity-70", className)}
     >
