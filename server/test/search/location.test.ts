@@ -66,3 +66,12 @@ test("the searcher's point is not logged", async () => {
   await market.titles({ lat: -33.87654, lng: 151.12345, radiusKm: 5 });
   expect(JSON.stringify(server.logs)).not.toMatch(/33\.87654|151\.12345/);
 });
+
+test.each([
+  { lat: 90, lng: 180 },
+  { lat: -90, lng: 0 },
+  { lat: 89.9, lng: 3e-322 },
+])("a search from %j answers like any other", async (point) => {
+  await market.list();
+  expect(await market.titles({ ...point, radiusKm: 50 })).toEqual([]);
+});

@@ -33,7 +33,15 @@ describe("a red silk dress", () => {
     ["a typo", ["slik dress", "silk drass", "silkk", "fromal", "alemias", "rde dress", "dersses"]],
     ["half-typed words", ["dre", "silk d", "alem", "graduati", "pock", "sil dre"]],
     ["a typo in a half-typed word", ["gradaut", "colel"]],
-    ["words that say nothing", ["a dress for the formal", "red outfit near me", "dress size"]],
+    [
+      "words that say nothing",
+      [
+        "a dress for the formal",
+        "red outfit near me",
+        "dress size",
+        "I need something for year 12 formal",
+      ],
+    ],
     ["another name for its event", ["prom dress"]],
   ])("is found whatever the %s", async (_, queries) => {
     for (const q of queries)
@@ -43,32 +51,6 @@ describe("a red silk dress", () => {
   test("is not found when one word fits only another item", async () => {
     expect(await market.titles({ q: "silk coat" })).toEqual([]);
   });
-});
-
-test("red size 10 formal dress finds that and none of its near misses", async () => {
-  await market.list({ title: "Satin dress" });
-  await market.list({ title: "Other colour dress", colour: "blue" });
-  await market.list({ title: "Bigger dress", size: "12", description: "Too big for a size 10." });
-  await market.list({ title: "Other event dress", eventTypes: ["party"] });
-  await market.list({ title: "Satin skirt" });
-  expect(await market.titles({ q: "red size 10 formal dress" })).toEqual(["Satin dress"]);
-});
-
-test.each([
-  ["10", ["sz 10", "size10", "AU 10", "Size: AU10", "velvet 10"]],
-  ["s", ["size s", "size small", "small"]],
-  ["2xl", ["size xxl", "2XL"]],
-  ["suit-38", ["size 38"]],
-  ["one-size", ["one size"]],
-])("size %s is understood as people write it", async (size, queries) => {
-  await market.list({ size });
-  for (const q of queries) expect([q, await market.titles({ q })]).toEqual([q, ["Velvet mini"]]);
-});
-
-test("a price in the text is a top price", async () => {
-  await market.list({ title: "Cheap dress", pricePerDayMinor: 2000 });
-  await market.list({ title: "Dear dress", pricePerDayMinor: 2001 });
-  expect(await market.titles({ q: "dress under $20" })).toEqual(["Cheap dress"]);
 });
 
 test("a long label is found with two letters missing", async () => {
@@ -81,6 +63,12 @@ test("a label is found however its words are joined", async () => {
   for (const q of ["bec and bridge", "bec&bridge", "becbridge"]) {
     expect(await market.titles({ q })).toEqual(["Velvet mini"]);
   }
+});
+
+test.each(["ball gown", "ballgowns"])("%s finds it as one word or two", async (q) => {
+  await market.list({ title: "Ball gown" });
+  await market.list({ title: "Ballgown" });
+  expect(await market.titles({ q })).toHaveLength(2);
 });
 
 test("a listed word is not taken for a typo of another", async () => {
@@ -142,4 +130,10 @@ test("operators and wildcards are only text", async () => {
   ]) {
     expect([q, await market.titles({ q })]).toEqual([q, []]);
   }
+});
+
+test("a word that expands to hundreds of letters is found", async () => {
+  const title = "㌖".repeat(60);
+  await market.list({ title });
+  expect(await market.titles({ q: title })).toEqual([title]);
 });

@@ -38,6 +38,7 @@ async function checkSearch(tx: Context, id: string): Promise<void> {
     .innerJoin("users", "users.id", "savedSearches.userId")
     .select(["userId", "name", "filters", "originCampusId", "campusId", "checkedAt", "alertedAt"])
     .where("savedSearches.id", "=", id)
+    .where("alerts", "=", true)
     .where("users.suspended", "=", false)
     .forUpdate("savedSearches")
     .executeTakeFirst();

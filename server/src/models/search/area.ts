@@ -1,12 +1,16 @@
 import { EARTH_RADIUS_KM, type Point } from "@outlend/shared/rules/distance";
 import { sql, type RawBuilder } from "kysely";
+import { usuallyTrue } from "./usuallyTrue";
 
 const RADIANS_A_DEGREE = Math.PI / 180;
 
 /** The straight line through the unit sphere that spans this distance on the ground. */
 const chord = (km: number): number => 2 * Math.sin(km / EARTH_RADIUS_KM / 2);
 
-const globePoint = ({ lat, lng }: Point): RawBuilder<unknown> => sql`globe_point(${lat}, ${lng})`;
+/** Rounded, because PostgreSQL refuses to multiply a number that is all but zero. */
+function globePoint({ lat, lng }: Point): RawBuilder<unknown> {
+  return sql`globe_point(${lat.toFixed(9)}, ${lng.toFixed(9)})`;
+}
 
 /** Sorts rows by how far their `point` is from the origin. */
 export function distanceFrom(origin: Point): RawBuilder<number> {
@@ -25,10 +29,5 @@ export function entriesWithin(origin: Point, km: number): RawBuilder<boolean> {
   const wrapsAround = Math.abs(lng) + lngSpan > 180;
   const [west, east] = wrapsAround ? [-180, 180] : [lng - lngSpan, lng + lngSpan];
   return sql<boolean>`lat between ${lat - latSpan} and ${lat + latSpan}
-    and lng between ${west} and ${east} and ${withinRadius(origin, km)}`;
-}
-
-/** A box around the radius, for the index of `search_places`. */
-export function placesAround(origin: Point, km: number): RawBuilder<boolean> {
-  return sql<boolean>`point <@ cube_enlarge(${globePoint(origin)}, ${chord(km)}, 3)`;
+    and lng between ${west} and ${east} and ${usuallyTrue(withinRadius(origin, km))}`;
 }

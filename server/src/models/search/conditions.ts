@@ -6,6 +6,7 @@ import { entriesWithin } from "./area";
 import type { TypedWord } from "./lookUpWords";
 import { matchWords } from "./matchWords";
 import type { Phrases } from "./readPhrases";
+import { usuallyTrue } from "./usuallyTrue";
 
 /** A test of a row of `search_entries`. Undefined stands for a filter that isn't set. */
 export type Condition = RawBuilder<unknown> | undefined;
@@ -24,11 +25,11 @@ const priceAtMost = (minor: number): Condition => sql`price_minor <= ${minor}`;
 
 /** Leaves out listers who are suspended, or on either side of a block with the viewer. */
 export function listerIsShownTo(viewerId: string): RawBuilder<boolean> {
-  return sql`lister_id not in (
+  return usuallyTrue(sql`lister_id not in (
     select id from users where suspended
     union all select blocked_id from blocked_users where blocker_id = ${viewerId}
     union all select blocker_id from blocked_users where blocked_id = ${viewerId}
-  )`;
+  )`);
 }
 
 /** A subquery for an entry's blocks on the days asked for. */
@@ -56,12 +57,14 @@ export function filterConditions(
 ): Omit<Conditions, "q" | "lister"> {
   const { eventType = [], radiusKm, maxPriceMinor } = filters;
   const events = eventType.map((event) => `%,${event},%`);
+  // Punctuation alone has no key, and mustn't match the items that have no label.
+  const labels = filters.label?.filter(Boolean).map((label) => labelKey(label) || label);
   const clashes = clashingBlocks(filters);
   return {
     eventType: events.length > 0 ? sql`event_types like any (${events})` : undefined,
     size: oneOf("size", filters.size),
     colour: oneOf("colour", filters.colour),
-    label: oneOf("label_key", filters.label?.filter(Boolean).map(labelKey)),
+    label: oneOf("label_key", labels),
     campusId: oneOf("campus_id", filters.campusId),
     maxPriceMinor: maxPriceMinor === undefined ? undefined : priceAtMost(maxPriceMinor),
     radiusKm: origin && radiusKm ? entriesWithin(origin, radiusKm) : undefined,

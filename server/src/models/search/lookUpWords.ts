@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from "kysely";
 
 const MAX_WORDS = 12;
+const INDEXED_LETTERS = 40;
 export const MAX_COMPLETIONS = 20;
 
 /** A listed word that starts within a typo of the typed one. */
@@ -50,7 +51,8 @@ export function lookUpWords(text: string): RawBuilder<TypedWord[]> {
         ) as neighbours
       from (
         select word, stem_of(word) as stem, typo_keys(word) || typo_keys(stem_of(word)) as typo_keys
-        from unnest(words_in(${text})) as word limit ${MAX_WORDS}
+        from unnest(words_in(${text})) as whole, left(whole, ${INDEXED_LETTERS}) as word
+        limit ${MAX_WORDS}
       ) as typed
     ) as looked_up
   )`;

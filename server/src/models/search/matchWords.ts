@@ -1,17 +1,10 @@
 import { COLOURS, EVENT_TYPES } from "@outlend/shared/rules/lists";
+import { GARMENTS, SYNONYMS } from "./clothingWords";
 import { MAX_COMPLETIONS, type Neighbour, type TypedWord } from "./lookUpWords";
 import { sizesCalled } from "./readPhrases";
 
 /** These mean themselves: "red" is not the start of "reduced", nor "pink" a typo for "pine". */
 const LIST_WORDS = new Set<string>([...COLOURS, ...EVENT_TYPES]);
-
-/** Other names for what the fixed lists hold, each with the stem that it stands for. */
-const SYNONYMS = new Map([
-  ["gray", "grey"],
-  ["maroon", "burgundi"],
-  ["ivory", "cream"],
-  ["prom", "formal"],
-]);
 
 /** Listers make typos too. A listed word is taken for one when a neighbour is this much commoner. */
 const TYPO_RARITY = 300;
@@ -39,27 +32,59 @@ function corrections({ word, stem, uses, neighbours }: TypedWord): Neighbour[] {
   return slips.map((slip) => likelier.filter(slip)).find((found) => found.length > 0) ?? [];
 }
 
-/** The terms of `search_entries`, any one of which satisfies a typed word. */
+/** "minidress" as "min & idress", "mini & dress" and so on. */
+function splitsOf(word: string): string[] {
+  if (!/^[a-z]{6,20}$/.test(word)) return [];
+  const cuts = Array.from({ length: word.length - 5 }, (_, cut) => cut + 3);
+  return cuts.map((cut) => `${word.slice(0, cut)} & ${word.slice(cut)}`);
+}
+
+function withOtherNames(stem: string): string[] {
+  return [stem, ...(GARMENTS.get(stem) ?? SYNONYMS.get(stem) ?? [])];
+}
+
+/** The tsquery terms, any one of which satisfies a typed word. */
 function termsFor(typed: TypedWord): string[] {
   const { word, stem, uses, completions } = typed;
-  const terms = [stem, SYNONYMS.get(word) ?? [], sizesCalled(word).map((size) => `'size:${size}'`)];
-  if (LIST_WORDS.has(word) || /^\d+$/.test(word)) return terms.flat();
+  const sizes = sizesCalled(word).map((size) => `'size:${size}'`);
+  const asTyped = [...withOtherNames(stem), ...sizes];
+  if (LIST_WORDS.has(word) || /^\d+$/.test(word)) return asTyped;
 
-  // A whole word isn't completed within descriptions, where "suit" would find "suitable".
-  const scope = uses > 0 ? "^" : "";
-  const longer = completions.length < MAX_COMPLETIONS ? completions : [`${word}:*`];
-  const isHalfTyped = uses === 0 && completions.length > 0;
-  return [
-    ...terms.flat(),
-    ...longer.filter((other) => other !== stem).map((other) => scope + other),
-    ...(isHalfTyped ? [] : corrections(typed).map((other) => other.stem)),
+  const longer =
+    completions.length < MAX_COMPLETIONS
+      ? completions.filter((other) => other !== stem)
+      : [`${word}:*`];
+  const respelt = [
+    ...corrections(typed).flatMap((other) => withOtherNames(other.stem)),
+    ...splitsOf(stem),
   ];
+  // A whole word isn't completed within descriptions, where "suit" would find "suitable".
+  if (uses > 0) return [...asTyped, ...longer.map((other) => `^${other}`), ...respelt];
+  if (longer.length > 0) return [...asTyped, ...longer.flatMap(withOtherNames)];
+  return [...asTyped, ...respelt];
+}
+
+/** "black suit" asks for a suit that is black, not one whose description mentions black lapels. */
+function coloursAGarment({ word }: TypedWord, following: TypedWord[]): boolean {
+  return (
+    COLOURS.some((colour) => colour === word) && following.some(({ stem }) => GARMENTS.has(stem))
+  );
+}
+
+/** "ball gown" may be listed as "ballgown". */
+function joined(first?: TypedWord, second?: TypedWord): string[] {
+  return first && second ? [first.word + second.stem] : [];
 }
 
 /** A tsquery that needs every word, in any order. Words hold only letters and digits. */
-export function matchWords(words: TypedWord[]): string {
-  const telling = words.filter((word) => !word.isStopWord);
-  return (telling.length > 0 ? telling : words)
-    .map((word) => `(${[...new Set(termsFor(word))].join(" | ")})`)
+export function matchWords(typed: TypedWord[]): string {
+  const telling = typed.filter((word) => !word.isStopWord);
+  return (telling.length > 0 ? telling : typed)
+    .map((word, at, words) => [
+      ...(coloursAGarment(word, words.slice(at + 1)) ? [`^${word.stem}`] : termsFor(word)),
+      ...joined(words[at - 1], word),
+      ...joined(word, words[at + 1]),
+    ])
+    .map((terms) => `(${[...new Set(terms)].join(" | ")})`)
     .join(" & ");
 }

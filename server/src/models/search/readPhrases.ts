@@ -8,12 +8,17 @@ const SIZE_WORDS: Record<string, Size> = {
   xxxl: "3xl",
 };
 
-const SIZE_PHRASE =
-  /\b(?:(?:size|sz|au)[\s:.-]*)+(\d{1,2}|\b(?:x{0,3}[sl]|m|\dxl|small|medium|large))\b/g;
+const SIZE = /(?:\d{1,2}|\b(?:x{0,3}[sl]|m|\dxl|small|medium|large))\b/g;
+/** "size 10", "sz10", "AU 8", "size S or M", "sizes 8/10". */
+const SIZE_PHRASE = new RegExp(
+  String.raw`\b(?:(?:sizes?|sz|au)[\s:.-]*)+${SIZE.source}(?:\s*(?:or|[/,-])\s*${SIZE.source})*`,
+  "g",
+);
 const ONE_SIZE = /\b(?:one|free)[\s-]?size\b/;
-const PRICE_PHRASE = /\b(?:under|below|less than|up to|max)\s*\p{Sc}?(\d{1,5}(?:\.\d\d?)?)\b/u;
+const PRICE_PHRASE = /\b(?:under|below|less than|up to)\s*\p{Sc}?(\d{1,5}(?:\.\d\d?)?)\b/u;
 /** Words that describe the search, not the outfit. */
-const FILLER = /\b(?:sizes?|sz|colou?r(?:ed)?|outfits?|clothes|hire|rent(?:al)?|near me)\b/g;
+const FILLER =
+  /\b(?:sizes?|sz|colou?r(?:ed)?|outfits?|clothes|hire|rent(?:al)?|near me|something|anything|need|want|looking|(?:year|yr) ?\d\d)\b/g;
 
 export interface Phrases {
   /** Null when no size is named. */
@@ -31,7 +36,8 @@ export function sizesCalled(word: string): Size[] {
 /** Takes phrases such as "size 10" and "under $20" out of what a student typed. */
 export function readPhrases(typed: string): Phrases {
   const text = typed.toLowerCase();
-  const named = [...text.matchAll(SIZE_PHRASE)].map(([, word = ""]) => sizesCalled(word));
+  const sizePhrases = text.match(SIZE_PHRASE) ?? [];
+  const named = sizePhrases.flatMap((phrase) => phrase.match(SIZE) ?? []).map(sizesCalled);
   if (ONE_SIZE.test(text)) named.push(["one-size"]);
   const price = text.match(PRICE_PHRASE)?.[1];
 

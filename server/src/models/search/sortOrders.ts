@@ -4,7 +4,7 @@ import type { Point } from "@outlend/shared/rules/distance";
 import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
 import { readCursor } from "../../db/paging";
-import { distanceFrom, placesAround } from "./area";
+import { distanceFrom, withinRadius } from "./area";
 import { allOf, type Condition } from "./conditions";
 
 const PLACES_WALKED = 500;
@@ -66,18 +66,16 @@ function nearestFirst({ cursor, radiusKm }: ResultsQuery, origin: Point): SortOr
   const afterCursor =
     position &&
     sql`(${keys}) > (select ${placeKeys}, ${ageRank}::bigint, ${itemId}::uuid ${lastPlace})`;
-  const placesLeft = allOf([
-    position && sql`${distance} >= (select ${distance} ${lastPlace})`,
-    radiusKm ? placesAround(origin, radiusKm) : undefined,
-  ]);
+  const notPassed = position && sql`${distance} >= (select ${distance} ${lastPlace})`;
+  const inRadius = radiusKm ? withinRadius(origin, radiusKm) : undefined;
 
   // The index can sort by distance alone, so a second step breaks the ties between places.
   const inOrder = sql`
     select entries.* from (
       select lat, lng from (
-        select lat, lng, ${distance} as distance from search_places where ${placesLeft}
+        select *, ${distance} as distance from search_places where ${allOf([notPassed])}
         order by distance limit ${sql.lit(PLACES_WALKED)}
-      ) as nearest order by distance, lat, lng
+      ) as nearest where ${allOf([inRadius])} order by distance, lat, lng
     ) as place, lateral (
       select * from search_entries
       where ${allOf([sql`lat = place.lat and lng = place.lng`, afterCursor])}

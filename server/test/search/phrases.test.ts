@@ -1,0 +1,69 @@
+import { serverForEachTest } from "../support/testServer";
+import { aMarket } from "./market";
+
+const server = serverForEachTest();
+let market;
+beforeEach(async () => {
+  market = await aMarket(server);
+});
+
+test("red size 10 formal dress finds that and none of its near misses", async () => {
+  await market.list({ title: "Satin dress" });
+  await market.list({ title: "Other colour dress", colour: "blue" });
+  await market.list({ title: "Bigger dress", size: "12", description: "Too big for a size 10." });
+  await market.list({ title: "Other event dress", eventTypes: ["party"] });
+  await market.list({ title: "Satin skirt" });
+  expect(await market.titles({ q: "red size 10 formal dress" })).toEqual(["Satin dress"]);
+});
+
+test.each([
+  ["10", ["sz 10", "size10", "AU 10", "Size: AU10", "velvet 10", "size 8 or 10", "sizes 10/12"]],
+  ["s", ["size s", "size small", "small"]],
+  ["2xl", ["size xxl", "2XL"]],
+  ["suit-38", ["size 38"]],
+  ["one-size", ["one size"]],
+])("size %s is understood as people write it", async (size, queries) => {
+  await market.list({ size });
+  await market.list({ title: "Another size", size: "14" });
+  for (const q of queries) expect([q, await market.titles({ q })]).toEqual([q, ["Velvet mini"]]);
+});
+
+test("a price in the text is a top price", async () => {
+  await market.list({ title: "Cheap dress", pricePerDayMinor: 2000 });
+  await market.list({ title: "Dear dress", pricePerDayMinor: 2001 });
+  expect(await market.titles({ q: "dress under $20" })).toEqual(["Cheap dress"]);
+});
+
+test("a dress is found when its title calls it a gown, a midi or a slip", async () => {
+  for (const title of ["Gown", "Midi", "Satin slip", "Midi skirt", "Slip-on loafers"])
+    await market.list({ title });
+  expect((await market.titles({ q: "dresses" })).sort()).toEqual(["Gown", "Midi", "Satin slip"]);
+});
+
+test.each([
+  ["dre", { title: "Gown" }],
+  ["drass", { title: "Gown" }],
+  ["suits", { title: "Classic tuxedo" }],
+  ["shoes", { title: "Patent pumps", size: "shoe-8" }],
+  ["sparkly", { title: "Sequinned mini" }],
+  ["maroon", { colour: "burgundy" }],
+  ["ivory", { colour: "cream" }],
+  ["gray", { colour: "grey" }],
+])("%s finds %j", async (q, listing) => {
+  await market.list(listing);
+  expect(await market.titles({ q })).toHaveLength(1);
+});
+
+describe("an ivory suit with black lapels", () => {
+  beforeEach(() =>
+    market.list({ title: "Ivory suit", colour: "cream", description: "Black lapels." }),
+  );
+
+  test("is not a black suit", async () => {
+    expect(await market.titles({ q: "black suit" })).toEqual([]);
+  });
+
+  test("is found by its black lapels", async () => {
+    expect(await market.titles({ q: "suit with black lapels" })).toEqual(["Ivory suit"]);
+  });
+});
