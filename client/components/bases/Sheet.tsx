@@ -25,6 +25,8 @@ interface Props {
   footer?: ReactNode;
   /** Takes the full height, for content that grows and shrinks. */
   tall?: boolean;
+  /** Another sheet is open over it, so a screen reader should be in that one. */
+  covered?: boolean;
 }
 
 /** The handle, and a strip of the screen behind. */
@@ -42,6 +44,7 @@ export function Sheet({
   headerAction,
   footer,
   tall,
+  covered,
 }: Props): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
   const presented = useRef(false);
@@ -79,7 +82,8 @@ export function Sheet({
       <BottomSheetView>
         <View
           role="dialog"
-          aria-modal
+          aria-modal={!covered}
+          aria-hidden={covered}
           aria-label={title}
           style={{
             maxHeight,
