@@ -66,6 +66,10 @@ test("an unknown name isn't matched on 'high school' alone", () => {
   expect(find("hogwarts high school")).toEqual([]);
 });
 
+test("an unlisted suburb isn't split up to match a piece of another name", () => {
+  expect(find("coogee")).toEqual([]);
+});
+
 test("a postcode one digit out isn't read as a typo", () => {
   expect(find("2489")).toEqual([]);
 });

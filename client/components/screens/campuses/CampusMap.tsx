@@ -9,6 +9,7 @@ import { Skeleton } from "@/components/bases/Skeleton";
 import { formatOutfitCount } from "@/format/campuses";
 import { useCampusesOnMap } from "@/hooks/campuses/useCampusesOnMap";
 import { useCampusSearch } from "@/hooks/campuses/useCampusSearch";
+import { useNearbyCampuses } from "@/hooks/campuses/useNearbyCampuses";
 import type { MapPin, MapProps } from "@/services/map";
 import { CampusPin, PIN_STYLES, type PinStyle } from "./CampusPin";
 import { isSelected, type CampusChoice } from "./choice";
@@ -75,11 +76,12 @@ function MapAround(props: Props & { centre: Point; found?: ListedCampus }): Reac
 /** Opens on the best match for what was typed, else on the origin, else on the busiest campus. */
 export function CampusMap(props: Props & { text: string; origin: Point | null }): ReactNode {
   const { text, origin } = props;
-  const search = useCampusSearch({ q: text, limit: 1, ...origin });
-  if (!search.data) return <NotLoaded query={search} skeleton={<Skeleton className="h-full" />} />;
+  const search = useCampusSearch({ q: text, limit: 1, ...origin }, text !== "");
+  const nearby = useNearbyCampuses(origin, undefined);
+  const awaited = (text === "" ? [nearby] : [search, nearby]).find((query) => !query.data);
+  if (awaited) return <NotLoaded query={awaited} skeleton={<Skeleton className="h-full" />} />;
 
-  const [first] = allResults(search.data);
-  const found = text ? first : undefined;
-  const centre = found ?? origin ?? first ?? { lat: 0, lng: 0 };
+  const [found] = allResults(search.data);
+  const centre = found ?? origin ?? allResults(nearby.data)[0] ?? { lat: 0, lng: 0 };
   return <MapAround {...props} centre={centre} found={found} />;
 }

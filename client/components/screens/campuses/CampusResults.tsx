@@ -29,20 +29,21 @@ export function CampusResults({ text, kind, origin, choice }: Props): ReactNode 
   if (!search.data) return <NotLoaded query={search} />;
 
   const campuses = allResults(search.data);
-  if (campuses.length === 0) {
-    return (
-      <View>
-        <NextStep
-          icon="search-outline"
-          title={`No ${kind ?? "campus"} matches “${q}”`}
-          message={kind ? "Tap All, or try its suburb or postcode." : "Try its suburb or postcode."}
-        />
-      </View>
-    );
-  }
   return (
     <>
-      <CampusGroup campuses={campuses} choice={choice} />
+      {campuses.length > 0 ? (
+        <CampusGroup campuses={campuses} choice={choice} />
+      ) : (
+        <View>
+          <NextStep
+            icon="search-outline"
+            title={`No ${kind ?? "campus"} matches “${q}”`}
+            message={
+              kind ? "Tap All, or try its suburb or postcode." : "Try its suburb or postcode."
+            }
+          />
+        </View>
+      )}
       <MoreCampuses query={search} />
       {origin && campuses.length <= SHORT_LIST && (
         <NearYou origin={origin} kind={kind} alreadyShown={campuses} choice={choice} />

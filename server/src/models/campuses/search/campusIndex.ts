@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import SearchableMap from "minisearch/SearchableMap";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { toEntry, type Entry, type IndexedCampus } from "./entries";
@@ -12,6 +13,18 @@ export interface Posting {
   cost: number;
 }
 
+/** Words of an entry that a typed word may stand for, chained to its other hits in that entry. */
+export interface Hit {
+  covers: WordSet;
+  cost: number;
+  next: Hit | undefined;
+}
+
+export interface WordHits {
+  byEntry: (Hit | undefined)[];
+  entryNumbers: number[];
+}
+
 /** MiniSearch's radix tree, which finds terms by their start or within a number of edits. */
 export type Vocabulary = SearchableMap<Posting[]>;
 
@@ -23,6 +36,7 @@ export interface CampusIndex {
   initials: Vocabulary;
   /** For each run of three letters, the numbers of the entries whose names hold it. */
   trigrams: SearchableMap<number[]>;
+  commonWords: LRUCache<string, WordHits>;
 }
 
 /** Other requests get a turn after this many. */
@@ -42,6 +56,7 @@ export async function buildCampusIndex(campuses: IndexedCampus[]): Promise<Campu
     joined: new SearchableMap(),
     initials: new SearchableMap(),
     trigrams: new SearchableMap(),
+    commonWords: new LRUCache({ max: 64 }),
   };
   for (const [done, campus] of campuses.entries()) {
     if (done % CAMPUSES_PER_TURN === 0) await nextTurn();

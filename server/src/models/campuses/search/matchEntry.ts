@@ -1,9 +1,9 @@
 import { GENERIC_WORDS } from "../names";
-import type { CampusIndex } from "./campusIndex";
+import type { CampusIndex, Hit, WordHits } from "./campusIndex";
 import { costOfFit } from "./costOfFit";
 import { COSTS } from "./costs";
 import type { Entry } from "./entries";
-import { lookUpWord, type Hit, type WordHits } from "./lookUpWord";
+import { lookUpWord } from "./lookUpWord";
 import { firstOf, without, type WordSet } from "./wordSets";
 
 export interface EntryMatch {
@@ -22,11 +22,11 @@ interface TypedWord {
 /** One way to read a query, looked up and ready to hold against each entry. */
 export interface Reading {
   words: TypedWord[];
-  weight: number;
+  maxAbsentWeight: number;
   cost: number;
 }
 
-export function toReading(index: CampusIndex, texts: string[], cost: number): Reading {
+export function toReading(index: CampusIndex, texts: string[], asTyped: boolean): Reading {
   const allGeneric = texts.every((text) => GENERIC_WORDS.has(text));
   const words = texts.map((text) => {
     const optional = GENERIC_WORDS.has(text) && !allGeneric;
@@ -36,7 +36,11 @@ export function toReading(index: CampusIndex, texts: string[], cost: number): Re
       costIfAbsent: optional ? COSTS.absentGenericWord : COSTS.absentWord,
     };
   });
-  return { words, cost, weight: words.reduce((sum, word) => sum + word.weight, 0) };
+  const weight = words.reduce((sum, word) => sum + word.weight, 0);
+  // A rewritten query is already a guess, so all of it must match.
+  return asTyped
+    ? { words, cost: 0, maxAbsentWeight: weight / 2 }
+    : { words, cost: COSTS.rewritten, maxAbsentWeight: 0 };
 }
 
 /** The cheapest hit on a word that no earlier typed word has taken; on a tie, the earliest. */
@@ -49,7 +53,7 @@ function bestHit(first: Hit | undefined, taken: WordSet): Hit | undefined {
   return best;
 }
 
-/** No match if over half of the query, by weight, is absent, or if it costs more than `maxCost`. */
+/** No match if too much of the query is absent, or if it costs more than `maxCost`. */
 export function matchEntry(
   entry: Entry,
   reading: Reading,
@@ -62,10 +66,10 @@ export function matchEntry(
   let outOfOrder = false;
 
   for (const word of reading.words) {
-    const hit = bestHit(word.hits[entry.number], covered);
+    const hit = bestHit(word.hits.byEntry[entry.number], covered);
     cost += hit ? hit.cost : word.costIfAbsent;
     absentWeight += hit ? 0 : word.weight;
-    if (cost > maxCost || absentWeight > reading.weight / 2) return undefined;
+    if (cost > maxCost || absentWeight > reading.maxAbsentWeight) return undefined;
     if (!hit) continue;
 
     const inTitle = firstOf(without(hit.covers, covered) & entry.title);
