@@ -15,7 +15,7 @@ test("a safety reminder is above the first message", async () => {
   const { title } = tipFor("firstMessage", { role: "borrower", under18: false });
   await openThread(server, { messages: [aMessage({ body: "Hello" })] });
 
-  const [lower, upper] = screen.getAllByText(new RegExp(`^(Hello|${title})$`));
+  const [upper, lower] = screen.getAllByText(new RegExp(`^(Hello|${title})$`));
 
   expect(upper).toHaveTextContent(title);
   expect(lower).toHaveTextContent("Hello");

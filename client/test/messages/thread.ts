@@ -23,12 +23,11 @@ export async function send(text) {
   await pressSend();
 }
 
-/** The bubbles as a screen reader names them, from top to bottom. The list is inverted. */
+/** The bubbles as a screen reader names them, from top to bottom. */
 export const bubbles = () =>
   screen
     .queryAllByLabelText(/^(You|Zoe K\.): /)
-    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"])
-    .reverse();
+    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 
 /** Collects what the app sends. Gives a function from a frame's type to the data sent with it. */
 export function recordFrames(server) {

@@ -29,5 +29,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
   useOnListLoad: () => ({ isLoaded: true }),
 }));
 
+// A real FlatList draws rows on a timer, outside of any step of a test.
+jest.mock("react-native/Libraries/Lists/FlatList", () => require("./WholeList"));
+
 // A real sheet never finishes closing without a layout.
 jest.mock("@gorhom/bottom-sheet", () => require("./instantSheet"));

@@ -5,7 +5,8 @@ import { IconButton } from "@/components/bases/IconButton";
 import { PhotoViewer } from "@/components/bases/PhotoViewer";
 import { Picture } from "@/components/bases/Picture";
 
-const BLUR_RADIUS = 80;
+/** iOS blurs the full-size photo before it shrinks it, so a small radius would hide little. */
+const BLUR_RADIUS = 160;
 
 interface Props {
   url: string;

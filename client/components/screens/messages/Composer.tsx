@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH, type Conversation } from "@outlend/shared/contracts/messages";
 import { useDeferredValue, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/bases/IconButton";
 import { InputBox } from "@/components/bases/InputBox";
 import { Picture } from "@/components/bases/Picture";
@@ -25,6 +25,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const offerNotifications = useOfferNotifications();
   const [choosingPhoto, setChoosingPhoto] = useState(false);
   const checkedText = useDeferredValue(draft.text);
+  const oneLine = ONE_LINE * Math.max(1, useWindowDimensions().fontScale);
   const online = useOnline();
   const connected = useSocketConnected() && online;
 
@@ -68,8 +69,8 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           value={draft.text}
           readOnly={uploading}
           onChangeText={(text) => changeDraft(id, { text })}
-          className="flex-1 rounded-[22px] px-4"
-          style={{ minHeight: ONE_LINE, maxHeight: draft.text ? FIVE_LINES : ONE_LINE }}
+          className="flex-1 !rounded-[22px] px-4"
+          style={{ minHeight: oneLine, maxHeight: draft.text ? FIVE_LINES : oneLine }}
         />
         <IconButton
           icon="arrow-up"
