@@ -30,8 +30,8 @@ function pageEntries(
   const rows = sql.lit(query.limit + 1);
   const columns = sql`item_id, lat, lng, point, age_rank, price_minor`;
   const clashes = clashingBlocks(query);
-  // `offset 0` stops the planner from merging a subquery into the query around it. Merged, this one
-  // would become a join, which needn't keep the walk's order.
+  // `offset 0` stops the planner from merging a subquery into the query around it. Here that would
+  // make a join, which needn't keep the walk's order; in `sifted`, a second walk with no end.
   const dates = clashes && sql`not exists (${clashes} offset 0)`;
 
   return sql`(

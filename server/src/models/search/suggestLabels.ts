@@ -15,6 +15,7 @@ export function toLabel(key: string, listedName: string): Label {
   return { value: key, name: WELL_KNOWN_LABELS.get(key) ?? listedName };
 }
 
+/** Labels with a live item, then well-known ones. `offset 0` checks only the likeliest for items. */
 export async function suggestLabels(
   { db }: Context,
   { q, limit }: { q: string; limit: number },
