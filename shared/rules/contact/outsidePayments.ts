@@ -26,21 +26,28 @@ const BY_ANOTHER_SERVICE = phrases(
 const IN_CASH = phrases(
   // Unless it only means money: "a bit of cash", "need the cash".
   "(?<!(?:extra|of|on|low|save|saving|make|making|earn|need|need the|some|spare|much|enough|quick|easy|strapped for) )ca[s$5]h(?![ -](?:out my|strapped|flow|register))",
+  // "bring the money", "ill give u a 20"
   `(?:give|hand|bring|send|transfer|slip)(?: me| you| u| ya)?(?: the)? ${MONEY}`,
   "(?:give|hand|slip) (?:me|you|u|ya) (?:a )?(?:[1-9]0(?<=a \\d0)|fiver|tenner|twenty|fifty)(?! ?(?:%|min|percent))",
 );
 
 const AROUND_OUTLEND = phrases(
+  // "can i pay on pickup", but not "pay directly in the app"
   `${PAY}${skipWords(4)}(?:direct(?:ly)?|in person|privately|irl|separately|on the side|(?:another|some other|a different) way|on the day|when (?:we|i|you|u) (?:meet|see|pick|collect|grab|come|drop|get (?:it|there|here))|(?:at|on) (?:pick ?up|collection|handover))(?! ${THROUGH} ${OUTLEND})`,
+  // "skip the app", "cheaper off the app"
   `(?:outside(?: of)?|skip|bypass|ditch|forget|without|cut out|(?:go|get) around) ${OUTLEND}`,
   `(?:${PAY}|it|this|go|chat|talk|deal|cheaper|less|me|you|u) off(?: of)? ${OUTLEND}`,
   "off[ -](?:app|platform(?! \\d)|the books|the record)",
+  // "no need to book through the app"
   `(?:dont|do not|no need to|(?:lets|we|rather) not|instead of|without|rather than)(?: even)?(?: (?:need|have|want) to| wanna| bother)? (?:book|pay|go|do|request|us)(?:e|ing)?(?: it| this)? (?:(?:${THROUGH} )?${OUTLEND}|${THROUGH} here)(?! (?:much|often|yet|until)\\b)`,
+  // "we can dodge the fee", but not "to avoid the late fee"
   `(?:avoid|skip|dodge|save|saves|get around|bypass|lose|why pay|(?:way|so|we|of us)${skipWords(2)}(?:no|dont pay|pays))${skipWords(3)}${OUR_CHARGE}(?! (?:to cancel|for cancel|if i cancel))`,
   `(?:app|outlend|they) (?:doesnt|dont|wont) (?:take|get) (?:a |their |its )?(?:cut|${OUR_CHARGE})`,
+  // "we can sort it privately", "dont bother with checkout"
   `(?:deal|do|sort|work|rent|hire|book|arrange|keep)(?! (?:out )?(?:a |the )?(?:time|place|day))${skipWords(3)}(?:privately|between us|ourselves|direct(?:ly)?(?! ${THROUGH} ${OUTLEND}))`,
   "(?:bother with|worry about|skip|forget|no need for) (?:the |a )?(?:checkout|booking|request)",
   "(?:deal|book) (?:with|through|thru) me|(?:straight|direct|directly) to me|no app(?! payments)",
+  // "cancel it and ill do it for 20"
   `(?:cancel|dont book|dont request|decline)${skipWords(6)}(?:for \\$?\\d{2,3}(?! days)\\b|cheaper|for less)`,
   "(?:fix|square) (?:me|you|u) up",
   "under the table|(?:private|side) deal",
