@@ -2,6 +2,7 @@ import { safetyEndpoints } from "@outlend/shared/contracts/safety";
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import type { ApiError } from "@/api/ApiError";
 import { useApi } from "@/hooks/app/useApi";
+import { forgetKeptResults } from "@/hooks/search/keptResults";
 import { showFailure } from "@/stores/snackbar";
 
 export function useSetBlocked(): UseMutationResult<
@@ -15,7 +16,10 @@ export function useSetBlocked(): UseMutationResult<
     mutationFn: ({ id, blocked }) =>
       api.call(blocked ? safetyEndpoints.block : safetyEndpoints.unblock, { params: { id } }),
     // A block reaches searches, saved outfits, stores, chats and bookings alike.
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess() {
+      forgetKeptResults(queryClient);
+      queryClient.invalidateQueries();
+    },
     onError: (error) => showFailure(error),
   });
 }

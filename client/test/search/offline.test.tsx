@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { safetyEndpoints } from "@outlend/shared/contracts/safety";
 import { searchEndpoints } from "@outlend/shared/contracts/search";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import { router } from "expo-router";
+import { randomUUID } from "node:crypto";
 import { useSignInStore } from "@/stores/signIn";
 import { fakeLocator } from "../fakes/locator";
 import { anItemSummary } from "../server/items";
@@ -98,6 +101,21 @@ test("the phone's coordinates are never written to storage", async () => {
   await resultsAreStored();
 
   expect(AsyncStorage.setItem.mock.calls.join()).not.toMatch(/-33\.89|151\.27/);
+});
+
+test("blocking someone erases the stored results, which may hold their outfits", async () => {
+  server.on(safetyEndpoints.block, null);
+  await openBrowse(server);
+  await resultsAreStored();
+  server.on(searchEndpoints.items, aPage());
+  await filterBy("Colour", "Blue");
+  await act(async () => router.push(`/store/${randomUUID()}`));
+
+  await pressButton("Report or block");
+  await pressButton(/^Block Zoe/);
+  await pressButton("Block");
+
+  await waitFor(async () => expect(await everythingStored()).not.toContain("Velvet mini"));
 });
 
 test("signing out erases the stored results", async () => {

@@ -2,6 +2,7 @@ import { sortSchema, type Sort } from "@outlend/shared/contracts/search";
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/bases/Icon";
+import { Radio } from "@/components/bases/Radio";
 import { Sheet } from "@/components/bases/Sheet";
 import { Text } from "@/components/bases/Text";
 import type { Search } from "@/hooks/search/useSearch";
@@ -38,20 +39,12 @@ export function SortButton({ search }: { search: Search }): ReactNode {
       <Sheet title="Sort by" open={choosing} onClose={() => setChoosing(false)}>
         <View role="radiogroup">
           {offered.map((sort) => (
-            <Pressable
+            <Radio
               key={sort}
-              role="radio"
-              aria-checked={sort === search.sort}
-              onPress={() => choose(sort)}
-              className="min-h-12 flex-row items-center gap-3 active:opacity-60"
-            >
-              <Icon
-                name={sort === search.sort ? "radio-button-on" : "radio-button-off"}
-                size={24}
-                colour="brand"
-              />
-              <Text className="font-medium">{SORT_NAMES[sort]}</Text>
-            </Pressable>
+              label={SORT_NAMES[sort]}
+              chosen={sort === search.sort}
+              onChoose={() => choose(sort)}
+            />
           ))}
         </View>
       </Sheet>
