@@ -14,7 +14,9 @@ export function Toggle({ label, on, onChange, disabled }: Props): ReactNode {
   const colours = useColours();
   return (
     <Switch
+      accessible
       aria-label={label}
+      aria-checked={on}
       value={on}
       onValueChange={onChange}
       disabled={disabled}
