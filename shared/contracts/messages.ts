@@ -79,7 +79,7 @@ export const conversationSchema = z.object({
     live: z.boolean(),
     campus: campusSchema.pick({ shortName: true, kind: true, locality: true }),
   }),
-  /** The borrower's latest booking of the item. */
+  /** The borrower's booking of the item that is under way, or else their latest. */
   booking: z
     .object({
       id: idSchema,

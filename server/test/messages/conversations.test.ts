@@ -1,6 +1,7 @@
 import { conversationSchema } from "@outlend/shared/contracts/messages";
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
 import { spendAllowance } from "../../src/models/auth/allowances";
+import { hideItem } from "../../src/models/items/hideItem";
 import { NEW_CONVERSATIONS } from "../../src/models/messages/startConversation";
 import { aBooking } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
@@ -84,6 +85,29 @@ describe("starting", () => {
     const stranger = await aStudent(server);
 
     await server.as(stranger).post(`/bookings/${id}/conversation`).expect(404);
+  });
+});
+
+describe("the pinned card", () => {
+  const read = async ({ id, borrower }) =>
+    (await server.as(borrower).get(`/conversations/${id}`)).body;
+
+  test("a booking under way stays pinned when a later request is declined", async () => {
+    const { id, lister, borrower, item } = await aBooking(server, { state: "accepted" });
+    const about = { lister, borrower, item };
+    server.clock.advance(MINUTE_MS);
+    const dates = { startDate: "2035-08-01", endDate: "2035-08-02" };
+    await aBooking(server, { ...about, ...dates, state: "declined" });
+
+    expect((await read(await aConversation(server, about))).booking.id).toBe(id);
+  });
+
+  test("an item that a moderator hid shows neither its title nor its photo", async () => {
+    const chat = await aConversation(server);
+
+    await hideItem(server, chat.item.id);
+
+    expect((await read(chat)).item).toMatchObject({ title: "Removed outfit", coverUrl: null });
   });
 });
 

@@ -18,7 +18,7 @@ function selectConversations({ db }: Context, userId: string) {
     .innerJoin("campuses", "campuses.id", "items.campusId")
     .select(["conversations.id", "conversations.itemId", "conversations.lastMessageAt"])
     .select(["conversations.borrowerId", "conversations.listerId", "stores.name as storeName"])
-    .select(["items.title", "items.photoIds", "items.status"])
+    .select(["items.title", "items.photoIds", "items.status", "items.hiddenAt"])
     .select(["items.pricePerDayMinor", "items.currency"])
     .select(["campuses.shortName", "campuses.kind", "campuses.locality"])
     .select((eb) => [
@@ -42,6 +42,7 @@ function selectConversations({ db }: Context, userId: string) {
           .select(["itemTitle", "itemPhotoIds"])
           .whereRef("bookings.itemId", "=", "conversations.itemId")
           .whereRef("bookings.borrowerId", "=", "conversations.borrowerId")
+          .orderBy(sql`state in ('declined', 'cancelled', 'completed')`)
           .orderBy("bookings.createdAt", "desc")
           .limit(1),
       ).as("booking"),
@@ -58,7 +59,7 @@ function titleAndCover(context: Context, row: Row): { title: string; coverUrl: s
     return { title: row.booking.itemTitle, coverUrl };
   }
   const [photoId] = row.photoIds;
-  const published = row.status === "live" || row.status === "paused";
+  const published = (row.status === "live" || row.status === "paused") && !row.hiddenAt;
   return published && photoId
     ? { title: row.title, coverUrl: listedPhoto(photoId).gridUrl }
     : { title: "Removed outfit", coverUrl: null };
