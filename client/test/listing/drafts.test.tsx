@@ -2,7 +2,7 @@ import { deploymentEndpoints } from "@outlend/shared/contracts/deployment";
 import { listingEndpoints } from "@outlend/shared/contracts/listings";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { fakeCamera } from "../fakes/camera";
 import { anAccount } from "../server/accounts";
@@ -15,9 +15,13 @@ import { listingServerForEachTest } from "./listingServer";
 
 const server = listingServerForEachTest();
 
-function goOffline(app) {
+async function restartOffline(link) {
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem("outlend.cache")).toContain("my-store"),
+  );
+  await endApp();
   server.on(deploymentEndpoints.health, never);
-  return app.setConnected(false);
+  return server.open(link, { connected: false });
 }
 
 async function leaveADraft() {
@@ -72,9 +76,8 @@ test("a draft can be deleted", async () => {
 });
 
 test("a photo added offline waits, and uploads once the phone is back online", async () => {
-  const app = await server.open("/listing/new");
-  await screen.findByText("Show it off");
-  await goOffline(app);
+  await server.open("/listing/new");
+  const app = await restartOffline("/listing/new");
   await pressButton("Choose photos");
   await screen.findByText("Waiting");
 
@@ -83,13 +86,14 @@ test("a photo added offline waits, and uploads once the phone is back online", a
   expect(await screen.findByLabelText("Cover photo")).toBeOnTheScreen();
 });
 
-test("offline, Publish is disabled and the draft is said to be safe", async () => {
-  const app = await server.open("/listing/new");
+test("offline, a draft still opens but can't be published", async () => {
+  await server.open("/listing/new");
   await reachPreview();
+  await restartOffline("/my-store?group=draft");
 
-  await goOffline(app);
+  await pressButton(/Carry on/);
 
-  expect(screen.getByRole("button", { name: "Publish" })).toBeDisabled();
+  expect(await screen.findByRole("button", { name: "Publish" })).toBeDisabled();
   expect(screen.getByText(/saved on this phone/)).toBeOnTheScreen();
 });
 

@@ -1,11 +1,16 @@
 import { storeEndpoints } from "@outlend/shared/contracts/stores";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { MY_CAMPUS } from "../server/accounts";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { anOwnStore } from "../server/stores";
 import { fillIn, pressButton } from "../support/forms";
 
 const server = memoryServerForEachTest();
+
+async function saveWith(button) {
+  await pressButton(button);
+  await waitFor(() => expect(screen.queryByLabelText("Store name")).toBeNull());
+}
 
 function acceptSaves() {
   server.on(storeEndpoints.save, ({ body }) => {
@@ -21,7 +26,7 @@ test("a store is set up at the student's own campus", async () => {
 
   await pressButton("Set up my store");
   await fillIn({ "Store name": "Second Spin" });
-  await pressButton("Open my store");
+  await saveWith("Open my store");
 
   await screen.findByText("List your first item");
   expect(server.callsTo(storeEndpoints.save)[0].body).toEqual({
@@ -37,7 +42,7 @@ test("My store shows a new name once it is saved", async () => {
 
   await pressButton("Edit store");
   await fillIn({ "Store name": "Second Spin" });
-  await pressButton("Save");
+  await saveWith("Save");
 
   expect(await screen.findByText("Second Spin")).toBeOnTheScreen();
 });

@@ -10,14 +10,9 @@ import { askToConfirm } from "@/stores/confirmation";
 import type { Draft } from "@/stores/listingDrafts";
 import { showDone } from "@/stores/snackbar";
 import { STEP_ORDER } from "./steps";
+import type { ListingFlow } from "./useListingFlow";
 
-interface Props {
-  draft: Draft;
-  publishing: boolean;
-  onBack(): void;
-}
-
-export function ListingHeader({ draft, publishing, onBack }: Props): ReactNode {
+export function ListingHeader({ draft, publishing, back }: ListingFlow): ReactNode {
   const discardDraft = useDiscardDraft();
   const unsent = useMyDrafts().some(({ id }) => id === draft.id) && !publishing;
 
@@ -41,11 +36,11 @@ export function ListingHeader({ draft, publishing, onBack }: Props): ReactNode {
 
   if (isPublished(draft)) {
     const discard = <Button label="Discard" variant="destructiveLink" onPress={discardChanges} />;
-    return <BackHeader title="Edit item" onBack={onBack} actions={unsent && discard} />;
+    return <BackHeader title="Edit item" onBack={back} actions={unsent && discard} />;
   }
   const save = <Button label="Save draft" variant="link" onPress={leaveAsDraft} />;
   return (
-    <BackHeader title="List an item" onBack={onBack} actions={unsent && save}>
+    <BackHeader title="List an item" onBack={back} actions={unsent && save}>
       <StepProgress step={STEP_ORDER.indexOf(draft.step) + 1} count={STEP_ORDER.length} />
     </BackHeader>
   );

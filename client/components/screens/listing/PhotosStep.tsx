@@ -49,7 +49,7 @@ export function PhotosStep(props: StepProps): ReactNode {
           ? `Add up to ${MAX_LISTING_PHOTOS} photos of the real thing. Daylight shows its colour best.`
           : `${count} of ${MAX_LISTING_PHOTOS} photos. Tap one to move or remove it.`}
       </Text>
-      {count === 0 ? <ShotIdeas /> : <PhotoGrid {...props} />}
+      <PhotoGrid {...props} />
       {uploads.error && (
         <Notice
           tone="danger"
@@ -68,6 +68,7 @@ export function PhotosStep(props: StepProps): ReactNode {
       />
       <FieldError message={problems.photoIds} />
       <SafetyReminder moment="photographing" role="lister" />
+      {count === 0 && <ShotIdeas />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from "@/components/bases/Text";
 import { formatCount } from "@/format/counts";
 import { formatPrice } from "@/format/money";
 import { useMarket } from "@/hooks/app/useMarket";
-import { amountsOf } from "@/hooks/drafts/draftListings";
+import { amountsOf, isPublished } from "@/hooks/drafts/draftListings";
 import type { ListingStep } from "@/stores/listingDrafts";
 import { DraftPicture } from "./DraftPicture";
 import type { StepProps } from "./stepProps";
@@ -38,8 +38,9 @@ export function PreviewStep({ store, draft, problems, goTo }: StepProps): ReactN
     return <Row title={title} onPress={() => goTo(step)} {...look} />;
   }
 
+  // Someone editing came to change something, so for them the rows come first.
   return (
-    <>
+    <View className={isPublished(draft) ? "flex-col-reverse gap-4" : "gap-4"}>
       <Card>
         <View className="flex-row items-start gap-3">
           <DraftPicture photo={draft.photos[0]} className="aspect-[3/4] w-[44%] rounded-control" />
@@ -74,6 +75,6 @@ export function PreviewStep({ store, draft, problems, goTo }: StepProps): ReactN
           blockedDays > 0 ? `${formatCount(blockedDays, "day")} blocked` : "None blocked",
         )}
       </RowGroup>
-    </>
+    </View>
   );
 }

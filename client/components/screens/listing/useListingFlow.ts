@@ -12,7 +12,7 @@ import { showFailure } from "@/stores/snackbar";
 import type { StepProps } from "./stepProps";
 import { problemIn, STEP_ORDER } from "./steps";
 
-interface ListingFlow extends Omit<StepProps, "store"> {
+export interface ListingFlow extends Omit<StepProps, "store"> {
   publishing: boolean;
   back(): void;
   /** Goes on from this step, or publishes from the last, unless something needs fixing. */
@@ -55,9 +55,8 @@ export function useListingFlow(start: Draft, onPublished: (listing: Listing) => 
       problemIn(step, problems),
     );
     setChecking(needsFixing);
-    // The field at fault may be scrolled out of sight.
-    if (needsFixing) showFailure({ message: "Nearly there. Check what's marked." });
-    else if (next) goTo(draft.previewed ? "preview" : next);
+    if (needsFixing) return;
+    if (next) goTo(draft.previewed ? "preview" : next);
     else publish.mutate(undefined, { onSuccess: onPublished, onError: showFailure });
   }
 

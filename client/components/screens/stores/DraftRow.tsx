@@ -38,7 +38,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
     >
       <Text variant="caption">Saved on this phone</Text>
       <Text variant="label" className="text-brand">
-        {`Carry on from step ${STEP_ORDER.indexOf(draft.step) + 1} of ${STEP_ORDER.length}`}
+        {`Carry on from step ${STEP_ORDER.indexOf(draft.step) + 1}`}
       </Text>
     </WardrobeRow>
   );

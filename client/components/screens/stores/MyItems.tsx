@@ -68,7 +68,7 @@ export function MyItems({
             <Chip
               key={status}
               label={GROUP_NAMES[status]}
-              count={counts[status]}
+              count={counts[status] || undefined}
               selected={status === group}
               onPress={() => router.setParams({ group: status })}
             />
