@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
+import { bookingChangedTopic } from "../../src/realtime/userEvents";
 import { aBooking } from "../builders/bookings";
 import { aLister } from "../builders/items";
 import { aStudent } from "../builders/students";
@@ -80,6 +81,22 @@ test("the timeline has each step in order", async () => {
     "returned",
     "completed",
   ]);
+});
+
+test("a change is broadcast for both parties' open screens", async () => {
+  const booking = await aBooking(server);
+  const heard = new Promise((resolve) => {
+    server.broadcasts.on(bookingChangedTopic, (change) => {
+      if (change.state === "declined") resolve(change);
+    });
+  });
+
+  await act(booking, "lister", "decline");
+
+  expect(await heard).toMatchObject({
+    id: booking.id,
+    userIds: [booking.borrowerId, booking.listerId],
+  });
 });
 
 test("a booking's photos still open after its listing is taken down", async () => {

@@ -15,11 +15,14 @@ const numRuns = Number(process.env.HISTORIES ?? 40);
 
 const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
 
+const bookingsOf = ({ id }) =>
+  server.db.selectFrom("bookings").selectAll().where("listerId", "=", id).execute();
+
 /** Neither party lifts a finger: only time passes, and a moderator empties their queue. */
 async function letEverythingEnd(lister) {
   await server.payments.recover();
   await passTime(30 * DAY_MS);
-  for (const booking of await rowsOf("bookings")) {
+  for (const booking of await bookingsOf(lister)) {
     if (booking.caseOpenedAt) await ruleOn(server, booking, { refundPct: 33, awardPct: 50 });
   }
   await server.as(lister).put("/me/payout-account").send(BANK_ACCOUNT).expect(200);
@@ -44,9 +47,9 @@ async function expectNoHoldLeftOpen() {
   );
 }
 
-async function expectEachBookingSettled() {
+async function expectEachBookingSettled(lister) {
   const ledger = await rowsOf("ledger");
-  for (const booking of await rowsOf("bookings")) {
+  for (const booking of await bookingsOf(lister)) {
     const total = (column) =>
       sum(
         ledger.filter((row) => row.bookingId === booking.id),
@@ -70,12 +73,13 @@ test("whatever people, the clock and the gateway do, every booking ends and ever
   const start = server.clock.now();
   const endsWell = fc.asyncProperty(aHistory, async (history) => {
     server.clock.set(start);
-    await letEverythingEnd(await play(server, history));
+    const lister = await play(server, history);
+    await letEverythingEnd(lister);
 
-    expect(server.logs.filter(({ msg }) => msg.startsWith("Failed task"))).toEqual([]);
+    expect(server.logs.splice(0).filter(({ msg }) => msg.startsWith("Failed task"))).toEqual([]);
     await expectLedgerToMatchGateway();
     await expectNoHoldLeftOpen();
-    await expectEachBookingSettled();
+    await expectEachBookingSettled(lister);
   });
 
   // Histories share a database, so a failure would fail every smaller history too.
