@@ -4,6 +4,7 @@ import { cleanup } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { endCacheTimers } from "./cacheTimers";
+import { cancelCallsInFlight } from "./callsInFlight";
 
 const STORES_FOLDER = path.join(__dirname, "../../stores");
 
@@ -16,6 +17,7 @@ export function everyStore() {
 /** Ends the app as the phone would: memory is lost, and what was written to storage stays. */
 export async function endApp() {
   cleanup();
+  cancelCallsInFlight();
   endCacheTimers();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of everyStore()) store.setState(store.getInitialState(), true);
