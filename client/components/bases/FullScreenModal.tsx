@@ -14,6 +14,7 @@ interface Props {
 export function FullScreenModal({ open, onClose, children }: Props): ReactNode {
   return (
     <Modal
+      aria-modal
       visible={open}
       onRequestClose={onClose}
       animationType={useReducedMotion() ? "none" : "slide"}

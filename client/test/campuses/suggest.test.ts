@@ -1,5 +1,6 @@
 import { campusEndpoints } from "@outlend/shared/contracts/campuses";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { aCampus, campusPage } from "../server/campuses";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { fillIn, findButton, pressButton } from "../support/forms";
@@ -34,7 +35,11 @@ test("a suggested campus is chosen straight away", async () => {
 
   await suggestRiverbend();
 
-  expect(await findButton("School or campus: Riverbend College")).toBeOnTheScreen();
+  await waitFor(async () => {
+    expect(screen.getByLabelText("School or campus: Riverbend College")).toBeOnTheScreen();
+    // The form's unsaved-changes guard switches on a turn later.
+    await nextTurn();
+  });
   expect(server.callsTo(campusEndpoints.suggest)[0].body).toEqual({
     name: "Riverbend College",
     kind: "school",
