@@ -9,6 +9,7 @@ import { prepareDatabase } from "./prepareDatabase";
 import { seedIfEmpty } from "./seed";
 import { readDevSettings } from "./settings";
 import { standIns } from "./standIns";
+import { chooseFaceMatcher } from "./standIns/faces";
 import { devIssuer } from "./standIns/issuer";
 
 runCommand(async () => {
@@ -17,7 +18,10 @@ runCommand(async () => {
   settings.OIDC_PROVIDERS.push(issuer.provider);
   const logger = createLogger(settings.LOG_LEVEL);
   await prepareDatabase(settings.DATABASE_URL, logger);
-  const context = await openContext(settings, logger, (db) => standIns(settings, db));
+  const context = await openContext(settings, logger, async (db) => ({
+    ...(await standIns(settings, db)),
+    faces: chooseFaceMatcher(process.env, logger),
+  }));
   await seedIfEmpty(context, process.env.SEED_PHOTOS);
 
   // The browser preview is served from another port. A phone needs no such permission.

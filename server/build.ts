@@ -5,7 +5,11 @@ import { dependencies } from "./package.json";
 rmSync("dist", { recursive: true, force: true });
 
 buildSync({
-  entryPoints: { main: "src/main.ts", migrate: "src/scripts/migrate.ts" },
+  entryPoints: {
+    main: "src/main.ts",
+    faceWorker: "src/faceWorker.ts",
+    migrate: "src/scripts/migrate.ts",
+  },
   outdir: "dist",
   bundle: true,
   platform: "node",

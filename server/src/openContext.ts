@@ -11,15 +11,17 @@ export async function openContext(
   logger: Logger,
   createServices: (db: Database) => Services | Promise<Services>,
 ): Promise<Context> {
-  const broadcasts = await listenForBroadcasts(settings.DATABASE_URL, logger);
-  const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger);
+  const { DATABASE_URL: url, DATABASE_TIMEOUT_MS: timeoutMs } = settings;
+  const broadcasts = await listenForBroadcasts(url, timeoutMs, logger);
+  const pool = openPool(url, settings.DATABASE_POOL_SIZE, logger, timeoutMs);
   const db = openDatabase(pool, logger);
   const campusDirectory = createCampusDirectory(db, broadcasts);
   return { db, broadcasts, campusDirectory, settings, logger, ...(await createServices(db)) };
 }
 
-export async function closeContext({ db, broadcasts, payments }: Context): Promise<void> {
+export async function closeContext({ db, broadcasts, payments, faces }: Context): Promise<void> {
   await broadcasts.close();
   await payments.close?.();
+  await faces.close?.();
   await db.destroy();
 }

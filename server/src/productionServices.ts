@@ -1,10 +1,12 @@
+import type { Logger } from "pino";
 import { z } from "zod";
 import type { Services } from "./context";
 import type { Database } from "./db/connection";
 import { systemClock } from "./services/clock";
+import { createThreadedFaceMatcher } from "./services/faces/threadedFaceMatcher";
 import { createIssuerKeys } from "./services/issuers/issuerKeys";
 import { createSmtpMailer } from "./services/mail/smtpMailer";
-import { createFolderStorage } from "./services/photoStorage/folderStorage";
+import type { PhotoStorage } from "./services/photoStorage/photoStorage";
 import { loadPaymentGateway } from "./services/payments/loadPaymentGateway";
 import { loadPushSender } from "./services/push/loadPushSender";
 import { settingsSchema } from "./settings";
@@ -23,14 +25,16 @@ type ProductionSettings = z.output<typeof productionSettingsSchema>;
 export async function productionServices(
   settings: ProductionSettings,
   db: Database,
+  logger: Logger,
+  photoStorage: PhotoStorage,
 ): Promise<Services> {
   return {
     clock: systemClock,
     payments: await loadPaymentGateway(settings.PAYMENT_ADAPTER),
-    faces: { compare: () => Promise.reject(new Error("No face matcher is set up")) },
+    faces: createThreadedFaceMatcher(settings.FACE_MATCH_THREADS, logger),
     push: await loadPushSender(db, settings.PUSH_ADAPTER),
     issuerKeys: createIssuerKeys(),
     mail: createSmtpMailer(settings.SMTP_URL, `Outlend <${settings.SUPPORT_EMAIL}>`),
-    photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
+    photoStorage,
   };
 }

@@ -15,9 +15,12 @@ export const settingsSchema = databaseSettingsSchema.extend({
     .string("Give a random secret, such as the output of `openssl rand -hex 32`.")
     .min(32, "Use at least 32 characters."),
   SUPPORT_EMAIL: z.email("Give the address that students can write to."),
+  PROCESS_ROLE: z.enum(["api", "jobs", "both"], "Choose api, jobs or both.").default("both"),
+  LISTEN_ADDRESS: z.string().optional(),
   PORT: wholeNumber.max(65535).default(4000),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   DATABASE_POOL_SIZE: wholeNumber.min(2).default(10),
+  DATABASE_TIMEOUT_MS: wholeNumber.min(100).default(8000),
   TRUSTED_PROXIES: wholeNumber.default(0),
   REQUESTS_PER_MINUTE_BY_ACCOUNT: wholeNumber.min(1).default(600),
   REQUESTS_PER_MINUTE_BY_ADDRESS: wholeNumber.min(1).default(30_000),
@@ -26,6 +29,9 @@ export const settingsSchema = databaseSettingsSchema.extend({
   PASSWORD_COST: wholeNumber.min(4).max(15).default(12),
   // Checkout makes two calls in a row, and the app gives up at 15 s.
   PAYMENT_TIMEOUT_MS: wholeNumber.min(1).max(7000).default(5000),
+  // The app gives up at 15 s, and that includes the upload.
+  FACE_MATCH_TIMEOUT_MS: wholeNumber.min(1).max(12_000).default(9000),
+  FACE_MATCH_THREADS: wholeNumber.min(1).max(32).default(1),
   CURRENCY: z.string().toUpperCase().length(3).default(DEFAULT_MARKET.currency),
   PHONE_REGION: z.string().toUpperCase().length(2).default(DEFAULT_MARKET.phoneRegion),
   MINIMUM_AGE: wholeNumber.default(DEFAULT_MARKET.minimumAge),

@@ -7,8 +7,10 @@ import { paymentTasks } from "./payments";
 import { photoTasks } from "./photos";
 import { searchTasks } from "./search";
 import type { Task } from "./task";
+import { upkeepTasksFor } from "./upkeep";
+import { verificationTasks } from "./verification";
 
-export const tasks: Task[] = [
+const areaTasks: Task[] = [
   ...authTasks,
   ...bookingTasks,
   ...campusTasks,
@@ -17,4 +19,7 @@ export const tasks: Task[] = [
   ...paymentTasks,
   ...photoTasks,
   ...searchTasks,
+  ...verificationTasks,
 ];
+
+export const tasks: Task[] = [...areaTasks, ...upkeepTasksFor(areaTasks)];

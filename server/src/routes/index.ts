@@ -14,12 +14,14 @@ import { safetyRoutes } from "./safety";
 import { savedRoutes } from "./saved";
 import { searchRoutes } from "./search";
 import { storeRoutes } from "./stores";
+import { verificationRoutes } from "./verification";
 
 /** Matched in order, so a fixed path such as /items/facets comes before /items/:id. */
 export const routes: Route[] = [
   ...deploymentRoutes,
   ...authRoutes,
   ...accountRoutes,
+  ...verificationRoutes,
   ...campusRoutes,
   ...photoRoutes,
   ...safetyRoutes,

@@ -2,7 +2,11 @@ import type { FaceComparison, FaceMatcher } from "../../src/services/faces/faceM
 
 /** Gives a fixed answer, whatever the photos show. */
 export class FakeFaceMatcher implements FaceMatcher {
-  answer: FaceComparison = { outcome: "scored", score: 0.95 };
+  answer: FaceComparison;
+
+  constructor(score = 0.95) {
+    this.answer = { outcome: "scored", score };
+  }
 
   async compare(): Promise<FaceComparison> {
     return this.answer;

@@ -1,8 +1,13 @@
+import type { IdentityPhoto } from "@outlend/shared/contracts/verification";
+import type { MatchDoubt } from "@outlend/shared/rules/verification";
+
 export type FaceComparison =
-  | { outcome: "scored"; score: number }
-  | { outcome: "no_face" | "several_faces"; photo: "selfie" | "idPhoto" };
+  | { outcome: "scored"; score: number; doubt?: MatchDoubt }
+  | { outcome: "no_face" | "several_faces"; photo: IdentityPhoto }
+  | { outcome: "busy" };
 
 export interface FaceMatcher {
-  /** Both photos are JPEGs. The score runs from 0 (strangers) to 1 (the same person). */
-  compare(selfie: Buffer, idPhoto: Buffer): Promise<FaceComparison>;
+  /** The score runs from 0 (strangers) to 1 (the same person). `signal` gives up on the work. */
+  compare(selfie: Buffer, idPhoto: Buffer, signal: AbortSignal): Promise<FaceComparison>;
+  close?(): Promise<void>;
 }
