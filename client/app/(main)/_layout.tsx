@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { BookingWatch } from "@/components/layouts/BookingWatch";
 import { PhoneNotifications } from "@/components/layouts/PhoneNotifications";
 import { SignedInFrame } from "@/components/layouts/SignedInFrame";
 
@@ -12,6 +13,7 @@ export default function SignedInLayout(): ReactNode {
     <SignedInFrame>
       <Stack screenOptions={{ headerShown: false }} />
       <PhoneNotifications />
+      <BookingWatch />
     </SignedInFrame>
   );
 }

@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from "@/components/screens/app/UnknownLinkScreen";
+export { BookingsScreen as default } from "@/components/screens/bookings/BookingsScreen";

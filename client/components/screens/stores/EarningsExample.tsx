@@ -1,7 +1,7 @@
 import type { FriendDetails } from "@outlend/shared/contracts/stores";
 import { COMMISSION_PCT, splitRental } from "@outlend/shared/rules/money";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { AmountLine } from "@/components/bases/AmountLine";
 import { Card } from "@/components/bases/Card";
 import { Text } from "@/components/bases/Text";
 import { formatAmount } from "@/format/money";
@@ -14,23 +14,6 @@ export const WORKED_EXAMPLE = {
   pricePerDayMinor: 750,
   friend: { label: "Your friend", payoutSharePct: 70 },
 };
-
-function Line({
-  label,
-  amount,
-  total,
-}: {
-  label: string;
-  amount: string;
-  total?: boolean;
-}): ReactNode {
-  return (
-    <View accessible aria-label={`${label}: ${amount}`} className="flex-row items-center gap-3">
-      <Text className={total ? "flex-1 font-semibold" : "flex-1"}>{label}</Text>
-      <Text className={total ? "font-bold text-xl text-brand" : undefined}>{amount}</Text>
-    </View>
-  );
-}
 
 interface Props {
   pricePerDayMinor: number;
@@ -46,19 +29,21 @@ export function EarningsExample({ pricePerDayMinor, friend }: Props): ReactNode 
   return (
     <Card className="gap-2">
       <Text variant="caption">For a Friday to Sunday rental</Text>
-      <Line
+      <AmountLine
         label={`${EXAMPLE_DAYS} days × ${amount(pricePerDayMinor)}`}
         amount={amount(rentalMinor)}
       />
-      <Line label={`Outlend's ${COMMISSION_PCT}%`} amount={`−${amount(shares.commissionMinor)}`} />
+      <AmountLine
+        label={`Outlend's ${COMMISSION_PCT}%`}
+        amount={`−${amount(shares.commissionMinor)}`}
+      />
       {friend && (
-        <Line
+        <AmountLine
           label={`${friend.label}'s ${friend.payoutSharePct}% of the rest`}
           amount={`−${amount(shares.friendShareMinor)}`}
         />
       )}
-      <View className="border-t border-line" />
-      <Line total label="You earn" amount={amount(shares.runnerShareMinor)} />
+      <AmountLine total label="You earn" amount={amount(shares.runnerShareMinor)} />
     </Card>
   );
 }

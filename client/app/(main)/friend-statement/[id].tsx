@@ -1,0 +1,1 @@
+export { FriendStatementScreen as default } from "@/components/screens/earnings/FriendStatementScreen";

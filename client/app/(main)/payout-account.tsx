@@ -1,0 +1,1 @@
+export { PayoutAccountScreen as default } from "@/components/screens/earnings/PayoutAccountScreen";

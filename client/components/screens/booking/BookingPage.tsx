@@ -1,0 +1,84 @@
+import type { Booking } from "@outlend/shared/contracts/bookingViews";
+import type { ReactNode } from "react";
+import { Card } from "@/components/bases/Card";
+import { IconButton } from "@/components/bases/IconButton";
+import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { Text } from "@/components/bases/Text";
+import { BackHeader } from "@/components/header/BackHeader";
+import { SafetyReminder } from "@/components/safety/SafetyReminder";
+import { SafetySheet } from "@/components/safety/SafetySheet";
+import { StatusLine } from "@/components/screens/bookings/StatusLine";
+import type { Moment } from "@/content/tips";
+import { useAccount } from "@/hooks/auth/useAccount";
+import { AgreedOutfit } from "./AgreedOutfit";
+import { BookingReviews } from "./BookingReviews";
+import { HandoverCode } from "./HandoverCode";
+import { MainAction } from "./MainAction";
+import { MeetingCard } from "./MeetingCard";
+import { MoneyCard } from "./MoneyCard";
+import { OtherActions } from "./OtherActions";
+import { ReplaceCardSheet } from "./ReplaceCardSheet";
+import { ReportIssueSheet } from "./ReportIssueSheet";
+import { ReviewSheet } from "./ReviewSheet";
+import { Timeline } from "./Timeline";
+import { useBookingControls } from "./useBookingControls";
+
+function safetyMoment({ state, role }: Booking): Moment | null {
+  if (state === "requested" && role === "lister") return "accepting";
+  if (state === "accepted") return "handover";
+  if (state === "handed_over") return "return";
+  return state === "late" ? "overdue" : null;
+}
+
+interface Props {
+  booking: Booking;
+  onRefresh(): Promise<unknown>;
+}
+
+export function BookingPage({ booking, onRefresh }: Props): ReactNode {
+  const { suspended } = useAccount();
+  const controls = useBookingControls(booking);
+  const moment = safetyMoment(booking);
+  const hasMainAction =
+    booking.nextAction !== null || booking.processing || booking.reviews.canPost;
+
+  const header = (
+    <BackHeader
+      title={booking.role === "borrower" ? "Borrowing" : "Lending"}
+      actions={
+        !suspended && (
+          <IconButton
+            icon="shield-outline"
+            label="Report or block"
+            onPress={() => controls.openSheet("safety")}
+          />
+        )
+      }
+    />
+  );
+  return (
+    <ScrollScreen
+      header={header}
+      footer={hasMainAction && <MainAction booking={booking} controls={controls} />}
+      onRefresh={onRefresh}
+    >
+      <Card>
+        <AgreedOutfit booking={booking} />
+        <StatusLine booking={booking} />
+        <Text aria-live="polite">{booking.guidance}</Text>
+      </Card>
+      {booking.actions.includes("newCode") && <HandoverCode booking={booking} />}
+      {moment && <SafetyReminder moment={moment} role={booking.role} />}
+      <BookingReviews booking={booking} />
+      <MeetingCard booking={booking} />
+      <MoneyCard booking={booking} />
+      <Timeline events={booking.timeline} />
+      <OtherActions booking={booking} controls={controls} />
+
+      <ReportIssueSheet booking={booking} {...controls.sheet("report")} />
+      <ReplaceCardSheet booking={booking} {...controls.sheet("replaceCard")} />
+      <ReviewSheet booking={booking} {...controls.sheet("review")} />
+      <SafetySheet person={booking.otherParty} {...controls.sheet("safety")} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { PricePerDay } from "@/components/badges/PricePerDay";
+import { Button } from "@/components/bases/Button";
+import { NotLoaded } from "@/components/bases/NotLoaded";
+import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { Skeleton, SkeletonRows } from "@/components/bases/Skeleton";
+import { BackHeader } from "@/components/header/BackHeader";
+import { useOnline } from "@/hooks/app/useOnline";
+import { useItem } from "@/hooks/items/useItem";
+import { OFFLINE_OBSTACLE } from "@/hooks/items/useRequestObstacle";
+import { useCachedSummary } from "@/hooks/search/useCachedSummary";
+import { ItemFrame } from "./ItemFrame";
+import { ItemPage } from "./ItemPage";
+import { PriceBar } from "./PriceBar";
+
+function ItemSkeleton(): ReactNode {
+  return (
+    <View className="gap-3">
+      <Skeleton className="aspect-square" />
+      <Skeleton className="h-6 w-3/5" />
+      <SkeletonRows count={2} />
+    </View>
+  );
+}
+
+export function ItemScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const item = useItem(id);
+  const summary = useCachedSummary(id);
+  const online = useOnline();
+  // An outfit that has since been removed or blocked mustn't linger from the cache.
+  const gone = item.error?.code === "not_found";
+
+  if (item.data && !gone) return <ItemPage key={id} item={item.data} onRefresh={item.refetch} />;
+  if (summary && !gone) {
+    const footer = (
+      <PriceBar
+        price={<PricePerDay minor={summary.pricePerDayMinor} currency={summary.currency} />}
+        obstacle={online ? null : OFFLINE_OBSTACLE}
+      >
+        <Button label="Request" disabled onPress={item.refetch} />
+      </PriceBar>
+    );
+    return (
+      <ItemFrame item={summary} photoUrls={[summary.coverUrl]} footer={footer}>
+        <NotLoaded query={item} skeleton={<SkeletonRows count={2} />} />
+      </ItemFrame>
+    );
+  }
+  return (
+    <ScrollScreen header={<BackHeader title="Outfit" />}>
+      <NotLoaded query={item} skeleton={<ItemSkeleton />} />
+    </ScrollScreen>
+  );
+}

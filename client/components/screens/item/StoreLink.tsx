@@ -1,0 +1,26 @@
+import type { Item } from "@outlend/shared/contracts/items";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { Card } from "@/components/bases/Card";
+import { Icon } from "@/components/bases/Icon";
+import { PersonHeading } from "@/components/cards/PersonHeading";
+
+export function StoreLink({ item }: { item: Item }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/store/${item.storeId}`)}
+      className="active:opacity-60"
+    >
+      <Card className="py-2.5">
+        <PersonHeading
+          name={item.storeName}
+          person={item.lister}
+          detail={item.campusName}
+          trailing={<Icon name="chevron-forward" size={18} />}
+        />
+      </Card>
+    </Pressable>
+  );
+}
