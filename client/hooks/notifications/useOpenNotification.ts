@@ -1,10 +1,11 @@
 import { idSchema } from "@outlend/shared/contracts/common";
 import { router } from "expo-router";
 import { z } from "zod";
+import { appLinkSchema } from "@/hooks/app/appLink";
 import { useMarkNotificationsRead } from "./useMarkNotificationsRead";
 
-/** A link is always one of our own screens. A reminder made on the phone has no inbox id. */
-const targetSchema = z.object({ link: z.string().regex(/^\/(?!\/)/), id: idSchema.optional() });
+/** A reminder made on the phone has no inbox id. */
+const targetSchema = z.object({ link: appLinkSchema, id: idSchema.optional() });
 
 /** Opens what an inbox entry or a tapped notification is about, and marks it as read. */
 export function useOpenNotification(): (data: unknown) => void {

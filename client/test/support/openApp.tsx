@@ -36,6 +36,8 @@ export async function openApp(link, { apiUrl, tokens, now, connected = true, ser
   return {
     services,
     pathname: () => view.getPathname(),
+    params: () => view.getSearchParams(),
+    link: () => view.getPathnameWithParams(),
     setConnected: (isConnected) => act(async () => tellConnection({ isConnected })),
   };
 }
