@@ -1,0 +1,86 @@
+import { judgeFaces, scoreForDistance } from "../../src/services/faces/judgeFaces";
+
+/** Faces sit on a line, so the distance between two is the gap between their places. */
+const aFace = (place, overrides = {}) => ({
+  descriptor: [place],
+  confidence: 0.9,
+  width: 300,
+  turn: 0,
+  ...overrides,
+});
+const aSelfie = (...others) => ({ faces: [aFace(0), ...others], upright: true });
+const heldFor = (doubt) => ({ outcome: "scored", score: 0.84, doubt });
+const MATCH = { outcome: "scored", score: 0.9 };
+
+test.each([
+  [0, 1],
+  [0.45, 0.85],
+  [0.525, 0.725],
+  [0.6, 0.6],
+  [1, 0],
+  [1.3, 0],
+])("a distance of %d scores %d", (distance, score) => {
+  expect(scoreForDistance(distance)).toBe(score);
+});
+
+test("two close, upright faces match", () => {
+  expect(judgeFaces(aSelfie(), [aFace(0.3)])).toEqual(MATCH);
+});
+
+test("a selfie with no face is named", () => {
+  const comparison = judgeFaces({ faces: [], upright: false }, [aFace(0.3)]);
+
+  expect(comparison).toEqual({ outcome: "no_face", photo: "selfie" });
+});
+
+test("an ID with no face is named", () => {
+  expect(judgeFaces(aSelfie(), [])).toEqual({ outcome: "no_face", photo: "idPhoto" });
+});
+
+test("a selfie with a friend in it isn't scored", () => {
+  const comparison = judgeFaces(aSelfie(aFace(0.8)), [aFace(0.3)]);
+
+  expect(comparison).toEqual({ outcome: "several_faces", photo: "selfie" });
+});
+
+test("two people's IDs in one photo aren't scored", () => {
+  const comparison = judgeFaces(aSelfie(), [aFace(0.3), aFace(1)]);
+
+  expect(comparison).toEqual({ outcome: "several_faces", photo: "idPhoto" });
+});
+
+test("a passer-by far behind the student is ignored", () => {
+  const passerBy = aFace(0.8, { width: 60, confidence: 0.99 });
+
+  expect(judgeFaces(aSelfie(passerBy), [aFace(0.3)])).toEqual(MATCH);
+});
+
+test("a card that prints its portrait twice shows one person", () => {
+  expect(judgeFaces(aSelfie(), [aFace(0.3), aFace(0.4, { confidence: 0.6 })])).toEqual(MATCH);
+});
+
+test("a sideways card matches", () => {
+  expect(judgeFaces(aSelfie(), [aFace(0.3, { turn: 90 })])).toEqual(MATCH);
+});
+
+test("one picture sent twice is held for a moderator", () => {
+  expect(judgeFaces(aSelfie(), [aFace(0.1)])).toEqual(heldFor("same_picture"));
+});
+
+test("a selfie that is clearer when turned is held for a moderator", () => {
+  const comparison = judgeFaces({ ...aSelfie(), upright: false }, [aFace(0.3)]);
+
+  expect(comparison).toEqual(heldFor("turned_selfie"));
+});
+
+test("a match with any but the ID's clearest face is held for a moderator", () => {
+  const idFaces = [aFace(0.3, { turn: 180, confidence: 0.6 }), aFace(0.8)];
+
+  expect(judgeFaces(aSelfie(), idFaces)).toEqual(heldFor("unclear_id"));
+});
+
+test("a doubt never raises a stranger's score", () => {
+  const comparison = judgeFaces({ ...aSelfie(), upright: false }, [aFace(0.8)]);
+
+  expect(comparison).toEqual({ outcome: "scored", score: 0.3 });
+});
