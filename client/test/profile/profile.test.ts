@@ -70,6 +70,7 @@ test.each([
 
   await pressButton(row);
 
+  await findButton("Back");
   expect(app.pathname()).toBe(link);
 });
 

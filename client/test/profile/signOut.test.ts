@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 import { TOKENS_KEY } from "@/hooks/auth/useStoredTokens";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
+import { endApp } from "../support/endApp";
 import { findButton, pressButton } from "../support/forms";
 
 const server = memoryServerForEachTest();
@@ -12,9 +13,8 @@ const keptOnPhone = async () =>
   String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 async function openUntilCached() {
-  const app = await server.open("/profile");
+  await server.open("/profile");
   await waitFor(async () => expect(await keptOnPhone()).toContain("mia@example.com"));
-  return app;
 }
 
 async function signOut(answer?) {
@@ -45,8 +45,9 @@ test("signing out clears the cache", async () => {
 });
 
 test("signing out while offline still erases the tokens", async () => {
-  const app = await openUntilCached();
-  await app.setConnected(false);
+  await openUntilCached();
+  await endApp();
+  const app = await server.open("/profile", { connected: false });
 
   await signOut(never);
 

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { cleanup } from "@testing-library/react-native";
+import { cleanupAsync } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { endCacheTimers } from "./cacheTimers";
@@ -16,7 +16,7 @@ export function everyStore() {
 
 /** Ends the app as the phone would: memory is lost, and what was written to storage stays. */
 export async function endApp() {
-  cleanup();
+  await cleanupAsync();
   cancelCallsInFlight();
   endCacheTimers();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
