@@ -26,6 +26,8 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): Settings {
     PHOTO_FOLDER: path.join(folder, "photos"),
     LOG_LEVEL: "warn",
     PASSWORD_COST: "10",
+    // The first seed draws its pictures inside one transaction.
+    DATABASE_TIMEOUT_MS: "300000",
     ...environment,
     DATABASE_URL,
   });

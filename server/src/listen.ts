@@ -2,8 +2,12 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { createApp } from "./app";
+import { prepareToCloseGently } from "./closeGently";
 import type { Context } from "./context";
 import { attachSockets } from "./realtime/attachSockets";
+
+/** Longer than proxies keep theirs, or one could send a request just as we hang up. */
+const KEEP_ALIVE_MS = 125_000;
 
 export interface Listener {
   port: number;
@@ -16,13 +20,15 @@ export async function listen(
   context: Context,
   app: RequestListener = createApp(context),
 ): Promise<Listener> {
-  const server = createServer(app);
-  await once(server.listen(context.settings.PORT), "listening");
+  const { PORT: port, LISTEN_ADDRESS: host } = context.settings;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const closeServer = prepareToCloseGently(server);
+  await once(server.listen({ port, host }), "listening");
   const closeSockets = attachSockets(context, server);
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([once(server.close(), "close"), closeSockets()]);
+      await Promise.all([closeServer(), closeSockets()]);
     },
   };
 }

@@ -2,10 +2,14 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
 import type { Logger } from "pino";
 import type { DB } from "./tables.generated";
+import { CONNECT_TIMEOUT_MS, giveUpAfter } from "./timeouts";
 
 export type Database = Kysely<DB>;
 
-export function openPool(url: string, size: number, logger: Logger): Pool {
+const MAX_IDLE_MS = 10_000;
+
+/** Without `timeoutMs`, a statement may take as long as it needs. */
+export function openPool(url: string, size: number, logger: Logger, timeoutMs?: number): Pool {
   const parsers = new TypeOverrides();
   // pg would turn a calendar day into local midnight, which moves the day.
   parsers.setTypeParser(types.builtins.DATE, String);
@@ -15,7 +19,10 @@ export function openPool(url: string, size: number, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: url,
     max: size,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // An idle connection is closed before its silence could be taken for a fault.
+    idleTimeoutMillis: Math.min(MAX_IDLE_MS, timeoutMs ?? Infinity),
+    ...(timeoutMs && giveUpAfter(timeoutMs)),
     types: parsers,
     // Compiling a search takes longer than running it, and the default costs assume spinning disks.
     options: "-c jit=off -c random_page_cost=1.1 -c work_mem=32MB",

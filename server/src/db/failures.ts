@@ -4,11 +4,16 @@ export function violates(error: unknown, constraint: string): boolean {
   return error instanceof DatabaseError && error.constraint === constraint;
 }
 
-// Connection exceptions, too many connections, shut-downs, and the socket errors beneath them.
-const OUTAGE_CODE = /^(08|53300|57P0|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+// Lost connections, a want of resources, time-outs and shut-downs, a fail-over, and a deadlock.
+const POSTGRES_OUTAGE = /^(08|53|57|25P03|25006|40P01)/;
+const NETWORK_OUTAGE = /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|ABORT_ERR)/;
 // pg gives these no code.
 const OUTAGE_MESSAGE = /Connection terminated|trying to connect|is not queryable/;
 
+/** Whether the same call may well work in a moment. */
 export function isOutage(error: { code?: unknown; message: string }): boolean {
-  return OUTAGE_CODE.test(String(error.code)) || OUTAGE_MESSAGE.test(error.message);
+  const code = String(error.code);
+  return (
+    POSTGRES_OUTAGE.test(code) || NETWORK_OUTAGE.test(code) || OUTAGE_MESSAGE.test(error.message)
+  );
 }

@@ -8,6 +8,8 @@ export interface JobKind<Payload> {
   payload: z.ZodType<Payload>;
   /** Tries in all, with growing pauses between them. The default, 25, spans about three days. */
   maxAttempts?: number;
+  /** Of the jobs that are due, lower numbers go first. The default is 0. */
+  priority?: number;
 }
 
 interface EnqueueOptions {
@@ -28,6 +30,7 @@ export async function enqueue<Payload>(
     ${JSON.stringify(payload)}::json,
     run_at => ${runAt ?? null}::timestamptz,
     max_attempts => ${kind.maxAttempts ?? null}::int,
+    priority => ${kind.priority ?? null}::int,
     job_key => ${key ?? null}::text
   )`.execute(db);
 }

@@ -1,11 +1,22 @@
-import { DAY_MS } from "@outlend/shared/rules/dates";
+import { DAY_MS, MINUTE_MS } from "@outlend/shared/rules/dates";
 import { parseCronItems, run, type CronItem, type TaskList } from "graphile-worker";
 import type { Context } from "../context";
-import { openPool } from "../db/connection";
+import { openDatabase, openPool } from "../db/connection";
 import { tasks } from "./index";
 import { workerLogger } from "./workerLogger";
 
 const CONCURRENT_JOBS = 4;
+/** One for each job, one to hear of new jobs, and one to record those that finish. */
+const CONNECTIONS = CONCURRENT_JOBS + 2;
+/** Nightly jobs read whole tables, which takes longer than a request may. */
+const DATABASE_TIMEOUT_MS = 3 * MINUTE_MS;
+
+export interface Worker {
+  /** Settles once no more jobs will run, for whatever reason. */
+  ended: Promise<void>;
+  /** Takes no new jobs, and finishes those in hand. */
+  stop(): Promise<void>;
+}
 
 export function taskList(context: Context): TaskList {
   return Object.fromEntries(
@@ -20,18 +31,20 @@ const schedules: CronItem[] = tasks.flatMap(({ name, schedule }) =>
     : [],
 );
 
-/** Starts running jobs. Stopping lets those in hand finish. */
-export async function startWorker(context: Context): Promise<{ stop(): Promise<void> }> {
-  const pool = openPool(context.settings.DATABASE_URL, CONCURRENT_JOBS, context.logger);
+/** Starts running jobs, on connections of their own so that they never keep a request waiting. */
+export async function startWorker(context: Context): Promise<Worker> {
+  const { settings, logger } = context;
+  const pool = openPool(settings.DATABASE_URL, CONNECTIONS, logger, DATABASE_TIMEOUT_MS);
   const runner = await run({
     pgPool: pool,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
-    logger: workerLogger(context.logger),
-    taskList: taskList(context),
+    logger: workerLogger(logger),
+    taskList: taskList({ ...context, db: openDatabase(pool, logger) }),
     parsedCronItems: parseCronItems(schedules),
   });
   return {
+    ended: runner.promise,
     async stop() {
       await runner.stop();
       await pool.end();

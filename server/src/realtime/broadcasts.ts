@@ -4,6 +4,7 @@ import { Client } from "pg";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import type { Database } from "../db/connection";
+import { CONNECT_TIMEOUT_MS, giveUpAfter } from "../db/timeouts";
 
 const CHANNEL = "outlend";
 const RECONNECT_MS = 1000;
@@ -30,17 +31,33 @@ export async function broadcast<Payload>(
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify([topic.name, payload])})`.execute(db);
 }
 
-export async function listenForBroadcasts(url: string, logger: Logger): Promise<Broadcasts> {
+export async function listenForBroadcasts(
+  url: string,
+  timeoutMs: number,
+  logger: Logger,
+): Promise<Broadcasts> {
   const topics = new EventEmitter();
   const reconnectListeners: (() => void)[] = [];
   let client: Client;
   let retry: NodeJS.Timeout | undefined;
+  let pulse: NodeJS.Timeout | undefined;
   let open = false;
 
+  /** Repeats itself, since a connection that never spoke wouldn't find out that it was dead. */
+  async function listen(): Promise<void> {
+    await client.query(`listen ${CHANNEL}`);
+    pulse = setTimeout(() => listen().catch(() => client.end()), timeoutMs / 2);
+  }
+
   async function connect(): Promise<void> {
-    client = new Client({ connectionString: url, keepAlive: true, connectionTimeoutMillis: 5000 });
+    client = new Client({
+      connectionString: url,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      ...giveUpAfter(timeoutMs),
+    });
     client.on("error", (err) => logger.warn({ err }, "The broadcast connection dropped"));
     client.on("end", () => {
+      clearTimeout(pulse);
       if (open) retry = setTimeout(reconnect, RECONNECT_MS);
     });
     client.on("notification", (notification) => {
@@ -48,7 +65,7 @@ export async function listenForBroadcasts(url: string, logger: Logger): Promise<
       topics.emit(name, payload);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    await listen();
   }
 
   async function reconnect(): Promise<void> {
@@ -80,6 +97,7 @@ export async function listenForBroadcasts(url: string, logger: Logger): Promise<
     async close() {
       open = false;
       clearTimeout(retry);
+      clearTimeout(pulse);
       await client.end();
     },
   };

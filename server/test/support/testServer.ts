@@ -8,22 +8,19 @@ import supertest from "supertest";
 import { listen } from "../../src/listen";
 import { signAccessToken } from "../../src/models/auth/accessTokens";
 import { closeContext, openContext } from "../../src/openContext";
-import { createIssuerKeys } from "../../src/services/issuers/issuerKeys";
 import { createLogger } from "../../src/services/logger";
-import { createFolderStorage } from "../../src/services/photoStorage/folderStorage";
 import { readSettings, settingsSchema } from "../../src/settings";
 import { FakeClock } from "../fakes/fakeClock";
-import { FakeFaceMatcher } from "../fakes/fakeFaceMatcher";
-import { FakeGateway } from "../fakes/fakeGateway";
-import { FakeMailer } from "../fakes/fakeMailer";
-import { FakePushSender } from "../fakes/fakePushSender";
+import { fakeServices } from "../fakes/fakeServices";
 import { createDatabase, dropDatabase } from "./databases";
 
 export const TEST_ENVIRONMENT = {
   TOKEN_SECRET: "a-secret-that-only-the-tests-ever-use",
   SUPPORT_EMAIL: "help@outlend.example",
   PASSWORD_COST: "4",
+  LISTEN_ADDRESS: "127.0.0.1",
   PORT: "0",
+  DATABASE_TIMEOUT_MS: "100000",
 };
 
 /** The real API on a free port, with fakes for the outside world. Jobs wait for `runDueJobs`. */
@@ -33,13 +30,7 @@ export async function startServer(environment, services = {}) {
   const logger = createLogger("debug", { write: (line) => logs.push(JSON.parse(line)) });
   const clock = services.clock ?? new FakeClock();
   const context = await openContext(settings, logger, () => ({
-    clock,
-    payments: new FakeGateway(settings.DATABASE_URL, clock),
-    faces: new FakeFaceMatcher(),
-    push: new FakePushSender(),
-    issuerKeys: createIssuerKeys(),
-    mail: new FakeMailer(),
-    photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
+    ...fakeServices(settings, clock),
     ...services,
   }));
   const listener = await listen(context);
@@ -77,9 +68,9 @@ async function emptyTables(db) {
     select format('%I.%I', schemaname, tablename) as name from pg_tables
     where schemaname in ('public', 'fake_gateway') and tablename <> 'migrations'`.execute(db);
   await sql`truncate ${sql.raw(rows.map((row) => row.name).join())}`.execute(db);
-  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
-    db,
-  );
+  await sql`
+    select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs));
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(db);
 }
 
 /**

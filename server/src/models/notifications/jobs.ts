@@ -10,10 +10,13 @@ export const sendPushJob = {
   }),
   // The first try and three retries.
   maxAttempts: 4,
+  // A backlog from a slow vendor must not keep payments and deadlines waiting.
+  priority: 1,
 };
 
 export const sendMailJob = {
   name: "send_mail",
   payload: z.object({ to: z.string(), subject: z.string(), text: z.string() }),
   maxAttempts: 10,
+  priority: 2,
 };

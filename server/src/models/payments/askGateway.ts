@@ -1,6 +1,7 @@
 import type { Context } from "../../context";
 import { Refusal } from "../../refusal";
 import type { PaymentGateway } from "../../services/payments/paymentGateway";
+import { withTimeLimit } from "../../timeLimit";
 
 /** The gateway failed or ran out of time, so the call may or may not have worked. */
 export class NoAnswer extends Refusal {
@@ -14,19 +15,13 @@ export async function askGateway<Answer>(
   { payments, settings, logger }: Context,
   call: (gateway: PaymentGateway) => Promise<Answer>,
 ): Promise<Answer> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeUp = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error("Timed out")), settings.PAYMENT_TIMEOUT_MS);
-  });
   try {
-    return await Promise.race([call(payments), timeUp]);
+    return await withTimeLimit(settings.PAYMENT_TIMEOUT_MS, call(payments));
   } catch (error) {
     if (error instanceof Refusal) throw new NoAnswer(error.message);
     // A vendor's error may quote the card or the bank account.
     logger.warn({ reason: String(error).replace(/\d/g, "#") }, "The gateway didn't answer");
     throw new NoAnswer();
-  } finally {
-    clearTimeout(timer);
   }
 }
 
