@@ -14,7 +14,7 @@ runCommand(async () => {
   await withDatabase(settings.DATABASE_URL, logger, requireMigrated);
   const photoStorage = await openPhotoStorage(settings.PHOTO_FOLDER, process.env);
   const context = await openContext(settings, logger, (db) =>
-    productionServices(settings, db, photoStorage),
+    productionServices(settings, db, logger, photoStorage),
   );
   await serveUntilStopped(context);
 });
