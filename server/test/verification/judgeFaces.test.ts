@@ -1,14 +1,13 @@
 import { judgeFaces, scoreForDistance } from "../../src/services/faces/judgeFaces";
 
-/** Faces sit on a line, so the distance between two is the gap between their places. */
-const aFace = (place, overrides = {}) => ({
-  descriptor: [place],
-  confidence: 0.9,
-  width: 300,
-  turn: 0,
-  ...overrides,
-});
-const aSelfie = (...others) => ({ faces: [aFace(0), ...others], upright: true });
+/** A face is `place` away from the selfie's. Every descriptor has the same length. */
+function aFace(place, overrides = {}) {
+  const angle = 2 * Math.asin(place / 2);
+  const descriptor = [Math.cos(angle), Math.sin(angle)];
+  return { descriptor, confidence: 0.9, width: 300, turn: 0, ...overrides };
+}
+const aSelfie = (...others) => [aFace(0), ...others];
+const anUpsideDownSelfie = () => [aFace(1.5, { confidence: 0.6 }), aFace(0, { turn: 180 })];
 const heldFor = (doubt) => ({ outcome: "scored", score: 0.84, doubt });
 const MATCH = { outcome: "scored", score: 0.9 };
 
@@ -28,7 +27,7 @@ test("two close, upright faces match", () => {
 });
 
 test("a selfie with no face is named", () => {
-  const comparison = judgeFaces({ faces: [], upright: false }, [aFace(0.3)]);
+  const comparison = judgeFaces([], [aFace(0.3)]);
 
   expect(comparison).toEqual({ outcome: "no_face", photo: "selfie" });
 });
@@ -68,9 +67,15 @@ test("one picture sent twice is held for a moderator", () => {
 });
 
 test("a selfie that is clearer when turned is held for a moderator", () => {
-  const comparison = judgeFaces({ ...aSelfie(), upright: false }, [aFace(0.3)]);
+  const comparison = judgeFaces(anUpsideDownSelfie(), [aFace(0.3)]);
 
   expect(comparison).toEqual(heldFor("turned_selfie"));
+});
+
+test("a confident but faint upside-down reading doesn't outrank the upright face", () => {
+  const faint = aFace(0, { descriptor: [0, 0.8], confidence: 0.99, turn: 180 });
+
+  expect(judgeFaces(aSelfie(faint), [aFace(0.3)])).toEqual(MATCH);
 });
 
 test("a match with any but the ID's clearest face is held for a moderator", () => {
@@ -80,7 +85,7 @@ test("a match with any but the ID's clearest face is held for a moderator", () =
 });
 
 test("a doubt never raises a stranger's score", () => {
-  const comparison = judgeFaces({ ...aSelfie(), upright: false }, [aFace(0.8)]);
+  const comparison = judgeFaces(anUpsideDownSelfie(), [aFace(0.8)]);
 
   expect(comparison).toEqual({ outcome: "scored", score: 0.3 });
 });

@@ -5,12 +5,12 @@ import sharp from "sharp";
 import type { Face } from "./judgeFaces";
 
 /** One way of looking at a photo. A larger `inputSize` finds smaller faces, and misses huge ones. */
-export interface Look {
+interface Look {
   turn: number;
   inputSize: number;
 }
 
-/** Call it once a thread, before the rest. The weights come with the package. */
+/** Call it once a thread, before describing faces. The weights come with the package. */
 export async function loadFaceModels(): Promise<void> {
   const weights = path.join(require.resolve("@vladmandic/face-api/package.json"), "../model");
   await setBackend("wasm");
@@ -19,11 +19,7 @@ export async function loadFaceModels(): Promise<void> {
   await faceApi.nets.faceRecognitionNet.loadFromDisk(weights);
 }
 
-async function withPixels<Result>(
-  photo: Uint8Array,
-  turn: number,
-  work: (pixels: faceApi.TNetInput) => Promise<Result>,
-): Promise<Result> {
+export async function describeFaces(photo: Uint8Array, { turn, inputSize }: Look): Promise<Face[]> {
   const { data, info } = await sharp(photo)
     .rotate(turn)
     .flatten({ background: "white" })
@@ -32,30 +28,18 @@ async function withPixels<Result>(
     .toBuffer({ resolveWithObject: true });
   const pixels = faceApi.tf.tensor3d(data, [info.height, info.width, info.channels]);
   try {
-    return await work(pixels);
+    const found = await faceApi
+      .detectAllFaces(pixels, new faceApi.TinyFaceDetectorOptions({ inputSize }))
+      .withFaceLandmarks()
+      .withFaceDescriptors()
+      .run();
+    return found.map(({ descriptor, detection }) => ({
+      descriptor: [...descriptor],
+      confidence: detection.score,
+      width: detection.box.width,
+      turn,
+    }));
   } finally {
     pixels.dispose();
   }
-}
-
-/** The confidence of the clearest face, or 0. It costs much less than describing the faces. */
-export async function clearestConfidence(photo: Uint8Array, look: Look): Promise<number> {
-  const options = new faceApi.TinyFaceDetectorOptions({ inputSize: look.inputSize });
-  const found = await withPixels(photo, look.turn, (pixels) =>
-    faceApi.tinyFaceDetector(pixels, options),
-  );
-  return Math.max(0, ...found.map(({ score }) => score));
-}
-
-export async function describeFaces(photo: Uint8Array, look: Look): Promise<Face[]> {
-  const options = new faceApi.TinyFaceDetectorOptions({ inputSize: look.inputSize });
-  const found = await withPixels(photo, look.turn, (pixels) =>
-    faceApi.detectAllFaces(pixels, options).withFaceLandmarks().withFaceDescriptors().run(),
-  );
-  return found.map(({ descriptor, detection }) => ({
-    descriptor: [...descriptor],
-    confidence: detection.score,
-    width: detection.box.width,
-    turn: look.turn,
-  }));
 }

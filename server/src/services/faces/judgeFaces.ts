@@ -12,12 +12,6 @@ export interface Face {
   turn: number;
 }
 
-export interface SelfieFaces {
-  faces: Face[];
-  /** False when turning the selfie shows a face more clearly. */
-  upright: boolean;
-}
-
 /** One picture sent twice lands near 0.1. Two pictures of one person are further apart than this. */
 const SAME_PICTURE_DISTANCE = 0.25;
 const SAME_PERSON_DISTANCE = 0.45;
@@ -41,38 +35,51 @@ function distanceBetween(a: Face, b: Face): number {
   return Math.hypot(...a.descriptor.map((value, index) => value - (b.descriptor[index] ?? 0)));
 }
 
+/**
+ * The detector is often just as sure of an upside-down face, but such a face has a shorter
+ * descriptor. The weight was tuned on labelled photos.
+ */
+function clarity(face: Face): number {
+  return Math.hypot(...face.descriptor) + 0.25 * face.confidence;
+}
+
 /** Clearest first, leaving out passers-by and the small ghost portrait that many cards carry. */
 function prominent(faces: Face[]): Face[] {
   const isDwarfed = (face: Face): boolean =>
     faces.some((other) => other.turn === face.turn && other.width > 2 * face.width);
-  return faces.filter((face) => !isDwarfed(face)).toSorted((a, b) => b.confidence - a.confidence);
+  return faces.filter((face) => !isDwarfed(face)).toSorted((a, b) => clarity(b) - clarity(a));
 }
 
-/** Decides what the faces found in a selfie and on an ID amount to. */
-export function judgeFaces(selfie: SelfieFaces, idFaces: Face[]): FaceComparison {
-  const [face, ...companions] = prominent(selfie.faces);
-  if (!face) return { outcome: "no_face", photo: "selfie" };
-  if (companions.length > 0) return { outcome: "several_faces", photo: "selfie" };
-
-  const [portrait, ...others] = prominent(idFaces);
-  if (!portrait) return { outcome: "no_face", photo: "idPhoto" };
-  const isSomeoneElse = (other: Face): boolean =>
-    other.turn === portrait.turn && distanceBetween(portrait, other) > SAME_PERSON_DISTANCE;
-  if (others.some(isSomeoneElse)) return { outcome: "several_faces", photo: "idPhoto" };
-
-  const closest = Math.min(...[portrait, ...others].map((other) => distanceBetween(face, other)));
-  const score = scoreForDistance(closest);
-  if (score < VERIFIED_SCORE) return { outcome: "scored", score };
-
-  if (closest < SAME_PICTURE_DISTANCE) return doubtful("same_picture");
-  // Upside-down faces all look alike to the model, so only two upright ones may verify.
-  if (!selfie.upright) return doubtful("turned_selfie");
-  const portraitScore = scoreForDistance(distanceBetween(face, portrait));
-  if (portraitScore < VERIFIED_SCORE) return doubtful("unclear_id");
-  return { outcome: "scored", score: portraitScore };
+function hasCompany(face: Face, others: Face[]): boolean {
+  return others.some(
+    (other) => other.turn === face.turn && distanceBetween(face, other) > SAME_PERSON_DISTANCE,
+  );
 }
 
 /** Held just under the mark, so that a moderator looks. */
 function doubtful(doubt: MatchDoubt): FaceComparison {
   return { outcome: "scored", score: DOUBTFUL_SCORE, doubt };
+}
+
+/** Decides what the faces found in a selfie and on an ID, each seen all four ways up, amount to. */
+export function judgeFaces(selfieFaces: Face[], idFaces: Face[]): FaceComparison {
+  const [face, ...alsoInSelfie] = prominent(selfieFaces);
+  if (!face) return { outcome: "no_face", photo: "selfie" };
+  if (hasCompany(face, alsoInSelfie)) return { outcome: "several_faces", photo: "selfie" };
+
+  const [portrait, ...alsoOnId] = prominent(idFaces);
+  if (!portrait) return { outcome: "no_face", photo: "idPhoto" };
+  if (hasCompany(portrait, alsoOnId)) return { outcome: "several_faces", photo: "idPhoto" };
+
+  const distance = distanceBetween(face, portrait);
+  const closest = Math.min(distance, ...alsoOnId.map((other) => distanceBetween(face, other)));
+  if (closest < SAME_PICTURE_DISTANCE) return doubtful("same_picture");
+
+  const score = scoreForDistance(distance);
+  if (scoreForDistance(closest) >= VERIFIED_SCORE) {
+    // Upside-down faces all look alike to the model, so only two upright ones may verify.
+    if (face.turn !== 0) return doubtful("turned_selfie");
+    if (score < VERIFIED_SCORE) return doubtful("unclear_id");
+  }
+  return { outcome: "scored", score };
 }
