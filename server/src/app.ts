@@ -7,6 +7,7 @@ import { limitRequests } from "./middlewares/limitRequests";
 import { logRequests } from "./middlewares/logRequests";
 import { routes } from "./routes";
 import { photoFileRouter } from "./routes/photos";
+import { webPageRouter } from "./routes/webPages";
 
 export function createApp(context: Context): Express {
   const app = express();
@@ -17,7 +18,7 @@ export function createApp(context: Context): Express {
   app.use(express.json({ limit: "100kb" }), cookieParser());
 
   for (const { endpoint, handler } of routes) app[endpoint.method](endpoint.path, handler(context));
-  app.use(photoFileRouter(context));
+  app.use(photoFileRouter(context), webPageRouter(context));
 
   app.use(unknownPath, replyWithError(context.logger));
   return app;

@@ -6,6 +6,7 @@ import { deploymentRoutes } from "./deployment";
 import { earningsRoutes } from "./earnings";
 import { messageRoutes } from "./messages";
 import { itemRoutes } from "./items";
+import { moderationRoutes } from "./moderation";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
 import { reviewRoutes } from "./reviews";
@@ -34,4 +35,5 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...reviewRoutes,
   ...earningsRoutes,
+  ...moderationRoutes,
 ];

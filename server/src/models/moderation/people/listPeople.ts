@@ -1,0 +1,27 @@
+import { idSchema, type Page } from "@outlend/shared/contracts/common";
+import type { ListedPerson, PeopleQuery } from "@outlend/shared/contracts/moderation/people";
+import { ADULT_AGE } from "@outlend/shared/rules/people";
+import { sql, type Expression } from "kysely";
+import type { Context } from "../../../context";
+import { readList } from "../lists";
+import { ageFrom, personJson } from "../personSql";
+
+/** Each word must be somewhere in the name or the email, as the index users_by_words has them. */
+function conditionsFor(q: string): Expression<boolean>[] {
+  if (idSchema.safeParse(q).success) return [sql`id = ${q}`];
+  return (q.match(/\S+/g) ?? []).map((word) => {
+    const literally = word.replace(/[\\%_]/g, "\\$&");
+    return sql`display_name || ' ' || email ilike ${`%${literally}%`}`;
+  });
+}
+
+export function listPeople(context: Context, query: PeopleQuery): Promise<Page<ListedPerson>> {
+  const people = context.db
+    .selectFrom("users")
+    .select(["id", "createdAt as listedAt", personJson(context, "users.id").as("person")])
+    .where("deletedAt", "is", null)
+    .where((eb) => eb.and(conditionsFor(query.q)))
+    .$if(query.group === "suspended", (all) => all.where("suspended", "=", true))
+    .$if(query.group === "under18", (all) => all.where(ageFrom(context, "dob"), "<", ADULT_AGE));
+  return readList<ListedPerson>(context, people, "newest", query);
+}

@@ -1,0 +1,22 @@
+import { suggestCampus } from "../../src/models/campuses/suggestCampus";
+import { aCampus } from "./campuses";
+import { aConversation, aMessage } from "./messages";
+import { aStudent } from "./students";
+
+/** A borrower's message that holds a phone number. `given` is as for `aConversation`. */
+export async function aFlaggedMessage(context, given = {}) {
+  const conversation = await aConversation(context, given);
+  const body = "Text me on 0491 570 156";
+  return {
+    ...(await aMessage(context, conversation, conversation.borrower, { body })),
+    conversation,
+  };
+}
+
+/** A pending campus, and the listed one that its suggester said was nearest. */
+export async function aCampusSuggestion(context, { name = "Harbourview College" } = {}) {
+  const nearest = await aCampus(context, { name: "Coogee University" });
+  const { id: userId } = await aStudent(context);
+  const suggestion = { name, kind: "school", locality: "Coogee", nearestCampusId: nearest.id };
+  return { ...(await suggestCampus(context, { userId }, suggestion)), nearest };
+}
