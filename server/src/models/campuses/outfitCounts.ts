@@ -22,7 +22,7 @@ export async function countOutfits(db: Database, campusIds?: string[]): Promise<
 }
 
 /** Replaces each campus's changes with their sum, so that counting stays a matter of a few rows. */
-export async function foldOutfitChanges({ db }: Context): Promise<void> {
+export async function foldOutfitChanges({ db }: Pick<Context, "db">): Promise<void> {
   await sql`
     with folded as (
       delete from campus_outfit_changes
