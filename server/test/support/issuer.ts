@@ -3,10 +3,9 @@ import { serverForEachTest } from "./testServer";
 
 export const CLIENT_ID = "outlend";
 
-/** A server for each test, set up to trust one issuer that runs on loopback. */
-export function serverWithIssuer() {
+/** A test server, set up to trust one issuer that runs on loopback. */
+export function serverWithIssuer(provideServer = serverForEachTest) {
   const environment = { OIDC_PROVIDERS: "" };
-  const server = serverForEachTest(environment);
   let local;
 
   beforeAll(async () => {
@@ -17,6 +16,7 @@ export function serverWithIssuer() {
     environment.OIDC_PROVIDERS = JSON.stringify([provider]);
   });
   afterAll(() => local.stop());
+  const server = provideServer(environment);
 
   /** Riley's ID token for a fresh nonce, dated by the server's clock. */
   async function anIdToken(overrides = {}, signer = local.issuer) {

@@ -47,6 +47,10 @@ export async function startServer(environment, services = {}) {
     environment,
     url,
     logs,
+    loggedErrors: () =>
+      logs
+        .filter(({ level }) => level >= logger.levels.values.error)
+        .map(({ err, msg }) => err?.stack ?? msg),
     visitor: supertest(url),
     tokenFor,
     as: (student) => supertest.agent(url).auth(tokenFor(student), { type: "bearer" }),
@@ -73,11 +77,7 @@ async function emptyTables(db) {
     select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(db);
 }
 
-/**
- * Gives each test in the file a new server and new fakes, on empty tables. The server is also a
- * context, so models and builders take it as their first argument.
- */
-export function serverForEachTest(environment = {}) {
+function serverBetween(before, after, environment) {
   const database = `outlend_test_${randomUUID().replaceAll("-", "")}`;
   const server = {} as Awaited<ReturnType<typeof startServer>>;
   let places;
@@ -88,14 +88,27 @@ export function serverForEachTest(environment = {}) {
       PHOTO_FOLDER: mkdtempSync(path.join(tmpdir(), "outlend-photos-")),
     };
   });
-  beforeEach(async () => {
+  before(async () => {
     Object.assign(server, await startServer({ ...places, ...environment }));
     await emptyTables(server.db);
   });
-  afterEach(() => server.stop());
+  after(() => server.stop());
   afterAll(async () => {
     await dropDatabase(database);
     rmSync(places.PHOTO_FOLDER, { recursive: true });
   });
   return server;
+}
+
+/**
+ * Gives each test in the file a new server and new fakes, on empty tables. The server is also a
+ * context, so models and builders take it as their first argument.
+ */
+export function serverForEachTest(environment = {}) {
+  return serverBetween(beforeEach, afterEach, environment);
+}
+
+/** One server for a file of hundreds of tests, none of which minds the others' rows. */
+export function serverForAllTests(environment = {}) {
+  return serverBetween(beforeAll, afterAll, environment);
 }
