@@ -3,6 +3,7 @@ import type { Request, Response } from "express";
 import multer, { MulterError } from "multer";
 import { promisify } from "node:util";
 import { invalidField, Refusal } from "../refusal";
+import { limitUploads } from "./limitUploads";
 
 const uploads = multer({
   limits: { fileSize: MAX_PHOTO_MEGABYTES * 1024 * 1024, fields: 10, fieldSize: 1024 },
@@ -14,6 +15,7 @@ export async function readFiles(
   request: Request,
   response: Response,
 ): Promise<Record<string, Buffer>> {
+  limitUploads(response);
   const parse = promisify(uploads.fields(names.map((name) => ({ name, maxCount: 1 }))));
   try {
     await parse(request, response);

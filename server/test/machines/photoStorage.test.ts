@@ -43,10 +43,11 @@ describe("photo storage", () => {
 describe("an S3 store", () => {
   let store;
 
-  /** A store that answers the check at start with this status, and nothing else ever. */
-  async function openStoreAnswering(status) {
+  /** A store that answers the check at start with one status, and the rest with another or never. */
+  async function openStoreAnswering(atStart, afterwards) {
     store = createServer((request, response) => {
-      if (request.method === "HEAD") response.writeHead(status).end();
+      const status = request.method === "HEAD" ? atStart : afterwards;
+      if (status) response.writeHead(status).end();
     });
     await once(store.listen(0, "127.0.0.1"), "listening");
     return openPhotoStorage(folder, {
@@ -67,6 +68,12 @@ describe("an S3 store", () => {
     const storage = await openStoreAnswering(200);
 
     expect(await storage.write("a.webp", randomBytes(10)).catch(isOutage)).toBe(true);
+  });
+
+  test("that is failing counts as an outage", async () => {
+    const storage = await openStoreAnswering(200, 503);
+
+    expect(await storage.read("a.webp").catch(isOutage)).toBe(true);
   });
 });
 

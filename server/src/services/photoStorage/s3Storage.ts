@@ -34,6 +34,8 @@ function createClient(settings: S3Settings): Client {
     region: settings.S3_REGION,
     accessKey: settings.S3_ACCESS_KEY,
     secretKey: settings.S3_SECRET_KEY,
+    // A second try could outlast the app's patience. The phone and the jobs try again themselves.
+    retryOptions: { disableRetry: true },
     transport: { request: request as typeof http.request },
   });
 }
