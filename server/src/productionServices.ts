@@ -22,6 +22,11 @@ export const productionSettingsSchema = settingsSchema.extend({
 });
 type ProductionSettings = z.output<typeof productionSettingsSchema>;
 
+/** No job matches faces, so a process that only runs jobs is spared the models' memory. */
+const NO_FACE_MATCHER = {
+  compare: () => Promise.reject(new Error("Only an API process matches faces")),
+};
+
 export async function productionServices(
   settings: ProductionSettings,
   db: Database,
@@ -31,7 +36,10 @@ export async function productionServices(
   return {
     clock: systemClock,
     payments: await loadPaymentGateway(settings.PAYMENT_ADAPTER),
-    faces: createThreadedFaceMatcher(settings.FACE_MATCH_THREADS, logger),
+    faces:
+      settings.PROCESS_ROLE === "jobs"
+        ? NO_FACE_MATCHER
+        : createThreadedFaceMatcher(settings.FACE_MATCH_THREADS, logger),
     push: await loadPushSender(db, settings.PUSH_ADAPTER),
     issuerKeys: createIssuerKeys(),
     mail: createSmtpMailer(settings.SMTP_URL, `Outlend <${settings.SUPPORT_EMAIL}>`),
