@@ -51,3 +51,9 @@ end $$;
 
 create trigger append_only before update or delete on ledger
   for each row execute function refuse_ledger_change();
+
+-- A lister who deletes their account while still owed money is emailed a code to claim it with.
+create table earnings_claims (
+  code_hash text primary key,
+  user_id uuid not null references users
+);

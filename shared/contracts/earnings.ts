@@ -21,6 +21,12 @@ export const bankAccountSchema = z.object({
 });
 export type BankAccount = z.output<typeof bankAccountSchema>;
 
+/** For someone who deleted their account while it was still owed money. */
+export const earningsClaimSchema = bankAccountSchema.extend({
+  code: typedText(100).min(1, "Paste the code from the email."),
+});
+export type EarningsClaim = z.output<typeof earningsClaimSchema>;
+
 /** All that is kept of a bank account, apart from the gateway's id for it. */
 export const payoutAccountSchema = z.object({ last4: z.string() });
 export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
@@ -51,6 +57,9 @@ export const earningsSchema = z.object({
   friends: z.array(friendStatementSchema),
 });
 export type Earnings = z.infer<typeof earningsSchema>;
+
+const claimedEarningsSchema = earningsSchema.pick({ pendingMinor: true, currency: true });
+export type ClaimedEarnings = z.infer<typeof claimedEarningsSchema>;
 
 /** What one booking earned. */
 export const earningSchema = z.object({
@@ -100,5 +109,12 @@ export const earningsEndpoints = {
     summary: "Set the bank account that earnings are paid to",
     body: bankAccountSchema,
     response: payoutAccountSchema,
+  },
+  claim: {
+    method: "post",
+    path: "/earnings-claims",
+    summary: "Have a deleted account's unpaid earnings sent to a bank account",
+    body: earningsClaimSchema,
+    response: claimedEarningsSchema,
   },
 } as const satisfies Endpoints;

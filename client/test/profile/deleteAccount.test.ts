@@ -1,7 +1,9 @@
+import { earningsEndpoints } from "@outlend/shared/contracts/earnings";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { anAccount } from "../server/accounts";
+import { someEarnings } from "../server/bookings";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { fillIn, findButton, pressButton } from "../support/forms";
 
@@ -45,6 +47,33 @@ test("an account without a password isn't asked for one", async () => {
   await pressButton("Delete for good");
 
   expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+});
+
+test("unpaid earnings are named, and lead to the payout account", async () => {
+  server.on(earningsEndpoints.get, someEarnings({ pendingMinor: 2025 }));
+  await openDeletion();
+
+  await pressButton(/\$20.25 is still yours/);
+
+  expect(await findButton("Save account")).toBeOnTheScreen();
+});
+
+test("after deleting, the emailed code claims what is owed", async () => {
+  server.on(earningsEndpoints.claim, { pendingMinor: 2025, currency: "AUD" });
+  await openDeletion();
+  await askToDelete("Delete for good");
+  await pressButton("Sign in");
+  await pressButton("Claim earnings");
+
+  await fillIn({
+    Code: "the-code",
+    "Name on the account": "Mia Nguyen",
+    BSB: "062-000",
+    "Account number": "12345678",
+  });
+  await pressButton("Send my earnings");
+
+  expect(await screen.findByText("$20.25 is on its way")).toBeOnTheScreen();
 });
 
 test("a booking under way is given as the reason, in place of the button", async () => {

@@ -1,6 +1,6 @@
 import { earningsEndpoints as endpoints } from "@outlend/shared/contracts/earnings";
-import { earningsControllers as controllers } from "../controllers/earnings";
-import { signedIn } from "../middlewares/guards";
+import { claimController, earningsControllers as controllers } from "../controllers/earnings";
+import { anyone, signedIn } from "../middlewares/guards";
 import { route } from "./route";
 
 export const earningsRoutes = [
@@ -8,4 +8,5 @@ export const earningsRoutes = [
   route(endpoints.list, signedIn, controllers.list),
   route(endpoints.settleFriend, signedIn, controllers.settleFriend),
   route(endpoints.setPayoutAccount, signedIn, controllers.setPayoutAccount),
+  route(endpoints.claim, anyone, claimController),
 ];

@@ -3,8 +3,10 @@ import { loginSchema } from "@outlend/shared/contracts/auth";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { View } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { Text } from "@/components/bases/Text";
 import { BackHeader } from "@/components/header/BackHeader";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useLogIn } from "@/hooks/auth/useLogIn";
@@ -46,6 +48,14 @@ export function SignInScreen(): ReactNode {
         }
       />
       <SocialButtons />
+      <View className="-mb-3 mt-auto flex-row flex-wrap items-center justify-center">
+        <Text className="text-muted">Deleted your account?</Text>
+        <Button
+          variant="link"
+          label="Claim earnings"
+          onPress={() => router.push("/claim-earnings")}
+        />
+      </View>
     </ScrollScreen>
   );
 }

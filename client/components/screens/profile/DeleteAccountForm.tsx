@@ -13,9 +13,10 @@ import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useAccount } from "@/hooks/auth/useAccount";
 import { useDeleteAccount } from "@/hooks/auth/useDeleteAccount";
 import { askToConfirm } from "@/stores/confirmation";
+import { UnpaidEarnings } from "./UnpaidEarnings";
 
 export function DeleteAccountForm(): ReactNode {
-  const { hasPassword, payoutAccountId } = useAccount();
+  const { hasPassword } = useAccount();
   const deletion = useDeleteAccount();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(accountEndpoints.delete.body),
@@ -45,15 +46,8 @@ export function DeleteAccountForm(): ReactNode {
         />
       }
     >
-      <Notice
-        tone="warning"
-        title="This can't be undone"
-        message={
-          payoutAccountId
-            ? "Earnings from a returned outfit are still paid out."
-            : "If you have earnings waiting, add a payout account first, or you'll lose them."
-        }
-      />
+      <Notice tone="warning" message="This happens straight away, and can't be undone." />
+      <UnpaidEarnings />
       {hasPassword && (
         <PasswordField
           control={control}

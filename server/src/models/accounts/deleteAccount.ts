@@ -4,6 +4,7 @@ import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../refusal";
 import { endSignInsOf } from "../auth/signIns";
 import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
+import { issueEarningsClaim } from "../earnings/earningsClaims";
 import { eraseListingsOf } from "../items/eraseListingsOf";
 import { erasePhotos } from "../photos/erasePhotos";
 import { eraseSavedOf } from "../saved/eraseSavedOf";
@@ -14,14 +15,15 @@ import { eraseSavedOf } from "../saved/eraseSavedOf";
  */
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return inTransaction(context, async (tx) => {
-    await tx.db
+    const { email } = await tx.db
       .selectFrom("users")
-      .select("id")
+      .select("email")
       .where("id", "=", userId)
       .where("deletedAt", "is", null)
       .executeTakeFirstOrThrow(() => notFound("account"));
 
     await closeBookingsOfDeleted(tx, userId);
+    await issueEarningsClaim(tx, userId, email);
     await eraseListingsOf(tx, userId);
     await eraseSavedOf(tx, userId);
     await eraseVerificationsOf(tx, userId);

@@ -2,6 +2,7 @@ import type { BookingState } from "@outlend/shared/rules/bookingStates";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { Refusal } from "../../refusal";
+import { directPartingPayouts } from "../earnings/directPartingPayouts";
 import { hasParty, roleIn } from "./bookingRow";
 import { forEachOpenBooking } from "./forEachOpenBooking";
 import { takeStep } from "./takeStep";
@@ -42,14 +43,12 @@ export function closeBookingsOfDeleted(context: Context, userId: string): Promis
       }
     });
 
-    const account = tx.db.selectFrom("users").select("payoutAccountId").where("id", "=", userId);
-    await tx.db
-      .updateTable("bookings")
-      .set({ partingPayoutAccountId: account })
-      .where("listerId", "=", userId)
-      .where("acceptedAt", "is not", null)
-      .where("earnedAt", "is", null)
-      .execute();
+    const { payoutAccountId } = await tx.db
+      .selectFrom("users")
+      .select("payoutAccountId")
+      .where("id", "=", userId)
+      .executeTakeFirstOrThrow();
+    await directPartingPayouts(tx, userId, payoutAccountId);
     await tx.db
       .updateTable("users")
       .set({ payoutAccountId: null, payoutAccountLast4: null })

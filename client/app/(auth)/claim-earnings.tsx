@@ -1,0 +1,1 @@
+export { ClaimEarningsScreen as default } from "@/components/screens/earnings/ClaimEarningsScreen";
