@@ -72,7 +72,7 @@ export const authEndpoints = {
   logOut: {
     method: "post",
     path: "/auth/logout",
-    summary: "End this sign-in",
-    body: refreshTokenBody,
+    summary: "End a sign-in, named by its refresh token or else by the access token",
+    body: refreshTokenBody.partial(),
   },
 } as const satisfies Endpoints;

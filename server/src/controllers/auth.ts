@@ -1,8 +1,9 @@
 import type { authEndpoints } from "@outlend/shared/contracts/auth";
+import { signedInEvenIfSuspended } from "../middlewares/guards";
 import { limitSignIns } from "../middlewares/limitSignIns";
 import { logIn } from "../models/auth/logIn";
 import { rotateSignIn } from "../models/auth/rotateSignIn";
-import { endSignIn } from "../models/auth/signIns";
+import { endCurrentSignIn, endSignIn } from "../models/auth/signIns";
 import { signUp } from "../models/auth/signUp";
 import type { Controllers } from "./controller";
 
@@ -16,5 +17,8 @@ export const authControllers: Controllers<typeof authEndpoints, null> = {
     return logIn(context, body);
   },
   refresh: (context, { body }) => rotateSignIn(context, body),
-  logOut: (context, { body }) => endSignIn(context, body.refreshToken),
+  async logOut(context, { body, request }) {
+    if (body.refreshToken) return endSignIn(context, body.refreshToken);
+    return endCurrentSignIn(context, await signedInEvenIfSuspended(context, request));
+  },
 };

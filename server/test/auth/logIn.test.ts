@@ -1,4 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@outlend/shared/rules/dates";
+import bcrypt from "bcrypt";
+import { replacePassword } from "../../src/models/auth/replacePassword";
 import { aStudent, PASSWORD } from "../builders/students";
 import { serverForEachTest } from "../support/testServer";
 
@@ -17,6 +19,16 @@ test("an email signs in whatever its case and stray spaces", async () => {
   const { body } = await logIn(" Mia@Example.com ").expect(200);
 
   expect(body.user.id).toBe(mia.id);
+});
+
+test("a password that is replaced while it is being compared doesn't sign in", async () => {
+  const mia = await aStudent(server);
+  jest.spyOn(bcrypt, "compare").mockImplementationOnce(async () => {
+    await replacePassword(server, mia.id, "a newer password");
+    return true;
+  });
+
+  await logIn(mia.email).expect(401);
 });
 
 test("a wrong password and an unknown email get the same answer", async () => {

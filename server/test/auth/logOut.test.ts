@@ -15,6 +15,14 @@ test("signing out ends both tokens at once", async () => {
   await server.visitor.post("/auth/refresh").send({ refreshToken: mia.refreshToken }).expect(401);
 });
 
+test("the access token alone is enough to sign out", async () => {
+  const mia = await aStudent(server);
+
+  await server.as(mia).post("/auth/logout").expect(204);
+
+  await server.as(mia).get("/me").expect(401);
+});
+
 test("signing out on one phone leaves another signed in", async () => {
   const mia = await aStudent(server);
   const otherPhone = await startSignIn(server, mia.id);

@@ -1,6 +1,7 @@
 import type { Login, SignedIn } from "@outlend/shared/contracts/auth";
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
 import type { Context } from "../../context";
+import { inTransaction } from "../../db/transaction";
 import { Refusal } from "../../refusal";
 import { restoreAllowance, spendAllowance, type Allowance } from "./allowances";
 import { passwordMatches } from "./passwords";
@@ -13,6 +14,9 @@ export const LOGIN_TRIES: Allowance = {
   message: "Too many tries. Wait 15 minutes, or reset your password.",
 };
 
+const noMatch = (): Refusal =>
+  new Refusal("wrong_credentials", "That email and password don't match.");
+
 export async function logIn(context: Context, { email, password }: Login): Promise<SignedIn> {
   await spendAllowance(context, LOGIN_TRIES, email);
   const user = await context.db
@@ -22,9 +26,18 @@ export async function logIn(context: Context, { email, password }: Login): Promi
     .executeTakeFirst();
 
   const matches = await passwordMatches(context.settings, password, user?.passwordHash);
-  if (!user || !matches) {
-    throw new Refusal("wrong_credentials", "That email and password don't match.");
-  }
+  if (!user || !matches) throw noMatch();
   await restoreAllowance(context, LOGIN_TRIES, email);
-  return startSignIn(context, user.id);
+
+  return inTransaction(context, async (tx) => {
+    // Comparing is slow, and meanwhile the password may have been replaced or the account deleted.
+    await tx.db
+      .selectFrom("users")
+      .select("id")
+      .where("id", "=", user.id)
+      .where("passwordHash", "=", user.passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(noMatch);
+    return startSignIn(tx, user.id);
+  });
 }

@@ -4,6 +4,7 @@ import type { Context } from "../../context";
 import { closeSocketsOf } from "../../realtime/userEvents";
 import { getAccount } from "../accounts/getAccount";
 import { signAccessToken } from "./accessTokens";
+import type { Student } from "./identifyStudent";
 import { fingerprint, newSecret } from "./secrets";
 
 /** A sign-in ends when its phone hasn't refreshed for this long. */
@@ -28,6 +29,11 @@ export async function endSignIn(context: Context, refreshToken: string): Promise
     .returning("userId")
     .executeTakeFirst();
   if (ended) await closeSocketsOf(context, ended.userId);
+}
+
+export async function endCurrentSignIn(context: Context, student: Student): Promise<void> {
+  await context.db.deleteFrom("signIns").where("id", "=", student.signInId).execute();
+  await closeSocketsOf(context, student.id);
 }
 
 export async function endSignInsOf(
