@@ -1,23 +1,23 @@
-import type { Breadcrumb, ErrorEvent } from "@sentry/react-native";
+import type { Breadcrumb, ErrorEvent, Exception } from "@sentry/react-native";
 
-/** What an error's message might quote from the data that caused it. */
-const QUOTED_DATA = [
-  // From the first double quote, brace or bracket on: JSON, or text that someone typed.
-  /["“{[].*/gs,
-  // Links, files and inline photos.
-  /\b[a-z]+:\S{6,}/gi,
-  // Tokens and ids.
-  /[\w.-]{32,}/g,
-  // Emails.
-  /\S+@\S+/g,
-  // Cards, phone numbers and coordinates.
-  /\d[\d .-]{3,}\d/g,
+/** Hermes's own wordings, which name only code. Any other message might quote what someone typed. */
+const SAFE_MESSAGES = [
+  /^Cannot (read|set) property '[a-zA-Z_$]+' of (undefined|null)$/,
+  /^Property '[a-zA-Z_$]+' doesn't exist$/,
+  /^Cannot convert (undefined|null) value to object$/,
+  /^[a-zA-Z_$.]+ is not a function( \(it is (undefined|null)\))?$/,
 ];
 
 const KEPT_CONTEXTS = ["app", "device", "os", "react_native_context"];
 
-function scrubText(text: string | undefined): string | undefined {
-  return text && QUOTED_DATA.reduce((rest, pattern) => rest.replace(pattern, "<removed>"), text);
+function scrubException({ type, mechanism, value = "", stacktrace }: Exception): Exception {
+  return {
+    type,
+    mechanism,
+    value: SAFE_MESSAGES.some((pattern) => pattern.test(value)) ? value : "<removed>",
+    // A line of a message that starts with "at" is read as a frame, but has no place in the code.
+    stacktrace: { frames: stacktrace?.frames?.filter((frame) => frame.colno !== undefined) },
+  };
 }
 
 /** Keeps only API calls, without their queries. Console lines and taps can quote the screen. */
@@ -37,16 +37,17 @@ export function scrubBreadcrumb({
   };
 }
 
-export function scrubEvent({ user, request, extra, logentry, ...event }: ErrorEvent): ErrorEvent {
+export function scrubEvent({
+  user,
+  request,
+  extra,
+  message,
+  logentry,
+  ...event
+}: ErrorEvent): ErrorEvent {
   return {
     ...event,
-    message: scrubText(event.message),
-    exception: {
-      values: event.exception?.values?.map((error) => ({
-        ...error,
-        value: scrubText(error.value),
-      })),
-    },
+    exception: { values: event.exception?.values?.map(scrubException) },
     contexts: Object.fromEntries(KEPT_CONTEXTS.map((name) => [name, event.contexts?.[name]])),
     // The native SDK adds breadcrumbs of its own, which haven't been through `scrubBreadcrumb`.
     breadcrumbs: event.breadcrumbs?.flatMap((breadcrumb) => scrubBreadcrumb(breadcrumb) ?? []),
