@@ -13,7 +13,6 @@ import {
   timestampSchema,
 } from "./common";
 import type { Endpoints } from "./endpoint";
-import { photoSchema } from "./photos";
 import { publicUserSchema } from "./users";
 
 export const sizeSchema = z.enum(SIZES, "Choose a size from the list.");
@@ -46,7 +45,8 @@ export const itemSchema = itemSummarySchema.extend({
   description: z.string(),
   careNote: z.string(),
   depositMinor: minorSchema,
-  photos: z.array(photoSchema),
+  /** Links, in the lister's order. */
+  photos: z.array(z.string()),
   status: itemStatusSchema,
   campus: campusSchema,
   storeId: idSchema,

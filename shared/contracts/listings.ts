@@ -16,7 +16,6 @@ import {
 } from "./common";
 import type { Endpoints } from "./endpoint";
 import { colourSchema, eventTypeSchema, itemStatusSchema, sizeSchema } from "./items";
-import { photoSchema } from "./photos";
 
 export const listingStatusSchema = itemStatusSchema.exclude(
   ["removed"],
@@ -83,7 +82,11 @@ export const listingSchema = z.object({
   pricePerDayMinor: minorSchema,
   depositMinor: minorSchema,
   currency: z.string(),
-  photos: z.array(photoSchema),
+  photoIds: z.array(idSchema),
+  /** Their links, in the same order. */
+  photos: z.array(z.string()),
+  /** The first photo, in the grid size. */
+  coverUrl: z.string().nullable(),
   ownArea: z.boolean(),
   ownerBlocks: z.array(dateRangeSchema),
   bookingBlocks: z.array(dateRangeSchema),

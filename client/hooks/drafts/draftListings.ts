@@ -1,5 +1,4 @@
 import type { Listing, ListingChanges } from "@outlend/shared/contracts/listings";
-import type { Photo } from "@outlend/shared/contracts/photos";
 import { parsePrice, priceAsTyped } from "@outlend/shared/rules/prices";
 import type { Draft, DraftPhoto } from "@/stores/listingDrafts";
 
@@ -46,8 +45,12 @@ function commonFields(from: Draft | Listing) {
   };
 }
 
-export function toDraftPhoto({ id, gridUrl }: Photo): DraftPhoto {
-  return { source: gridUrl, onPhone: false, uploadId: id };
+function photosOfListing({ photos, photoIds }: Listing): DraftPhoto[] {
+  return photos.map((source, index) => ({
+    source,
+    onPhone: false,
+    uploadId: photoIds[index] ?? null,
+  }));
 }
 
 export function draftOfListing(listing: Listing, ownerId: string): Draft {
@@ -59,7 +62,7 @@ export function draftOfListing(listing: Listing, ownerId: string): Draft {
     itemStatus: listing.status,
     step: published ? "preview" : "photos",
     previewed: published,
-    photos: listing.photos.map(toDraftPhoto),
+    photos: photosOfListing(listing),
     typedPrice: listing.pricePerDayMinor > 0 ? priceAsTyped(listing.pricePerDayMinor) : "",
     typedDeposit: listing.depositMinor > 0 ? priceAsTyped(listing.depositMinor) : "",
     ownArea: listing.ownArea,

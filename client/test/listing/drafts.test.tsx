@@ -65,6 +65,16 @@ test("another account on the same phone doesn't see the draft", async () => {
   expect(await screen.findByText("List your first item")).toBeOnTheScreen();
 });
 
+test("Save draft ends among the drafts, where it is waiting", async () => {
+  await server.open("/my-store");
+  await pressButton("List an item");
+  await reachDetails();
+
+  await pressButton("Save draft");
+
+  expect(await screen.findByText("Carry on from step 2")).toBeOnTheScreen();
+});
+
 test("a draft can be deleted", async () => {
   await leaveADraft();
   await server.open("/my-store?group=draft");

@@ -1,6 +1,6 @@
 import { listingEndpoints } from "@outlend/shared/contracts/listings";
 import { screen } from "@testing-library/react-native";
-import { aPhoto } from "../server/photos";
+import { randomUUID } from "node:crypto";
 import { aListing } from "../server/stores";
 import { dayButton, pressDay } from "../support/calendar";
 import { fillIn, pressButton } from "../support/forms";
@@ -8,7 +8,7 @@ import { listingServerForEachTest } from "./listingServer";
 
 const server = listingServerForEachTest();
 
-const somePhotos = (length) => Array.from({ length }, () => aPhoto());
+const somePhotoIds = (length) => Array.from({ length }, () => randomUUID());
 
 async function edit(step, fields) {
   const listing = aListing(fields);
@@ -25,19 +25,19 @@ async function savedChanges() {
 }
 
 test("five photos are saved in the order chosen", async () => {
-  const photos = somePhotos(5);
-  await edit("Photos", { photos });
+  const photoIds = somePhotoIds(5);
+  await edit("Photos", { photoIds });
 
   await pressButton("Photo 4");
   await pressButton("Make cover");
   await pressButton("Photo 2");
   await pressButton("Move later");
 
-  expect((await savedChanges()).photoIds).toEqual([3, 1, 0, 2, 4].map((index) => photos[index].id));
+  expect((await savedChanges()).photoIds).toEqual([3, 1, 0, 2, 4].map((index) => photoIds[index]));
 });
 
 test("a ninth photo can't be added", async () => {
-  await edit("Photos", { photos: somePhotos(8) });
+  await edit("Photos", { photoIds: somePhotoIds(8) });
 
   expect(screen.getByRole("button", { name: "Choose photos" })).toBeDisabled();
 });
@@ -49,6 +49,16 @@ test("changing a paused item's price leaves it paused and in its area", async ()
 
   const { pricePerDayMinor, status, lat } = await savedChanges();
   expect([pricePerDayMinor, status, lat]).toEqual([900, undefined, undefined]);
+});
+
+test("tapping a blocked day frees its block", async () => {
+  await edit("Dates and area", {
+    ownerBlocks: [{ startDate: "2035-06-10", endDate: "2035-06-12" }],
+  });
+
+  await pressDay("2035-06-11");
+
+  expect((await savedChanges()).ownerBlocks).toEqual([]);
 });
 
 test("days can't be blocked across a booking", async () => {

@@ -24,7 +24,7 @@ export const anItem = (overrides = {}) => ({
   description: "Worn once. True to size.",
   careNote: "",
   depositMinor: 4000,
-  photos: [aPhoto()],
+  photos: [aPhoto().url],
   status: "live",
   campus: MY_CAMPUS,
   storeId: randomUUID(),

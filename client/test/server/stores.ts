@@ -5,6 +5,7 @@ import { storeEndpoints } from "@outlend/shared/contracts/stores";
 import { randomUUID } from "node:crypto";
 import { aPublicUser, MY_CAMPUS, MY_ID } from "./accounts";
 import { anItem } from "./items";
+import { aPhoto } from "./photos";
 
 export const STORE_ID = randomUUID();
 
@@ -35,8 +36,10 @@ export const aFriend = (overrides = {}) => ({
   ...overrides,
 });
 
-export const aListing = (overrides = {}) =>
+export const aListing = ({ photoIds = [randomUUID()], ...overrides } = {}) =>
   anItem({
+    photoIds,
+    photos: photoIds.map((id) => aPhoto(id).url),
     storeId: STORE_ID,
     friendOwnerId: null,
     ownArea: false,

@@ -6,7 +6,7 @@ import { postItem } from "./postItem";
 
 const server = serverForEachTest();
 
-const isPublic = async ({ id }) => (await server.visitor.get(`/photos/${id}/full.webp`)).ok;
+const isPublic = async (id) => (await server.visitor.get(`/photos/${id}/full.webp`)).ok;
 
 test("a sideways photo with GPS is upright and without it on a listing", async () => {
   const lister = await aLister(server);
@@ -17,7 +17,7 @@ test("a sideways photo with GPS is upright and without it on a listing", async (
 
   const { body: item } = await postItem(server, lister, { photoIds: [upload.body.id] });
 
-  const { body: bytes } = await server.visitor.get(item.photos[0].url);
+  const { body: bytes } = await server.visitor.get(item.photos[0]);
   const { width, height, exif } = await sharp(bytes).metadata();
   expect({ width, height, exif }).toEqual({ width: 60, height: 80, exif: undefined });
 });
@@ -36,7 +36,8 @@ test("five photos keep their chosen order on every route", async () => {
     await read(`/me/items/${item.id}`),
     (await read("/me/items")).results[0],
   ];
-  for (const { photos } of wholeItems) expect(photos.map(({ id }) => id)).toEqual(photoIds);
+  const links = photoIds.map((id) => `/photos/${id}/full.webp`);
+  for (const { photos } of wholeItems) expect(photos).toEqual(links);
   for (const grid of ["/items", `/stores/${item.storeId}/items`]) {
     expect((await read(grid)).results[0].coverUrl).toContain(photoIds[0]);
   }
@@ -45,8 +46,8 @@ test("five photos keep their chosen order on every route", async () => {
 test("a draft's photo opens only by its lister's own link", async () => {
   const { body: draft } = await postItem(server, await aLister(server), { status: "draft" });
 
-  expect(await isPublic(draft.photos[0])).toBe(false);
-  await server.visitor.get(draft.photos[0].url).expect(200);
+  expect(await isPublic(draft.photoIds[0])).toBe(false);
+  await server.visitor.get(draft.photos[0]).expect(200);
 });
 
 test("publishing a draft makes its photos public", async () => {
@@ -55,7 +56,7 @@ test("publishing a draft makes its photos public", async () => {
 
   await server.as(lister).patch(`/items/${draft.id}`).send({ status: "live" });
 
-  expect(await isPublic(draft.photos[0])).toBe(true);
+  expect(await isPublic(draft.photoIds[0])).toBe(true);
 });
 
 test("a photo taken off a listing stops being public", async () => {
@@ -68,7 +69,7 @@ test("a photo taken off a listing stops being public", async () => {
     .patch(`/items/${item.id}`)
     .send({ photoIds: [replacement.id] });
 
-  expect([await isPublic(item.photos[0]), await isPublic(replacement)]).toEqual([false, true]);
+  expect([await isPublic(item.photoIds[0]), await isPublic(replacement.id)]).toEqual([false, true]);
 });
 
 test("a removed item's photos stop being public", async () => {
@@ -77,5 +78,5 @@ test("a removed item's photos stop being public", async () => {
 
   await server.as(lister).delete(`/items/${item.id}`);
 
-  expect(await isPublic(item.photos[0])).toBe(false);
+  expect(await isPublic(item.photoIds[0])).toBe(false);
 });

@@ -23,7 +23,7 @@ export function ItemPage({ item, onRefresh }: Props): ReactNode {
   return (
     <ItemFrame
       item={item}
-      photoUrls={item.photos.map(({ url }) => url)}
+      photoUrls={item.photos}
       footer={<RequestBar item={item} own={own} {...choice} />}
       onReport={own ? undefined : () => setReporting(true)}
       onRefresh={onRefresh}

@@ -33,6 +33,12 @@ export function DatesStep(props: StepProps): ReactNode {
     change({ ownerBlocks: draft.ownerBlocks.filter((kept) => kept !== range) });
   }
 
+  function keepOrFree(range: DateRange, complete: boolean): void {
+    const tappedBlock = draft.ownerBlocks.find((kept) => rangesOverlap(kept, range));
+    if (tappedBlock && !complete) free(tappedBlock);
+    else keep(range, complete);
+  }
+
   return (
     <>
       <Text className="-mt-3 text-muted">Need it yourself? Block those days.</Text>
@@ -42,7 +48,7 @@ export function DatesStep(props: StepProps): ReactNode {
           value={started}
           chosen={draft.ownerBlocks}
           taken={booked}
-          onChange={keep}
+          onChange={keepOrFree}
         />
         <View className="flex-row flex-wrap gap-x-2">
           {draft.ownerBlocks.map((range) => (

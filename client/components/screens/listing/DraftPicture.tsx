@@ -6,8 +6,10 @@ import { Picture } from "@/components/bases/Picture";
 import { useServices } from "@/services/services";
 import type { DraftPhoto } from "@/stores/listingDrafts";
 
+export type ShownPhoto = Pick<DraftPhoto, "source" | "onPhone">;
+
 interface Props {
-  photo: DraftPhoto | undefined;
+  photo: ShownPhoto | undefined;
   className: string;
 }
 

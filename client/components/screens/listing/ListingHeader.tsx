@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/bases/Button";
 import { StepProgress } from "@/components/bases/StepProgress";
@@ -7,7 +8,6 @@ import { isPublished } from "@/hooks/drafts/draftListings";
 import { useDiscardDraft } from "@/hooks/drafts/useDiscardDraft";
 import { useMyDrafts } from "@/hooks/drafts/useMyDrafts";
 import { askToConfirm } from "@/stores/confirmation";
-import type { Draft } from "@/stores/listingDrafts";
 import { showDone } from "@/stores/snackbar";
 import { STEP_ORDER } from "./steps";
 import type { ListingFlow } from "./useListingFlow";
@@ -18,7 +18,7 @@ export function ListingHeader({ draft, publishing, back }: ListingFlow): ReactNo
 
   function leaveAsDraft(): void {
     showDone("Draft saved on this phone");
-    goBack();
+    router.dismissTo("/my-store?group=draft");
   }
 
   async function discardChanges(): Promise<void> {

@@ -1,6 +1,8 @@
+import { COMMISSION_PCT } from "@outlend/shared/rules/money";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Chip } from "@/components/bases/Chip";
+import { Notice } from "@/components/bases/Notice";
 import { Text } from "@/components/bases/Text";
 import { TextField } from "@/components/bases/TextField";
 import { EarningsExample } from "@/components/screens/stores/EarningsExample";
@@ -14,6 +16,7 @@ import type { StepProps } from "./stepProps";
 export function PriceStep({ store, draft, change, problems }: StepProps): ReactNode {
   const { currency } = useMarket();
   const [addingFriend, setAddingFriend] = useState(false);
+  const { pricePerDayMinor } = amountsOf(draft);
   const amountField = {
     className: "flex-1",
     inputMode: "decimal",
@@ -45,10 +48,19 @@ export function PriceStep({ store, draft, change, problems }: StepProps): ReactN
           A deposit is optional. It's held on the borrower's card in case of damage or loss.
         </Text>
       </View>
-      <EarningsExample
-        pricePerDayMinor={amountsOf(draft).pricePerDayMinor}
-        friend={store.friends.find((friend) => friend.id === draft.friendOwnerId)}
-      />
+      {pricePerDayMinor > 0 ? (
+        <EarningsExample
+          pricePerDayMinor={pricePerDayMinor}
+          friend={store.friends.find((friend) => friend.id === draft.friendOwnerId)}
+        />
+      ) : (
+        <Notice
+          tone="brand"
+          icon="pricetag-outline"
+          title="Type a price to see what you'd earn"
+          message={`Listing is free. Outlend keeps ${COMMISSION_PCT}% of each rental.`}
+        />
+      )}
       <ChipField
         label="Whose is it?"
         hint="Borrowers never see this."

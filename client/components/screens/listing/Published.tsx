@@ -13,7 +13,7 @@ import { BackHeader } from "@/components/header/BackHeader";
 import { useOfferNotifications } from "@/hooks/notifications/useOfferNotifications";
 
 export function Published({ listing, store }: { listing: Listing; store: OwnStore }): ReactNode {
-  const [cover] = listing.photos;
+  const { coverUrl } = listing;
   const offerNotifications = useOfferNotifications();
 
   function finish(): void {
@@ -36,7 +36,9 @@ export function Published({ listing, store }: { listing: Listing; store: OwnStor
     <ScrollScreen header={<BackHeader title="List an item" />} footer={footer}>
       <View className="grow items-center justify-center gap-2">
         <Animated.View entering={ZoomIn}>
-          {cover && <Picture url={cover.gridUrl} className="h-52 w-40 -rotate-3 rounded-sheet" />}
+          {coverUrl ? (
+            <Picture url={coverUrl} className="h-52 w-40 -rotate-3 rounded-sheet" />
+          ) : null}
           <View className="-mt-7 self-center rounded-full border-4 border-page">
             <IconCircle icon="checkmark" tone="safety" size={52} />
           </View>

@@ -9,7 +9,6 @@ import { Badge } from "@/components/bases/Badge";
 import { IconButton } from "@/components/bases/IconButton";
 import { Text } from "@/components/bases/Text";
 import { formatDay } from "@/format/dates";
-import { toDraftPhoto } from "@/hooks/drafts/draftListings";
 import { titleOf, WardrobeRow } from "./WardrobeRow";
 
 interface Props {
@@ -21,11 +20,11 @@ interface Props {
 }
 
 export function ListingRow({ listing, friend, edited, onMore }: Props): ReactNode {
-  const { id, size, label, hidden, pricePerDayMinor, currency } = listing;
+  const { id, coverUrl, size, label, hidden, pricePerDayMinor, currency } = listing;
   const [nextBooking] = listing.bookingBlocks;
   return (
     <WardrobeRow
-      cover={listing.photos.map(toDraftPhoto)[0]}
+      cover={coverUrl ? { source: coverUrl, onPhone: false } : undefined}
       title={titleOf(listing)}
       onPress={hidden ? onMore : () => router.push(`/listing/${id}`)}
       action={

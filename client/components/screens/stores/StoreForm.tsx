@@ -61,13 +61,14 @@ export function StoreForm({ store, onSaved }: Props): ReactNode {
         placeholder="The Spare Rail"
         autoCapitalize="words"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus("bio")}
       />
       <FormField
         control={control}
         name="bio"
         label="Bio (optional)"
-        placeholder="Your style, your usual sizes, and the days you're on campus"
+        placeholder="Your style, your usual sizes and the labels you love"
         multiline
       />
       <CampusField

@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/bases/Card";
 import { Text } from "@/components/bases/Text";
-import { DraftPicture } from "@/components/screens/listing/DraftPicture";
-import type { DraftPhoto } from "@/stores/listingDrafts";
+import { DraftPicture, type ShownPhoto } from "@/components/screens/listing/DraftPicture";
 
 interface Props {
-  cover: DraftPhoto | undefined;
+  cover: ShownPhoto | undefined;
   title: string;
   onPress(): void;
   /** The button on the right. */

@@ -43,7 +43,7 @@ export async function getItem(
     description: row.description,
     careNote: row.careNote,
     depositMinor: row.depositMinor,
-    photos: row.photoIds.map(listedPhoto),
+    photos: row.photoIds.map((id) => listedPhoto(id).url),
     status: row.status,
     campus: row.campus,
     storeId: row.storeId,

@@ -39,7 +39,13 @@ async function findListings(context: Context, userId: string, wanted: Wanted): P
     const onShow = row.status !== "draft" && !hidden;
     const photos = row.photoIds.map((id) => (onShow ? listedPhoto(id) : privatePhoto(context, id)));
     // Parsing drops every column that the contract doesn't name, the point among them.
-    return listingSchema.parse({ ...row, hidden, photos, createdAt: row.createdAt.toISOString() });
+    return listingSchema.parse({
+      ...row,
+      hidden,
+      photos: photos.map(({ url }) => url),
+      coverUrl: photos[0]?.gridUrl ?? null,
+      createdAt: row.createdAt.toISOString(),
+    });
   });
 }
 
