@@ -14,6 +14,8 @@ import { ApiError, toApiError } from "./ApiError";
 import { withRetryKey } from "./retryKey";
 
 const TIMEOUT_MS = 15_000;
+/** Android counts the time spent sending, so on a weak signal a photo could never get through. */
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 interface CallOptions {
   signal?: AbortSignal;
@@ -48,7 +50,6 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
   // `indexes: null` repeats a list's name, as in size=8&size=10.
   const http = axios.create({
     baseURL: apiUrl,
-    timeout: TIMEOUT_MS,
     paramsSerializer: { indexes: null },
   });
   let refreshing: Promise<void> | undefined;
@@ -75,6 +76,7 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
           ...request.headers,
           Authorization: tokens && `Bearer ${tokens.accessToken}`,
         },
+        timeout: request.files ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
         signal: request.signal,
         onUploadProgress:
           request.onProgress && ((event) => request.onProgress?.(event.progress ?? 0)),

@@ -11,7 +11,16 @@ async function shrinkToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset
   }
   const rendered = await image.renderAsync();
   const saved = await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  image.release();
+  rendered.release();
   return saved.uri;
+}
+
+/** One at a time: a decoded photo takes 50 MB or more, and eight at once can end the app. */
+async function shrinkEach(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
+  const photos = [];
+  for (const asset of assets) photos.push(await shrinkToJpeg(asset));
+  return photos;
 }
 
 export const deviceCamera: Camera = {
@@ -29,12 +38,12 @@ export const deviceCamera: Camera = {
       selectionLimit: limit,
       orderedSelection: true,
     });
-    return Promise.all((assets ?? []).slice(0, limit).map(shrinkToJpeg));
+    return shrinkEach((assets ?? []).slice(0, limit));
   },
   async recoverPhotos() {
     const pending = await ImagePicker.getPendingResultAsync();
     const assets = pending && "assets" in pending ? pending.assets : null;
-    return Promise.all((assets ?? []).map(shrinkToJpeg));
+    return shrinkEach(assets ?? []);
   },
   // React Native's FormData takes a description of a file where the standard takes a Blob.
   toFormPart: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
