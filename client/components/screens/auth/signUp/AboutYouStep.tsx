@@ -1,20 +1,26 @@
 import type { ReactNode } from "react";
-import { Controller, type Control } from "react-hook-form";
+import { Controller, type UseFormReturn } from "react-hook-form";
 import { FormIntro } from "../FormIntro";
 import { NameField } from "../NameField";
 import type { AboutYou } from "./aboutYouSchema";
 import { BirthdayField } from "./BirthdayField";
 
-export function AboutYouStep({ control }: { control: Control<AboutYou> }): ReactNode {
+export function AboutYouStep({ form }: { form: UseFormReturn<AboutYou> }): ReactNode {
   return (
     <>
       <FormIntro title="A bit about you" message="Use the name on your student card or photo ID." />
-      <NameField control={control} name="displayName" />
+      <NameField
+        control={form.control}
+        name="displayName"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("dob")}
+      />
       <Controller
-        control={control}
+        control={form.control}
         name="dob"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <BirthdayField value={value} onChange={onChange} error={fieldState.error?.message} />
+        render={({ field, fieldState }) => (
+          <BirthdayField {...field} error={fieldState.error?.message} />
         )}
       />
     </>

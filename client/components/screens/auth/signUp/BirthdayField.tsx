@@ -1,5 +1,5 @@
 import { dateSchema } from "@outlend/shared/contracts/common";
-import { useRef, type ReactNode } from "react";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { View, type TextInput } from "react-native";
 import { FieldError } from "@/components/bases/FieldError";
 import { InputBox } from "@/components/bases/InputBox";
@@ -8,12 +8,14 @@ import { formatDayAs } from "@/format/dates";
 import { toDate, type Birthday } from "./aboutYouSchema";
 
 const PARTS = [
-  { name: "day", label: "Day", digits: 2, width: "flex-[3]" },
-  { name: "month", label: "Month", digits: 2, width: "flex-[3]" },
-  { name: "year", label: "Year", digits: 4, width: "flex-[4]" },
+  { name: "day", label: "Day", digits: 2, width: "flex-[3]", iosAutofill: "birthdateDay" },
+  { name: "month", label: "Month", digits: 2, width: "flex-[3]", iosAutofill: "birthdateMonth" },
+  { name: "year", label: "Year", digits: 4, width: "flex-[4]", iosAutofill: "birthdateYear" },
 ] as const;
 
 interface Props {
+  /** Lets the form put the cursor in the first box. */
+  ref: Ref<{ focus(): void }>;
   value: Birthday;
   onChange(value: Birthday): void;
   error?: string;
@@ -26,13 +28,14 @@ function hintFor(date: string): string {
   return `That's ${words}. You can't change it later.`;
 }
 
-export function BirthdayField({ value, onChange, error }: Props): ReactNode {
+export function BirthdayField({ ref, value, onChange, error }: Props): ReactNode {
   const inputs = useRef<(TextInput | null)[]>([]);
+  useImperativeHandle(ref, () => ({ focus: () => inputs.current[0]?.focus() }));
   return (
     <View className="gap-1.5">
       <Text variant="label">Date of birth</Text>
       <View className="flex-row gap-2">
-        {PARTS.map(({ name, label, digits, width }, index) => (
+        {PARTS.map(({ name, label, digits, width, iosAutofill }, index) => (
           <InputBox
             key={name}
             ref={(input) => {
@@ -42,6 +45,7 @@ export function BirthdayField({ value, onChange, error }: Props): ReactNode {
             placeholder={label}
             keyboardType="number-pad"
             autoComplete={`birthdate-${name}`}
+            textContentType={iosAutofill}
             maxLength={digits}
             invalid={Boolean(error)}
             className={width}

@@ -42,7 +42,7 @@ export function SignUpScreen({ newcomer }: { newcomer?: Newcomer }): ReactNode {
       }
     >
       {step === "login" && <LoginStep form={login} onSubmit={submit} />}
-      {step === "aboutYou" && <AboutYouStep control={aboutYou.control} />}
+      {step === "aboutYou" && <AboutYouStep form={aboutYou} />}
       {step === "joining" && <JoiningStep control={joining.control} />}
     </ScrollScreen>
   );
