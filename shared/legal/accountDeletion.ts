@@ -18,7 +18,8 @@ export const DELETION_EFFECTS: LegalSection[] = [
     points: [
       "Messages, for two years or while a case is open",
       "Past bookings, payments, reviews and reports",
-      "Photos that are part of a chat, a booking or an open case",
+      "Photos that are part of a chat or a booking",
+      "A listing that is part of an open case",
     ],
   },
 ];
@@ -38,6 +39,12 @@ export const accountDeletion = ({ supportEmail }: LegalFacts): LegalPage => ({
       heading: "When it has to wait",
       paragraphs: [
         "An account can't be deleted while one of its bookings is accepted, out on loan, overdue or in dispute. Finish or cancel that booking first.",
+      ],
+    },
+    {
+      heading: "Earnings you haven't been paid",
+      paragraphs: [
+        "They stay yours. We pay them to your payout account, and email you a code in case you have none or your bank refuses them. To use it, choose Claim earnings on the app's Sign in screen.",
       ],
     },
     ...DELETION_EFFECTS,

@@ -10,15 +10,22 @@ export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
       paragraphs: ["All of it comes from you, or from what you do in the app."],
       points: [
         "Your email, name, date of birth and campus, and a one-way hash of your password or the id that your sign-in provider gives us.",
-        "Your store, listings, photos, and saved outfits and searches.",
+        "Your store, listings, photos and friend owners, and your saved outfits and searches.",
         "Your bookings, payments, payout account and reviews.",
         "Your messages, notifications, reports and the people you block.",
+        "Your phone's notification token while you're signed in, and for a short time a hash of your network address, to limit sign-in attempts.",
       ],
     },
     {
       heading: "What other students see",
       paragraphs: [
         "Your first name and last initial, your rating and reviews, whether your photo is matched, and your store with its campus and listings. They never see your email, age or date of birth.",
+      ],
+    },
+    {
+      heading: "What moderators see",
+      paragraphs: [
+        "To handle reports and disputes, our moderators can see your full name, email, age, campus, bookings and reports. We record each decision they make, and each time they open a conversation or an ID photo.",
       ],
     },
     {
@@ -30,7 +37,7 @@ export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
     {
       heading: "Your location",
       paragraphs: [
-        "If you allow it, your phone's position is used to measure distances while you search. It's never stored or logged.",
+        "If you allow it, your phone's position is used to measure distances to outfits and campuses. It's never stored or logged.",
         "A listing is placed at its campus or, if you choose, in your area to about a kilometre. Others see only a rounded distance. We remove location and camera details from every photo.",
       ],
     },
@@ -42,15 +49,16 @@ export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
       ],
     },
     {
-      heading: "Your card",
+      heading: "Your card and bank account",
       paragraphs: [
-        "Your card number passes through our server to the payment provider, and is never stored or logged. We keep only the provider's token, the brand and the last four digits.",
+        "Their numbers pass through our server to the payment provider, and are never stored or logged. We keep only the provider's token, a card's brand and the last four digits.",
       ],
     },
     {
       heading: "Who else handles it",
       paragraphs: [
         "The providers that host Outlend, take payments and deliver our email and notifications get what they need for that job. We also hand over information when the law requires it.",
+        "The campus map is your phone's own, from Apple or Google, who see which area you look at.",
         "If the app crashes, it may send a technical report to Sentry. A report never holds your messages, photos, position, card or sign-in.",
       ],
     },
