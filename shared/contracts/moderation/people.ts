@@ -30,6 +30,8 @@ const personRecordSchema = z.object({
   ratingCount: z.int(),
   bookings: z.int(),
   reportsAgainst: z.int(),
+  /** Bookings on which the other party reported an issue. */
+  disputesAgainst: z.int(),
   reportsMade: z.int(),
   flaggedMessages: z.int(),
   suspensions: z.int(),

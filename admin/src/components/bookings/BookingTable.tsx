@@ -26,7 +26,12 @@ export function BookingTable({ list, opensUnder, empty }: Props): ReactNode {
       empty={empty}
       linkTo={({ id }) => `${opensUnder}/${id}`}
       columns={{
-        Outfit: (booking) => <Titled title={booking.itemTitle} detail={atStake(booking)} />,
+        Outfit: (booking) => (
+          <Titled
+            title={booking.itemTitle}
+            detail={<span className="whitespace-nowrap">{atStake(booking)}</span>}
+          />
+        ),
         Borrower: ({ borrower }) => <PersonName person={borrower} />,
         Lister: ({ lister }) => <PersonName person={lister} />,
         Status: (booking) => <BookingBadges booking={booking} />,

@@ -6,7 +6,7 @@ import {
 } from "@outlend/shared/contracts/moderation/bookings";
 import { parsePrice } from "@outlend/shared/rules/prices";
 import { rulingProblems } from "@outlend/shared/rules/settlement";
-import type { ReactNode } from "react";
+import type { KeyboardEvent, ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { Card } from "@/components/ui/Card";
@@ -24,6 +24,11 @@ const typedAmount = z
 const amountsSchema = z.object({ refundMinor: typedAmount, awardMinor: typedAmount });
 const formSchema = rulingSchema.extend(amountsSchema.shape);
 
+/** A ruling is final, so Enter after an amount mustn't send it. */
+function ignoreEnter(event: KeyboardEvent): void {
+  if (event.key === "Enter") event.preventDefault();
+}
+
 export function RulingForm({ file }: { file: BookingFile }): ReactNode {
   const rule = useAction(bookingFileEndpoints.rule, {
     done: "Ruling made. Both parties have been told.",
@@ -39,7 +44,7 @@ export function RulingForm({ file }: { file: BookingFile }): ReactNode {
   return (
     <Card title="Your ruling">
       <Form form={form} onSubmit={(body) => rule.mutateAsync({ params: { id: file.id }, body })}>
-        <div className="grid grid-cols-2 gap-3">
+        <div className="grid grid-cols-2 gap-3" onKeyDown={ignoreEnter}>
           <Field
             name="refundMinor"
             label="Rental refund"

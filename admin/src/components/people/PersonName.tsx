@@ -7,7 +7,7 @@ export function PersonName({ person }: { person: Person }): ReactNode {
   return (
     <span className="typed block">
       {person.displayName}
-      <span className="block text-sm font-normal text-muted">
+      <span className="line-clamp-1 break-all text-sm font-normal text-muted">
         {[person.age, standing].filter(Boolean).join(" · ")}
       </span>
     </span>

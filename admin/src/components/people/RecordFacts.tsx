@@ -22,6 +22,7 @@ export function RecordFacts({ record }: { record: PersonRecord }): ReactNode {
       <Facts
         of={{
           "Reports against": <Strikes count={record.reportsAgainst} />,
+          "Disputes against": <Strikes count={record.disputesAgainst} />,
           "Flagged messages": <Strikes count={record.flaggedMessages} />,
           Suspensions: <Strikes count={record.suspensions} />,
         }}

@@ -41,7 +41,11 @@ export function VerificationQueue({ status, size }: Props): ReactNode {
               tone="safety"
               title="All clear"
               hint={`No ${status} verifications are waiting.`}
-            />
+            >
+              <Button busy={list.isFetching} onClick={() => list.refetch()}>
+                Check again
+              </Button>
+            </EmptyState>
           )}
         </Loaded>
       </Card>

@@ -9,6 +9,7 @@ const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
   sql`(select count(*) from ${rows})`;
 
 export async function getPersonRecord(context: Context, id: string): Promise<PersonRecord> {
+  const against = sql`reports where target_user_id = ${id}`;
   const { createdAt, ...record } = await context.db
     .selectFrom("users")
     .select([
@@ -17,7 +18,8 @@ export async function getPersonRecord(context: Context, id: string): Promise<Per
       "ratingCount",
       personJson(context, "users.id").as("person"),
       count(sql`bookings where ${hasParty(id)}`).as("bookings"),
-      count(sql`reports where target_user_id = ${id}`).as("reportsAgainst"),
+      count(sql`${against} and booking_id is null`).as("reportsAgainst"),
+      count(sql`bookings where id in (select booking_id from ${against})`).as("disputesAgainst"),
       count(sql`reports where reporter_id = ${id}`).as("reportsMade"),
       count(sql`messages where flagged and sender_id = ${id}`).as("flaggedMessages"),
       count(sql`audit_log where action = 'suspend_user' and user_ids @> ${[id]}`).as("suspensions"),
