@@ -29,7 +29,7 @@ async function compareInTime(
   const signal = AbortSignal.timeout(settings.FACE_MATCH_TIMEOUT_MS);
   const timeUp = once(signal, "abort").then(() => Promise.reject(new Error("Timed out")));
   try {
-    return await Promise.race([timeUp, faces.compare(selfie, idPhoto, signal)]);
+    return await Promise.race([timeUp, faces.compare(selfie, idPhoto)]);
   } catch (err) {
     logger.error({ err }, "The face matcher gave no answer, so a moderator will decide");
     return null;

@@ -7,7 +7,7 @@ export type FaceComparison =
   | { outcome: "busy" };
 
 export interface FaceMatcher {
-  /** The score runs from 0 (strangers) to 1 (the same person). `signal` gives up on the work. */
-  compare(selfie: Buffer, idPhoto: Buffer, signal: AbortSignal): Promise<FaceComparison>;
+  /** The score runs from 0 (strangers) to 1 (the same person). */
+  compare(selfie: Buffer, idPhoto: Buffer): Promise<FaceComparison>;
   close?(): Promise<void>;
 }

@@ -6,6 +6,8 @@ import type { FaceComparison, FaceMatcher } from "./faceMatcher";
 
 /** A pair takes a few seconds, so one further back than this would run out of time. */
 const WAITING_PER_THREAD = 2;
+/** Giving up restarts the thread, which would make the next pair late too, so it waits for a hang. */
+const HUNG_AFTER_MS = 90_000;
 
 /** Matching blocks its thread, so it gets threads of its own. */
 export function createThreadedFaceMatcher(
@@ -24,9 +26,9 @@ export function createThreadedFaceMatcher(
   pool.on("error", (err) => logger.error({ err }, "A face matcher thread failed"));
 
   return {
-    async compare(selfie, idPhoto, signal) {
+    async compare(selfie, idPhoto) {
       if (pool.queueSize >= maxQueue) return { outcome: "busy" };
-      return pool.run({ selfie, idPhoto }, { signal });
+      return pool.run({ selfie, idPhoto }, { signal: AbortSignal.timeout(HUNG_AFTER_MS) });
     },
     close: () => pool.destroy(),
   };
