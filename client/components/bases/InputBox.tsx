@@ -37,6 +37,8 @@ export function InputBox({
         cursorColor={colours.brand}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? "top" : "center"}
+        // Next hands the keyboard to another field, so it mustn't close in between.
+        submitBehavior={props.returnKeyType === "next" ? "submit" : undefined}
         // The box shows focus, so the input draws no outline of its own.
         style={[{ outlineWidth: 0, outlineStyle: "solid" }, style]}
         className={twMerge(

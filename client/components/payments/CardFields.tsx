@@ -48,7 +48,6 @@ export function CardFields(): ReactNode {
         autoComplete="cc-number"
         textContentType="creditCardNumber"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus("card.expiry")}
         leading={<Icon name="card-outline" colour="muted" />}
         trailing={
@@ -65,7 +64,6 @@ export function CardFields(): ReactNode {
           autoComplete="cc-exp"
           textContentType="creditCardExpiration"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => setFocus("card.cvc")}
           className="flex-1"
         />

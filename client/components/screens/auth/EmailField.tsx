@@ -15,7 +15,6 @@ export function EmailField<Values extends FieldValues, Parsed>(
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="next"
-      submitBehavior="submit"
       {...props}
     />
   );

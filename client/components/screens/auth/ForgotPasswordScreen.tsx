@@ -4,12 +4,12 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
 import { useRequestReset } from "@/hooks/auth/useRequestReset";
 import { EmailField } from "./EmailField";
 import { FormIntro } from "./FormIntro";
 import { ResetCodeForm } from "./ResetCodeForm";
-import { SubmitButton } from "./SubmitButton";
 
 export function ForgotPasswordScreen(): ReactNode {
   const params = useLocalSearchParams<{ email?: string }>();

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { Button } from "@/components/bases/Button";
 import { FormField } from "@/components/bases/FormField";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useBackButton } from "@/hooks/app/useBackButton";
@@ -13,7 +14,6 @@ import { useResetPassword } from "@/hooks/auth/useResetPassword";
 import { showDone, showFailure } from "@/stores/snackbar";
 import { FormIntro } from "./FormIntro";
 import { PasswordField } from "./PasswordField";
-import { SubmitButton } from "./SubmitButton";
 
 export function ResetCodeForm({ email, onBack }: { email: string; onBack(): void }): ReactNode {
   const reset = useResetPassword();

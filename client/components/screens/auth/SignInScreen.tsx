@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { Text } from "@/components/bases/Text";
 import { BackHeader } from "@/components/header/BackHeader";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
@@ -14,7 +15,6 @@ import { EmailField } from "./EmailField";
 import { FormIntro } from "./FormIntro";
 import { PasswordField } from "./PasswordField";
 import { SocialButtons } from "./SocialButtons";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactNode {
   const logIn = useLogIn();

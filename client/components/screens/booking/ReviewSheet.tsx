@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { FormField } from "@/components/bases/FormField";
 import { Sheet } from "@/components/bases/Sheet";
-import { SubmitButton } from "@/components/screens/auth/SubmitButton";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useAskBeforeLeaving } from "@/hooks/app/useAskBeforeLeaving";
 import { usePostReview } from "@/hooks/bookings/usePostReview";

@@ -15,7 +15,6 @@ export function BankFields({ hint }: { hint: string }): ReactNode {
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus("bankCode")}
       />
       <FormField
@@ -26,7 +25,6 @@ export function BankFields({ hint }: { hint: string }): ReactNode {
         inputMode="numeric"
         autoComplete="off"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus("accountNumber")}
       />
       <FormField

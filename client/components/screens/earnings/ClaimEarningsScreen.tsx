@@ -6,10 +6,10 @@ import { Button } from "@/components/bases/Button";
 import { FormField } from "@/components/bases/FormField";
 import { NextStep } from "@/components/bases/NextStep";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
 import { goBack } from "@/components/header/goBack";
 import { FormIntro } from "@/components/screens/auth/FormIntro";
-import { SubmitButton } from "@/components/screens/auth/SubmitButton";
 import { formatAmount } from "@/format/money";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useClaimEarnings } from "@/hooks/earnings/useClaimEarnings";
@@ -56,7 +56,6 @@ export function ClaimEarningsScreen(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("accountName")}
       />
       <FormProvider {...form}>

@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Notice } from "@/components/bases/Notice";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
 import { goBack } from "@/components/header/goBack";
 import { PasswordField } from "@/components/screens/auth/PasswordField";
-import { SubmitButton } from "@/components/screens/auth/SubmitButton";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useChangePassword } from "@/hooks/auth/useChangePassword";
 import { showDone } from "@/stores/snackbar";
@@ -40,7 +40,6 @@ export function ChangePasswordScreen(): ReactNode {
         label="Current password"
         hint="Forgotten it? Sign out, then reset it from Sign in."
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus("password")}
       />
       <PasswordField

@@ -7,10 +7,10 @@ import { Avatar } from "@/components/bases/Avatar";
 import { FormField } from "@/components/bases/FormField";
 import { IconCircle } from "@/components/bases/IconCircle";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { Text } from "@/components/bases/Text";
 import { BackHeader } from "@/components/header/BackHeader";
 import { CampusField } from "@/components/selectors/CampusField";
-import { SubmitButton } from "@/components/screens/auth/SubmitButton";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useAskBeforeLeaving } from "@/hooks/app/useAskBeforeLeaving";
 import { useAccount } from "@/hooks/auth/useAccount";
@@ -61,7 +61,6 @@ export function StoreForm({ store, onSaved }: Props): ReactNode {
         placeholder="The Spare Rail"
         autoCapitalize="words"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus("bio")}
       />
       <FormField

@@ -13,7 +13,6 @@ export function AboutYouStep({ form }: { form: UseFormReturn<AboutYou> }): React
         control={form.control}
         name="displayName"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("dob")}
       />
       <Controller

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 import type { ApiError } from "@/api/ApiError";
-import { Button } from "@/components/bases/Button";
-import { Notice } from "@/components/bases/Notice";
 import { useOnline } from "@/hooks/app/useOnline";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
 
 interface Props extends ComponentProps<typeof Button> {
   mutation: { isPending: boolean; error: ApiError | null };
