@@ -15,7 +15,7 @@ import type { Endpoints } from "./endpoint";
 import { publicUserSchema } from "./users";
 
 export const MAX_MESSAGE_LENGTH = 2000;
-/** The texts that someone may send before the other replies or a booking is accepted. */
+/** The texts that one person may send another, in all, before a reply or an accepted booking. */
 export const FIRST_CONTACT_MESSAGES = 3;
 
 export const messageSchema = z.object({

@@ -13,6 +13,8 @@ async function sendPhoto(chat, sender) {
   return aMessage(server, chat, sender, { photoUrl: (await aPhoto(server, sender)).url });
 }
 
+const aboutAnotherItem = ({ lister, borrower }) => aConversation(server, { lister, borrower });
+
 test("a fourth message before any reply is refused", async () => {
   const chat = await aConversation(server);
   await sendTexts(3, chat, chat.borrower);
@@ -20,11 +22,30 @@ test("a fourth message before any reply is refused", async () => {
   await expect(aMessage(server, chat, chat.borrower)).rejects.toThrow("once they reply");
 });
 
-test("of eight first messages sent at once, three are stored", async () => {
+test("asking about another of the lister's items gives no more messages", async () => {
   const chat = await aConversation(server);
+  await sendTexts(3, chat, chat.borrower);
+
+  const second = await aboutAnotherItem(chat);
+
+  await expect(aMessage(server, second, chat.borrower)).rejects.toThrow("once they reply");
+});
+
+test("messages to one lister don't count against another", async () => {
+  const chat = await aConversation(server);
+  await sendTexts(3, chat, chat.borrower);
+
+  const withAnother = await aConversation(server, { borrower: chat.borrower });
+
+  expect(await aMessage(server, withAnother, chat.borrower)).toMatchObject({ position: 1 });
+});
+
+test("of eight first messages sent at once about two items, three are stored", async () => {
+  const chat = await aConversation(server);
+  const chats = [chat, await aboutAnotherItem(chat)];
 
   const outcomes = await Promise.allSettled(
-    Array.from({ length: 8 }, () => aMessage(server, chat, chat.borrower)),
+    Array.from({ length: 8 }, (_, index) => aMessage(server, chats[index % 2], chat.borrower)),
   );
 
   const refusals = outcomes.flatMap((outcome) => outcome.reason?.code ?? []);
@@ -59,6 +80,12 @@ test("a reply lifts the limits", async () => {
   await sendTexts(3, chat, chat.borrower);
 
   expect(await sendPhoto(chat, chat.borrower)).toMatchObject({ position: 6 });
+});
+
+test("a reply about one item lifts the limits for the next", async () => {
+  const second = await aboutAnotherItem(await anAnsweredConversation(server));
+
+  expect(await sendPhoto(second, second.borrower)).toMatchObject({ position: 1 });
 });
 
 test("an accepted booking lifts the limits", async () => {

@@ -1,4 +1,5 @@
 import type { ClosedReason } from "@outlend/shared/contracts/messages";
+import { sql } from "kysely";
 import type { Context } from "../../context";
 import { notFound } from "../../refusal";
 import * as participant from "./participantSql";
@@ -15,6 +16,12 @@ export interface LockedConversation {
   closed: ClosedReason | null;
 }
 
+/** One lock for all that two people share, because the first-contact limit spans their conversations. */
+const LOCK_THE_PAIR = sql`pg_advisory_xact_lock(
+  hashtext(least(borrower_id, lister_id)::text),
+  hashtext(greatest(borrower_id, lister_id)::text)
+)`;
+
 /** Makes writers take turns until the transaction ends, and says where the conversation stands. */
 export async function lockConversation(
   { db }: Context,
@@ -26,8 +33,7 @@ export async function lockConversation(
     .where("id", "=", id)
     .where(participant.takesPart(userId));
   const { borrowerId } = await conversation
-    .select("borrowerId")
-    .forNoKeyUpdate()
+    .select(["borrowerId", LOCK_THE_PAIR.as("locked")])
     .executeTakeFirstOrThrow(() => notFound("conversation"));
 
   // A second statement, because the one that waited for the lock can't see what was sent meanwhile.

@@ -45,21 +45,26 @@ export function unreadCount(userId: string): RawBuilder<number> {
   )`;
 }
 
-/** Null once the other has written, or a booking between them for this item has been accepted. */
+/** A conversation or booking called `pair` is between the same two people, either way round. */
+const SAME_TWO_PEOPLE = sql`(pair.borrower_id, pair.lister_id) in (
+  (conversations.borrower_id, conversations.lister_id),
+  (conversations.lister_id, conversations.borrower_id)
+)`;
+
+/**
+ * Null once the other has written, or a booking between the two has been accepted. It counts all of
+ * their conversations, or a stranger would start afresh with each of a lister's items.
+ */
 export function firstMessagesLeft(userId: string): RawBuilder<number | null> {
+  const theirMessages = sql`conversations as pair
+    join messages on messages.conversation_id = pair.id and ${SAME_TWO_PEOPLE}`;
   return sql`case
+    when exists (select from ${theirMessages} where sender_id = ${otherId(userId)}) then null
     when exists (
-      select from messages
-      where conversation_id = conversations.id and sender_id = ${otherId(userId)}
-    ) or exists (
-      select from bookings
-      where item_id = conversations.item_id and borrower_id = conversations.borrower_id
-        and state not in ('requested', 'declined', 'cancelled')
+      select from bookings as pair
+      where ${SAME_TWO_PEOPLE} and state not in ('requested', 'declined', 'cancelled')
     ) then null
-    else (
-      select greatest(0, ${sql.lit(FIRST_CONTACT_MESSAGES)} - count(*))
-      from messages where conversation_id = conversations.id
-    )
+    else (select greatest(0, ${sql.lit(FIRST_CONTACT_MESSAGES)} - count(*)) from ${theirMessages})
   end`;
 }
 
