@@ -26,7 +26,7 @@ export interface SocketAccess {
 
 /** The app's one socket. Between `start` and `stop` it connects again whenever it drops. */
 export class LiveSocket {
-  connected = false;
+  private state: "down" | "open" | "renewing" = "down";
   private readonly listeners = new Map<keyof SocketEvents, Set<(data: never) => void>>();
   private socket: WebSocket | undefined;
   private started = false;
@@ -38,6 +38,11 @@ export class LiveSocket {
     private readonly apiUrl: string,
     private readonly access: SocketAccess,
   ) {}
+
+  /** Stays true for the moment that it takes to replace an expired token. */
+  get connected(): boolean {
+    return this.state !== "down";
+  }
 
   start(): void {
     this.started = true;
@@ -51,13 +56,13 @@ export class LiveSocket {
 
   /** For when the app comes forward or the network returns: waits for neither a retry nor a ping. */
   wake(): void {
-    if (this.connected) this.ping();
+    if (this.state === "open") this.ping();
     else if (this.started && !this.socket) this.schedule(0, () => this.reconnect());
   }
 
-  /** Does nothing while disconnected, so send again on `connected` whatever must arrive. */
+  /** Does nothing between sockets, so send again on `connected` whatever must arrive. */
   send(frame: ClientFrame): void {
-    if (this.connected) this.socket?.send(JSON.stringify(frame));
+    if (this.state === "open") this.socket?.send(JSON.stringify(frame));
   }
 
   on<Type extends keyof SocketEvents>(
@@ -83,7 +88,7 @@ export class LiveSocket {
     this.schedule(ANSWER_MS, () => this.drop());
 
     socket.onopen = () => {
-      this.connected = true;
+      this.state = "open";
       this.retryMs = FIRST_RETRY_MS;
       this.schedule(QUIET_MS, () => this.ping());
       this.emit("connected", null);
@@ -93,7 +98,8 @@ export class LiveSocket {
       this.schedule(QUIET_MS, () => this.ping());
       this.emit(type, data);
     };
-    socket.onclose = ({ code }) => this.drop(code);
+    socket.onclose = ({ code }) =>
+      code === CLOSE_CODES.unauthenticated ? this.renew() : this.drop(code);
     // Every error is followed by a close.
     socket.onerror = () => {};
   }
@@ -110,6 +116,14 @@ export class LiveSocket {
     this.schedule(ANSWER_MS, () => this.drop());
   }
 
+  /** Every token expires in time. That isn't an outage, so it is neither waited out nor announced. */
+  private renew(): void {
+    this.socket = undefined;
+    this.state = "renewing";
+    this.schedule(ANSWER_MS, () => this.drop());
+    this.reconnect();
+  }
+
   /** Lets go of the socket at once, as one on a dead line can take minutes to close. */
   private drop(code?: number): void {
     clearTimeout(this.timer);
@@ -118,7 +132,7 @@ export class LiveSocket {
       this.socket.close();
       this.socket = undefined;
     }
-    this.connected = false;
+    this.state = "down";
     this.emit("disconnected", { suspended: code === CLOSE_CODES.suspended });
     if (!this.started) return;
 

@@ -1,6 +1,7 @@
 import { authEndpoints } from "@outlend/shared/contracts/auth";
 import { conversationEndpoints as endpoints } from "@outlend/shared/contracts/messages";
 import { photoEndpoints } from "@outlend/shared/contracts/photos";
+import { CLOSE_CODES } from "@outlend/shared/contracts/socket";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { useSignInStore } from "@/stores/signIn";
@@ -131,6 +132,20 @@ describe("drops and restarts", () => {
     mend();
 
     await waitFor(() => expect(sent("message:send")).toEqual([frame, frame]));
+  });
+
+  test("a message written while the token is renewed goes out on the new socket", async () => {
+    const { sent } = await openThread(server);
+    await type("Still there?");
+    let finishRenewing;
+    server.on(accountEndpoints.get, () => new Promise((resolve) => (finishRenewing = resolve)));
+    for (const socket of server.sockets.clients) socket.close(CLOSE_CODES.unauthenticated);
+    await waitFor(() => expect(finishRenewing).toBeDefined());
+
+    await pressSend();
+    finishRenewing(anAccount());
+
+    await waitFor(() => expect(sent("message:send")).toMatchObject([{ body: "Still there?" }]));
   });
 
   test("an unanswered message is sent again after a restart", async () => {

@@ -1,3 +1,4 @@
+import { CLOSE_CODES } from "@outlend/shared/contracts/socket";
 import { ANSWER_MS, LiveSocket, QUIET_MS } from "@/api/LiveSocket";
 
 let attempts;
@@ -78,6 +79,28 @@ test("a line that answers stays connected", async () => {
   await jest.advanceTimersByTimeAsync(ANSWER_MS);
 
   expect(socket.connected).toBe(true);
+});
+
+describe("when the token expires", () => {
+  beforeEach(async () => {
+    accept();
+    attempts[0].onclose({ code: CLOSE_CODES.unauthenticated });
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+  test("a new socket opens without a wait", () => {
+    expect(attempts).toHaveLength(2);
+  });
+
+  test("the app still counts as connected", () => {
+    expect(socket.connected).toBe(true);
+  });
+
+  test("a new socket that fails counts as a drop", () => {
+    attempts[1].onclose({ code: 1006 });
+
+    expect(socket.connected).toBe(false);
+  });
 });
 
 test("a stopped socket makes no more attempts", async () => {
