@@ -23,8 +23,6 @@ export interface Notifications {
   schedule(notification: ScheduledNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   scheduledIds(): Promise<string[]>;
-  /** Whether a scheduled notification for this screen is waiting, or has fired and still shows. */
-  remindsOf(link: string): Promise<boolean>;
   /** Removes every notification, waiting or showing, and gives up the push token. */
   clear(): Promise<void>;
   /** Tells of each tap, starting with one that launched the app. Gives the unsubscribe. */

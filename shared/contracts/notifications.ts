@@ -43,6 +43,12 @@ export const deviceSchema = z.object({
 });
 export type Device = z.infer<typeof deviceSchema>;
 
+export const deviceReceiptSchema = z.object({
+  /** Whether this server can push to the phone while the app is closed. */
+  pushes: z.boolean(),
+});
+export type DeviceReceipt = z.infer<typeof deviceReceiptSchema>;
+
 export const notificationEndpoints = {
   list: {
     method: "get",
@@ -86,5 +92,6 @@ export const notificationEndpoints = {
     path: "/me/device",
     summary: "Register this phone for push, until it signs out",
     body: deviceSchema,
+    response: deviceReceiptSchema,
   },
 } as const satisfies Endpoints;

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from "react";
-import { useDeviceRegistration } from "@/hooks/notifications/useDeviceRegistration";
 import { useLiveNotifications } from "@/hooks/notifications/useLiveNotifications";
 import { useOpenNotification } from "@/hooks/notifications/useOpenNotification";
 import { useServices } from "@/services/services";
@@ -10,7 +9,6 @@ export function PhoneNotifications(): null {
   const { notifications, crashReports } = useServices();
   const onTap = useEffectEvent(useOpenNotification());
 
-  useDeviceRegistration();
   useLiveNotifications();
   useEffect(() => notifications.onTap((data) => onTap(data)), [notifications]);
   useEffect(

@@ -41,7 +41,7 @@ export const deviceNotifications: Notifications = {
   async show({ id, title, body, link }) {
     await Expo.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { id, link } },
+      content: { title, body, sound: true, data: { id, link } },
       trigger: { channelId: CHANNEL_ID },
     });
   },
@@ -49,7 +49,7 @@ export const deviceNotifications: Notifications = {
     await openChannel();
     await Expo.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { link, scheduled: true } },
+      content: { title, body, sound: true, data: { link } },
       trigger: { type: Expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
     });
   },
@@ -57,13 +57,6 @@ export const deviceNotifications: Notifications = {
   async scheduledIds() {
     const waiting = await Expo.getAllScheduledNotificationsAsync();
     return waiting.map(({ identifier }) => identifier);
-  },
-  async remindsOf(link) {
-    const waiting = await Expo.getAllScheduledNotificationsAsync();
-    const showing = await Expo.getPresentedNotificationsAsync();
-    return [...waiting, ...showing.map(({ request }) => request)].some(
-      ({ content: { data } }) => data?.scheduled && data.link === link,
-    );
   },
   async clear() {
     await Expo.cancelAllScheduledNotificationsAsync();

@@ -16,7 +16,6 @@ export function fakeNotifications(options = {}) {
     schedule: async (notification) => void scheduled.set(notification.id, notification),
     cancel: async (id) => void scheduled.delete(id),
     scheduledIds: async () => [...scheduled.keys()],
-    remindsOf: async (link) => [...scheduled.values()].some((waiting) => waiting.link === link),
     clear: async () => scheduled.clear(),
     onTap(listener) {
       if (launchedBy) listener(launchedBy);

@@ -33,7 +33,7 @@ test("a switch goes back when its change can't be saved", async () => {
 
 test("turning notifications on registers the phone's token", async () => {
   const device = { platform: "ios", token: "abc123" };
-  server.on(notificationEndpoints.registerDevice, undefined);
+  server.on(notificationEndpoints.registerDevice, { pushes: true });
   await openChoices({ permission: "unasked", device });
   await userEvent.press(await screen.findByRole("button", { name: "Turn on notifications" }));
   await waitFor(() =>

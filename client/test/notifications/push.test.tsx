@@ -1,4 +1,6 @@
 import { notificationEndpoints } from "@outlend/shared/contracts/notifications";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { useSignInStore } from "@/stores/signIn";
@@ -7,12 +9,25 @@ import { memoryServerForEachTest } from "../server/memoryServer";
 import { sendFrame } from "../support/socket";
 
 const server = memoryServerForEachTest();
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+const DEVICE = { platform: "android", token: "abc123" };
 
 async function openInbox(phone) {
   const notifications = fakeNotifications(phone);
   const app = await server.open("/notifications", { services: { notifications } });
   await screen.findByText("Nothing new");
   return { app, notifications };
+}
+
+/** Opens the app, and waits until it knows that the server pushes to it. */
+async function openWithServerPush() {
+  server.on(notificationEndpoints.registerDevice, { pushes: true });
+  const opened = await openInbox({ device: DEVICE });
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem("outlend.cache")).toContain('"pushes":true'),
+  );
+  return opened;
 }
 
 const aPush = (title, data = {}) => ({
@@ -48,11 +63,32 @@ describe("a notification over the socket", () => {
     );
   });
 
-  test("doesn't double a reminder that the phone has scheduled", async () => {
+  test("is shown when its screen was left open in the background", async () => {
     const { notifications } = await openInbox();
-    await notifications.schedule({ id: "due", link: "/booking/1" });
-    const reminder = aPush("Due back", { topic: "reminders", link: "/booking/1" });
+    act(() => focusManager.setFocused(false));
+    const push = aPush("Here", { link: "/notifications" });
+    expect(await titlesShownFor(notifications, push)).toEqual(["Here"]);
+  });
+
+  test("doesn't double the server's push in the background", async () => {
+    const { notifications } = await openWithServerPush();
+    act(() => focusManager.setFocused(false));
+    server.on(notificationEndpoints.countUnread, { count: 1 });
+    await sendFrame(server, "notification:new", aPush("Accepted"));
+    await screen.findByText("1 unread");
+    expect(notifications.shown).toEqual([]);
+  });
+
+  test("doesn't double a reminder that the phone schedules itself", async () => {
+    const { notifications } = await openInbox();
+    const reminder = aPush("Due back", { topic: "reminders" });
     expect(await titlesShownFor(notifications, reminder)).toEqual([]);
+  });
+
+  test("brings the reminder when the phone leaves those to the server", async () => {
+    const { notifications } = await openWithServerPush();
+    const reminder = aPush("Due back", { topic: "reminders" });
+    expect(await titlesShownFor(notifications, reminder)).toEqual(["Due back"]);
   });
 });
 
@@ -83,12 +119,8 @@ test("starting the app doesn't ask for permission", async () => {
 });
 
 test("a phone that already has permission registers its token at the start", async () => {
-  const device = { platform: "android", token: "abc123" };
-  server.on(notificationEndpoints.registerDevice, undefined);
-  await openInbox({ device });
-  await waitFor(() =>
-    expect(server.callsTo(notificationEndpoints.registerDevice)).toMatchObject([{ body: device }]),
-  );
+  await openWithServerPush();
+  expect(server.callsTo(notificationEndpoints.registerDevice)).toMatchObject([{ body: DEVICE }]);
 });
 
 test("signing out cancels the reminders on the phone", async () => {

@@ -16,7 +16,6 @@ export const browserNotifications: Notifications = {
   schedule: async (notification) => void scheduled.set(notification.id, notification),
   cancel: async (id) => void scheduled.delete(id),
   scheduledIds: async () => [...scheduled.keys()],
-  remindsOf: async () => false,
   clear: async () => scheduled.clear(),
   onTap: () => () => {},
 };

@@ -1,4 +1,5 @@
 import { startSignIn } from "../../src/models/auth/signIns";
+import { registerDevice } from "../../src/models/notifications/registerDevice";
 import { createDevicePushSender } from "../../src/services/push/devicePushSender";
 import { pushTopic } from "../../src/services/push/socketPushSender";
 import { aStudent } from "../builders/students";
@@ -7,7 +8,7 @@ import { serverForEachTest } from "../support/testServer";
 const server = serverForEachTest();
 
 const register = (signIn, token) =>
-  server.as(signIn).put("/me/device").send({ platform: "ios", token }).expect(204);
+  server.as(signIn).put("/me/device").send({ platform: "ios", token }).expect(200);
 
 /** Pushes to the student through an adapter, and gives the tokens that it was handed. */
 async function tokensPushedTo(student, { topic = "bookings", answer = async () => "sent" } = {}) {
@@ -52,10 +53,26 @@ test("a token that the adapter calls unregistered is forgotten", async () => {
   expect(await tokensPushedTo(mia)).toEqual([]);
 });
 
-test("a return reminder isn't pushed, as the phone has scheduled its own", async () => {
+test("a return reminder is pushed like anything else", async () => {
   const mia = await aStudent(server);
   await register(mia, "phone");
-  expect(await tokensPushedTo(mia, { topic: "reminders" })).toEqual([]);
+  expect(await tokensPushedTo(mia, { topic: "reminders" })).toEqual(["phone"]);
+});
+
+test("without an adapter, a phone is told that it won't get pushes", async () => {
+  const { body } = await register(await aStudent(server), "phone");
+  expect(body).toEqual({ pushes: false });
+});
+
+test("with an adapter, a phone is told that it will get pushes", async () => {
+  await aStudent(server);
+  const signIn = await server.db.selectFrom("signIns").select("id").executeTakeFirstOrThrow();
+  const push = createDevicePushSender(server.db, { send: async () => "sent" });
+  const receipt = await registerDevice({ ...server, push }, signIn.id, {
+    platform: "ios",
+    token: "phone",
+  });
+  expect(receipt).toEqual({ pushes: true });
 });
 
 test("an adapter's failure fails the push, so that it is retried", async () => {

@@ -18,11 +18,9 @@ export function createDevicePushSender(db: Database, adapter: PushAdapter): Push
   }
 
   return {
+    reachesClosedApps: true,
     async send(userId, title, body, data) {
       await socket.send(userId, title, body, data);
-      // A phone schedules its own return reminders, and a push would double them.
-      if (data.topic === "reminders") return;
-
       const devices = await db
         .selectFrom("devices")
         .innerJoin("signIns", "signIns.id", "devices.signInId")
