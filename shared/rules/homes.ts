@@ -5,11 +5,12 @@ const RELATIVE = anyOf(
   "mum|mom|dad|parent|nan|nana|nonna|gran|grandma|grandpa|grandparent|aunt|aunty|auntie|uncle",
   "sister|brother|cousin|friend|mate|boyfriend|girlfriend|bf|gf|neighbour|partner",
 );
-const WHOSE = anyOf("my|your|ur|our|his|her|their", `${RELATIVE}s`);
+export const WHOSE = anyOf("my|your|ur|our|his|her|their", `${RELATIVE}s`);
 const DWELLING = anyOf(
   "place|house|home|flat|apartment|apt|unit|room|address|building|street|door|joint|crib|garage",
   "accommodation|residence|car(?! ?park)|van|front (?:door|gate|yard)",
 );
+const STUDENT_HOUSING = anyOf("college|village|lodge|unilodge|iglu|scape|res|residences?");
 
 const HOME = phrases(
   `${WHOSE} (?:own |new |family |college |share |student |uni |res )?${DWELLING}`,
@@ -23,6 +24,7 @@ const HOME = phrases(
   `(?:come|swing|pop|drop) (?:over|round|around|past|by)(?! (?:to )?(?:the|${VENUE}))`,
   "bedroom|dorm|driveway|doorstep|doorbell|porch|letter ?box|mail ?box|back ?yard|buzzer",
   "share ?house|granny flat|town ?house|apartments?|(?:the|a|big|white|blue|red|grey|green|yellow|brick|corner|first|last) house|house (?:with|number|\\d+)",
+  `room [a-z]?\\d{1,4}.{1,40}\\b${STUDENT_HOUSING}|${STUDENT_HOUSING}\\b.{1,40}room [a-z]?\\d{1,4}`,
   "(?:unit|apt|flat|villa|u)\\.? ?(?:no\\.? ?|#)?[a-z]?\\d{1,4}[a-z]?",
 );
 /** "Zoe's" and "Zoe's place" need their apostrophe, or Collins Place would be a home. */
@@ -32,7 +34,7 @@ const ONLY_A_NAME = /^(?:at )?\w+['’]s\W*$/i;
 const PROBABLY_PRIVATE = phrases(
   "(?:my|your|ur|our) (?!work|job|class|lecture|tute|locker|choice|call|usual|year|lunch|break)\\w+",
   `${RELATIVE}s$`,
-  "(?:front|back|side) door|airbnb|motel",
+  "(?:front|back|side) door|airbnb|motel|flat$",
 );
 
 const STREET_TYPE = anyOf(
@@ -49,13 +51,31 @@ const STREET_ADDRESS = phrases(
   "(?:^|at )(?:number|no\\.?) ?\\d{1,4}",
 );
 const NAMED_VENUE = phrases(`${VENUE}s?`);
+const BESIDE = anyOf("near|opposite|behind|next to|close to|across from|past|from");
 /** In "12 Smith St, near the station", the meeting is still at number 12. */
-const LANDMARK = /\b(?:near|opposite|behind|next to|close to|across from|past|from)\b[^,]*/g;
+const LANDMARK = new RegExp(`\\b${BESIDE}\\b[^,]*`, "g");
+
+/** Capitalised words, and then the rest. An apostrophe rules them out: "Zoe's" names a person. */
+const NAME_THEN_REST = /^((?:[\p{Lu}&][\p{L}-]{0,20}[ ,]+){1,4})(?:(?:[(@–—-]|at) ?)?(\d.*)/u;
+const NOT_A_NAME = phrases(
+  "meet|come|go|at|to|knock|buzz|pick ?up|collect|drop|hi|hey|ok|okay|yes|yeah|yep|sure|just|maybe",
+  "outside|inside|front|back|rear|corner|cnr|upstairs|downstairs|level|floor|room|suite|lot|here",
+  "address|place|house|door|gate|garage|lobby|foyer|car ?park|no|number",
+  "today|tonight|tomorrow|morning|afternoon|arvo|any ?time|\\w{1,6}day|mon|tues?|wed|thu(?:rs)?|fri|sat|sun",
+  `${RELATIVE}s?`,
+  BESIDE,
+);
+
+/** As in "Brunetti, 380 Lygon St", but not "Outside, 12 Smith St". */
+function startsWithName(place: string): boolean {
+  const [, name = "", rest = ""] = place.trim().match(NAME_THEN_REST) ?? [];
+  return plainText(rest).search(STREET_ADDRESS) === 0 && !NOT_A_NAME.test(plainText(name));
+}
 
 export function isBareAddress(place: string): boolean {
   const text = plainText(place).replace(/(\d)(?=[a-z]{3})/g, "$1 ");
   const besideAddress = text.replace(STREET_ADDRESS, ",").replace(LANDMARK, "");
-  return STREET_ADDRESS.test(text) && !NAMED_VENUE.test(besideAddress);
+  return STREET_ADDRESS.test(text) && !NAMED_VENUE.test(besideAddress) && !startsWithName(place);
 }
 
 export function readsAsHome(place: string): boolean {

@@ -14,7 +14,7 @@ const OUR_CHARGE = "(?<!(?:late|cleaning|damage|cancellation) )(?:fees?|commissi
 
 const BY_ANOTHER_SERVICE = phrases(
   "p[a4@]y[ .-]?[i1]\\.?d|p[a4@]y ?p[a4@]l|beem(?: ?it)?|osko|venmo|cash ?app|zelle|revolut|alipay",
-  "western union|bitcoin|btc|crypto|bsb|iban|eft|eftpos|(?:card|square) reader",
+  "western union|bitcoin|btc|crypto|bsb|iban|eft|eftpos|(?:card|square) reader|payment link",
   "(?:bank|direct|wire)[ -](?:transfer|deposit|debit|trans|xfer|deets|details)",
   "(?:acc|acct|account) (?:number|no|num|details|deets)",
   "(?:your|ur) card (?:number|details|deets)|(?:photo|pic|picture) of (?:your|ur) card",
@@ -25,7 +25,7 @@ const BY_ANOTHER_SERVICE = phrases(
 
 const IN_CASH = phrases(
   // Unless it only means money: "a bit of cash", "need the cash".
-  "(?<!(?:extra|of|on|low|save|saving|make|making|earn|need|need the|some|spare|much|enough|quick|easy|strapped for) )ca[s$5]h(?![ -](?:out my|strapped|flow|register))",
+  "(?<!(?:extra|of|on|low|save|saving|make|making|earn|need|need the|some|spare|much|enough|quick|easy|strapped for) )ca[s$5]h(?![ -](?:out my|strapped|flow|register|machine|converters))",
   // "bring the money", "ill give u a 20"
   `(?:give|hand|bring|send|transfer|slip)(?: me| you| u| ya)?(?: the)? ${MONEY}`,
   "(?:give|hand|slip) (?:me|you|u|ya) (?:a )?(?:[1-9]0(?<=a \\d0)|fiver|tenner|twenty|fifty)(?! ?(?:%|min|percent))",

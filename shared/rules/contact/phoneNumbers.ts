@@ -45,9 +45,10 @@ const PARTIAL_NUMBER = phrases(
 const ASKS_FOR_NUMBER = phrases(
   `(?:your|ur|yr|ya) ${PHONE}(?! (?:one|1)\\b)`,
   `(?:give|send|text|heres|have|take|want)(?: you| u)? my ${PHONE}`,
-  "(?:a|best) (?:contact|phone|mobile) number|number (?:i can|to) (?:text|call|reach|contact)",
+  "(?:a|best) (?:contact|phone|mobile) number|(?:number|phone) (?:i can|to) (?:text|call|reach|contact)",
   "(?:your|ur) contact(?! lens)|(?:what|which|whats the) number(?= ?\\?| can| should|$)",
   "(?:give|flick|shoot) (?:me|us|you|u) a (?:call|ring|buzz|text)(?! (?:on )?here)",
+  `(?:got|have) an? ${PHONE}(?= ?\\?|$)`,
   "(?:swap|exchange|trade) (?:phone )?numbers",
   "(?:text|txt|sms|call|ring)(?:ing)?(?: me| you| u)? (?:instead|is easier|directly)",
   "(?:(?:can|could) (?:i|we)|lets|wanna|easier to|rather) (?:just )?(?:text|txt|call|ring)(?: (?:you|u)(?! (?:on )?here)|(?=$| ?[,?]))",

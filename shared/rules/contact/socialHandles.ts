@@ -10,7 +10,8 @@ const CHAT_APP = anyOf(
 const APP = anyOf(
   "[i1]n[s5$]t[a4@]{1,4}(?:gram)?|i\\.?g\\.?|(?:the )?gram|sn[a4@]p{1,3}|sc",
   "tik ?tok|tt|face ?book|fb|messenger|signal",
-  "twitter|depop|vsco|bereal|pinterest|reddit|socials|social media",
+  "twitter|vsco|bereal|pinterest|reddit|socials|social media",
+  "depop|vinted|poshmark|gumtree|designerex",
 );
 const REACH = anyOf(
   "add|added|follow|followed|dm|dms|dmd|pm|message|messaged|msg|text|call|hmu|hit me|search",
@@ -40,7 +41,7 @@ const GIVES_A_NAME = phrases(
   // "snap is zoekim"
   `${CLAUSE_START}(?!signal)${APP}(?: is|s)?[^a-z\\d,.!?]{1,6}${NAME}${CLAUSE_END}`,
   // "im zoekim on insta"
-  `(?:${HANDLE}|(?:^|(?:im|i am|its|same|under) )(?!every|some|people|girls|seen|found|spotted|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
+  `(?:${HANDLE}|(?:^|(?:im|i am|its|same|under) )(?!every|some|people|girls|seen|found|bought|sold|spotted|also|huge|popular|cheaper)${NAME}) on (?:${APP}|everything)`,
   // "add me zoek22"
   `(?:add|follow|dm|find|search|hmu)(?: me| us)?[,:]?${skipWords(2)}${HANDLE}`,
   // "username is zoek22"
@@ -57,6 +58,8 @@ const INVITES = phrases(
   `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) ${APP}s?(?![ -]${REMARK}\\b)`,
   // "do u have snap"
   `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? |any )?${APP}(?: account| acc)?${CLAUSE_END}`,
+  // "im on depop too"
+  `(?:im|i am) (?:also )?on ${APP}${CLAUSE_END}`,
   // "got snap?"
   `(?:${CLAUSE_START}|got |got an? )${APP}(?: or ${APP})? ?\\?`,
   // "drop the insta"
@@ -69,9 +72,10 @@ const INVITES = phrases(
   // "lets go to insta", "my name on fb"
   `(?:lets|we|wanna|just) (?:go|come|head)(?: over)? (?:to|on) ${APP}`,
   `(?:name|user|account|page) on ${APP}`,
+  `(?:i have|ive got) an? ${APP}${skipWords(1)}(?:listing|page|account|shop)`,
   // "add me", "whats ur handle", "link in bio"
   `(?:add|follow) me(?: back)?(?=$| on\\b| ?[^a-z\\d ])|amos|hmos`,
-  "(?:my|your|ur) (?:handle|user ?name|user|@|(?:rental|hire) page)",
+  "(?:my|your|ur) (?:handles?|user ?names?|user|@|(?:rental|hire) page)",
   "link ?tree|link in (?:my )?bio",
 );
 

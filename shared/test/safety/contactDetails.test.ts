@@ -18,6 +18,7 @@ test.each([
   ["split by words", "0491 then 572 then 983"],
   ["in emoji", "0️⃣4️⃣9️⃣1️⃣5️⃣7️⃣4️⃣1️⃣1️⃣8️⃣"],
   ["asked for", "whats ur number?"],
+  ["fished for", "got a number?"],
 ])("a phone number is found when it is %s", (_, text) => {
   expect(find(text)).toContain("phone");
 });
@@ -33,7 +34,10 @@ test.each([
   ["@zoes.closet", "social"],
   ["sc: zoekim", "social"],
   ["add me on snap", "social"],
+  ["im on depop too, same name", "social"],
   ["i n s t a zoekim", "social"],
+  ["my handle's zoekim", "social"],
+  ["i'll send you a payment link", "payment"],
   ["can i payid you", "payment"],
   ["$30 cash and its urs", "payment"],
   ["lets skip the app and save the fee", "payment"],
@@ -54,6 +58,8 @@ test.each([
   ["@ for at", "meet @library"],
   ["a fastening", "snap buttons down the front"],
   ["talk of an app", "saw it on tiktok and had to have it"],
+  ["where it came from", "Bought on Depop last year"],
+  ["a landmark", "by the cash machine"],
   ["cash as in money", "making some extra cash from my wardrobe"],
   ["a warning about fake tan", "fake tan can transfer so be careful"],
   ["a no to cash", "No cash or PayID"],

@@ -9,18 +9,28 @@ const aCampus = (overrides = {}) => ({
   ...overrides,
 });
 
-test.each(["my place", "at mine", "Zoe’s place", "Mum's", "Unit 4", "my studio", "in my car"])(
-  "%j reads as a home, and public places are offered",
-  (place) => {
-    expect(meetingPlaceProblem(place)).toMatch(/someone's home.*library/);
-  },
-);
+test.each([
+  "my place",
+  "at mine",
+  "Zoe’s place",
+  "Mum's",
+  "Unit 4",
+  "my studio",
+  "in my car",
+  "Room 214 Basser College",
+])("%j reads as a home, and public places are offered", (place) => {
+  expect(meetingPlaceProblem(place)).toMatch(/someone's home.*library/);
+});
 
 test.each([
   "12 Smith St",
   "4/16 Church St, Ryde",
   "12a station road",
   "14 Oak Ave near the station",
+  "Outside 14 Willis St",
+  "Sounds good, 14 Willis St",
+  "Near Coles, 14 Willis St",
+  "Zoe's, 14 Willis St",
 ])("%j is an address with no venue", (place) => {
   expect(meetingPlaceProblem(place)).toMatch(/address could be someone's home/);
 });
@@ -31,6 +41,8 @@ test.each([
   "Homebush station",
   "my school's front office",
   "Starbucks, 525 George St",
+  "Brunetti, 380 Lygon St",
+  "Black Star Pastry at 277 Australia St",
   "Room 204, Law Building",
   "Gate 9 High St",
   "McDonald's",
