@@ -43,6 +43,20 @@ test("a flagged message warns the person who gets it", async () => {
   expect(screen.getByText(WARNING)).toBeOnTheScreen();
 });
 
+test("typing an invitation home cautions the writer", async () => {
+  await openThread(server);
+
+  await type("Come to my place and try it on");
+
+  expect(await screen.findByText(/Never meet at a home/)).toBeOnTheScreen();
+});
+
+test("an invitation home cautions the person who gets it", async () => {
+  await openThread(server, { messages: [aMessage({ body: "Come to my place and try it on" })] });
+
+  expect(screen.getByText(/Never meet at a home/)).toBeOnTheScreen();
+});
+
 test("a message that a moderator hid says so", async () => {
   await openThread(server, { messages: [aMessage({ body: "", hidden: true })] });
 

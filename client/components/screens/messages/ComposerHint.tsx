@@ -1,4 +1,5 @@
 import { MAX_MESSAGE_LENGTH, type Conversation } from "@outlend/shared/contracts/messages";
+import { chatCaution } from "@outlend/shared/rules/chatCautions";
 import { contactWarning, findContactDetails } from "@outlend/shared/rules/contactDetails";
 import { memo, type ReactNode } from "react";
 import { Notice } from "@/components/bases/Notice";
@@ -31,10 +32,11 @@ export const ComposerHint = memo(function ComposerHint(props: Props): ReactNode 
   }
 
   const kinds = findContactDetails(props.text, phoneRegion);
+  const warning = kinds.length > 0 ? contactWarning(kinds) : chatCaution(props.text);
   const status = statusLine(props);
   return (
     <>
-      {kinds.length > 0 && <Notice tone="warning" message={contactWarning(kinds)} />}
+      {warning ? <Notice tone="warning" message={warning} /> : null}
       {status ? (
         <Text variant="caption" aria-live="polite" className="text-center">
           {status}

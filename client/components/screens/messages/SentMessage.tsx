@@ -1,5 +1,7 @@
+import type { Message } from "@outlend/shared/contracts/messages";
+import { chatCaution } from "@outlend/shared/rules/chatCautions";
 import { contactWarning, findContactDetails } from "@outlend/shared/rules/contactDetails";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Notice } from "@/components/bases/Notice";
 import { Text } from "@/components/bases/Text";
@@ -8,10 +10,16 @@ import { ChatPhoto } from "./ChatPhoto";
 import { OwnText, TheirText } from "./TextBubble";
 import type { SentRow } from "./threadRows";
 
-function FlagWarning({ body }: { body: string }): ReactNode {
-  const kinds = findContactDetails(body, useMarket().phoneRegion);
-  return <Notice tone="warning" message={contactWarning(kinds)} className="w-[82%]" />;
-}
+const Warning = memo(function Warning({
+  body,
+  flagged,
+}: Pick<Message, "body" | "flagged">): ReactNode {
+  const { phoneRegion } = useMarket();
+  const warning = flagged
+    ? contactWarning(findContactDetails(body, phoneRegion))
+    : chatCaution(body);
+  return warning ? <Notice tone="warning" message={warning} className="w-[82%]" /> : null;
+});
 
 interface Props {
   row: SentRow;
@@ -43,7 +51,7 @@ export function SentMessage({ row, otherName, onReport }: Props): ReactNode {
           <Text variant="detail">Removed by a moderator</Text>
         </View>
       )}
-      {flagged && !hidden && <FlagWarning body={body} />}
+      {!hidden && <Warning body={body} flagged={flagged} />}
       {footnote ? (
         <Text variant="caption" className="px-1 text-xs">
           {footnote}
