@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
+import { hideItem } from "../../src/models/items/hideItem";
 import { aBooking } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
 import { aConversation, anAnsweredConversation } from "../builders/messages";
@@ -29,6 +30,12 @@ test("someone with a chat and a booking is listed once, with the latest outfit",
 test("a lister doesn't learn who opened a chat and sent nothing", async () => {
   const { lister } = await aConversation(server);
   expect((await contactsOf(lister)).results).toEqual([]);
+});
+
+test("the title of an outfit that a moderator hid isn't shown", async () => {
+  const { borrower, item } = await anAnsweredConversation(server);
+  await hideItem(server, item.id);
+  expect((await contactsOf(borrower)).results).toMatchObject([{ itemTitle: "" }]);
 });
 
 test("other people's dealings aren't listed", async () => {

@@ -20,7 +20,10 @@ function latestDealings(userId: string): RawBuilder<Dealing> {
     from (
       select borrower_id, lister_id, item_title, created_at as dealt_at from bookings
       union all
-      select c.borrower_id, c.lister_id, items.title, c.last_message_at
+      select c.borrower_id, c.lister_id,
+        case when items.status in ('live', 'paused') and items.hidden_at is null
+          then items.title else '' end,
+        c.last_message_at
       from conversations c join items on items.id = c.item_id
       where c.last_message_at is not null
     ) dealings
