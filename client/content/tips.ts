@@ -15,6 +15,7 @@ export interface Reader {
 /** A moment's usual tip, then any for particular readers. The last that fits is shown. */
 type Choices = [Tip, ...(Tip & { reader: Reader })[]];
 
+/** Checkout isn't here: its reminder is the checklist that must be ticked. */
 const TIPS = {
   signUp: [
     {
@@ -41,13 +42,6 @@ const TIPS = {
       title: "Found the one? Show a parent first",
       message: "Then pay and chat in Outlend, so there's a record.",
       section: "parents",
-    },
-  ],
-  checkout: [
-    {
-      title: "This is all you pay",
-      message: "If anyone asks for cash or a transfer as well, say no and report it.",
-      section: "paying",
     },
   ],
   firstMessage: [

@@ -67,10 +67,12 @@ function SheetForSubject({ open, onClose, person, about, onBlocked }: Props): Re
         <Notice
           tone="safety"
           title="What happens next"
-          message={`A moderator will look into it, and can take things down or suspend an account. We won't tell ${person.name} who reported it.`}
+          message="A moderator will look into it, and can take things down or suspend an account. We never say who made a report."
         />
         <RowGroup>
           <BlockRow person={person} onBlocked={leaveAfterBlock} />
+        </RowGroup>
+        <RowGroup>
           <HelplineRow helpline={KIDS_HELPLINE} />
           <HelplineRow helpline={EMERGENCY} />
         </RowGroup>

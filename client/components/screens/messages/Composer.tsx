@@ -70,6 +70,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           readOnly={uploading}
           onChangeText={(text) => changeDraft(id, { text })}
           className="flex-1 !rounded-[22px] px-4"
+          // An emptied input can keep the height of what it held.
           style={{ minHeight: oneLine, maxHeight: draft.text ? FIVE_LINES : oneLine }}
         />
         <IconButton

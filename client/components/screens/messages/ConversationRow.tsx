@@ -30,8 +30,10 @@ function usePreview(conversation: Conversation): string {
 }
 
 export function ConversationRow({ conversation }: { conversation: Conversation }): ReactNode {
-  const { id, item, unreadCount, lastMessageAt } = conversation;
+  const { id, item, other, unreadCount, lastMessageAt } = conversation;
   const name = conversationName(conversation);
+  // Notifications and bookings name the person, so a store's row does too.
+  const subject = name === other.name ? item.title : `${other.name} · ${item.title}`;
   const preview = usePreview(conversation).replace(/\s+/g, " ");
   const when = lastMessageAt && formatAgo(lastMessageAt);
   const unread = unreadCount > 0;
@@ -54,7 +56,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             <Text variant="caption">{when}</Text>
           </View>
           <Text variant="caption" numberOfLines={1}>
-            {item.title}
+            {subject}
           </Text>
           <View className="mt-0.5 flex-row items-center gap-2">
             <Text

@@ -56,7 +56,8 @@ export function threadRows(
     const mine = message.senderId !== other.id;
     const status = message.position <= otherReadPosition ? "Read" : "Sent";
     return {
-      key: message.id,
+      // An echo takes over its unsent row, which the list may be holding its place by.
+      key: (mine && message.clientId) || message.id,
       message,
       mine,
       dayLabel: startsDay ? nameDay(message.createdAt) : null,
