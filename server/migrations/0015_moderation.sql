@@ -35,6 +35,11 @@ alter table messages
   add column flag_resolved_by uuid references moderators,
   add column flag_resolution_note text;
 
+-- A reported listing's words as they were then. Its photos go in photo_ids.
+alter table reports
+  add column item_heading text not null default '',
+  add column item_text text not null default '';
+
 create index users_by_words on users using gin ((display_name || ' ' || email) gin_trgm_ops);
 create index users_by_joining on users (created_at, id);
 create index suspended_by_joining on users (created_at, id) where suspended;

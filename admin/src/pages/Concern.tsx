@@ -47,7 +47,7 @@ function CaseFile({ kind, concern }: { kind: ConcernKind; concern: ConcernFile }
         )}
         {evidence && (
           <Card
-            title={`The ${about}`}
+            title={about === "item" ? "The item as reported" : `The ${about}`}
             aside={evidence.hidden && <Badge label="Hidden from students" tone="danger" />}
           >
             <blockquote className="space-y-2 border-l-2 border-brand pl-3">

@@ -1,4 +1,4 @@
-import { aFlaggedMessage } from "@outlend/server/test/builders/cases";
+import { aFlaggedMessage, aReportOfItem } from "@outlend/server/test/builders/cases";
 import { aLister, anItem } from "@outlend/server/test/builders/items";
 import { aReport } from "@outlend/server/test/builders/reports";
 import { aStudent } from "@outlend/server/test/builders/students";
@@ -13,13 +13,8 @@ test("an under-18's report is first in the queue, and its item is hidden", async
   server.clock.advance(1000);
   const reporter = await aStudent(server, { dob: "2019-01-01" });
   const lister = await aLister(server);
-  const { id: itemId } = await anItem(server, lister, { title: "Too-cheap gown" });
-  await aReport(server, {
-    reporterId: reporter.id,
-    targetUserId: lister.id,
-    itemId,
-    reason: "scam",
-  });
+  const item = await anItem(server, lister, { title: "Too-cheap gown" });
+  await aReportOfItem(server, item, reporter);
   const page = await admin("/");
 
   await follow(page, /Reports 2/);
@@ -31,7 +26,7 @@ test("an under-18's report is first in the queue, and its item is hidden", async
   await button(page, "Resolve").click();
 
   await expect(page.getByRole("navigation").getByRole("link", { name: "Reports 1" })).toBeVisible();
-  expect((await server.as(reporter).get(`/items/${itemId}`)).status).toBe(404);
+  expect((await server.as(reporter).get(`/items/${item.id}`)).status).toBe(404);
   expect((await noticesFor(server, reporter))[0].body).toContain("has hidden the item");
 });
 

@@ -1,4 +1,5 @@
 import { suggestCampus } from "../../src/models/campuses/suggestCampus";
+import { fileReport } from "../../src/models/safety/fileReport";
 import { aCampus } from "./campuses";
 import { aConversation, aMessage } from "./messages";
 import { aStudent } from "./students";
@@ -11,6 +12,11 @@ export async function aFlaggedMessage(context, given = {}) {
     ...(await aMessage(context, conversation, conversation.borrower, { body })),
     conversation,
   };
+}
+
+export async function aReportOfItem(context, item, reporter) {
+  const { id } = reporter ?? (await aStudent(context));
+  return fileReport(context, id, { kind: "item", targetId: item.id, reason: "scam", details: "" });
 }
 
 /** A pending campus, and the listed one that its suggester said was nearest. */

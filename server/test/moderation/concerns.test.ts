@@ -1,7 +1,9 @@
+import { eraseListingsOf } from "../../src/models/items/eraseListingsOf";
 import { postReview } from "../../src/models/reviews/postReview";
 import { aBooking } from "../builders/bookings";
-import { aFlaggedMessage } from "../builders/cases";
+import { aFlaggedMessage, aReportOfItem } from "../builders/cases";
 import { aLister, anItem } from "../builders/items";
+import { aPhoto } from "../builders/photos";
 import { aReport } from "../builders/reports";
 import { aStudent } from "../builders/students";
 import { asNewModerator, noticesFor } from "../support/staffCalls";
@@ -81,7 +83,7 @@ test("the reporter is told, without the moderator's note", async () => {
 
 test("a hidden item is gone for students and kept for moderators", async () => {
   const item = await anItem(server, await aLister(server), { title: "Fake gown" });
-  const report = await aReport(server, { itemId: item.id });
+  const report = await aReportOfItem(server, item);
 
   await resolve("report", report, { hide: true }).expect(204);
 
@@ -91,6 +93,28 @@ test("a hidden item is gone for students and kept for moderators", async () => {
     .get(`/items/${item.id}`)
     .expect(404);
   expect(evidence).toMatchObject({ heading: expect.stringContaining("Fake gown"), hidden: true });
+});
+
+test("editing a reported item doesn't change the evidence", async () => {
+  const lister = await aLister(server);
+  const item = await anItem(server, lister, { description: "Rude words" });
+  const report = await aReportOfItem(server, item);
+
+  const changes = { description: "Kind words", photoIds: [(await aPhoto(server, lister)).id] };
+  await server.as(lister).patch(`/items/${item.id}`).send(changes).expect(200);
+
+  const { text, photos } = (await read("report", report)).evidence;
+  expect([text, photos[0].id]).toEqual(["Rude words", item.photoIds[0]]);
+  await server.visitor.get(photos[0].url).expect(200);
+});
+
+test("a cleared report doesn't stop the item's photos from being erased", async () => {
+  const lister = await aLister(server);
+  await resolve("report", await aReportOfItem(server, await anItem(server, lister)));
+
+  await eraseListingsOf(server, lister.id);
+
+  expect(await server.db.selectFrom("photos").select("id").execute()).toEqual([]);
 });
 
 test("a hidden message is gone for its recipient and kept for moderators", async () => {

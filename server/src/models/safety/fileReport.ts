@@ -3,6 +3,7 @@ import { HOUR_MS } from "@outlend/shared/rules/dates";
 import type { Context } from "../../context";
 import { invalidField, notFound } from "../../refusal";
 import { spendAllowance, type Allowance } from "../auth/allowances";
+import { copyOfItem } from "./copyOfItem";
 import { findReportSubject } from "./findReportSubject";
 
 export const REPORT_ALLOWANCE: Allowance = {
@@ -36,9 +37,10 @@ export async function fileReport(
     .executeTakeFirst();
   if (repeated) return repeated;
 
+  const copy = subject.itemId ? await copyOfItem(context, subject.itemId) : {};
   return db
     .insertInto("reports")
-    .values({ ...report, createdAt: clock.now() })
+    .values({ ...report, ...copy, createdAt: clock.now() })
     .returning(RECEIPT)
     .executeTakeFirstOrThrow();
 }

@@ -11,28 +11,29 @@ interface EvidenceRow {
   hiddenAt: Date | null;
 }
 
-const SELECTS = {
-  item: sql`
-    select concat_ws(' · ', title, nullif(label, '')) as heading,
-      concat_ws(chr(10), description, nullif(care_note, '')) as text, photo_ids, hidden_at
-    from items`,
-  message: sql`
-    select '' as heading, body as text, array_remove(array[photo_id], null) as photo_ids, hidden_at
-    from messages`,
-  review: sql`
-    select stars || ' out of 5 stars' as heading, text, '{}'::uuid[] as photo_ids, hidden_at
-    from reviews`,
-};
-
 export async function findEvidence(
   context: Context,
-  { about, aboutId }: Pick<ConcernRow, "about" | "aboutId">,
+  { id, about, aboutId }: Pick<ConcernRow, "id" | "about" | "aboutId">,
 ): Promise<Evidence | null> {
   if (about === "user") return null;
+  const sources = {
+    item: sql<EvidenceRow>`(
+      select item_heading as heading, item_text as text, reports.photo_ids, hidden_at
+      from reports join items on items.id = item_id where reports.id = ${id}
+    )`,
+    message: sql<EvidenceRow>`(
+      select '' as heading, body as text, array_remove(array[photo_id], null) as photo_ids, hidden_at
+      from messages where id = ${aboutId}
+    )`,
+    review: sql<EvidenceRow>`(
+      select stars || ' out of 5 stars' as heading, text, '{}'::uuid[] as photo_ids, hidden_at
+      from reviews where id = ${aboutId}
+    )`,
+  };
   const { photoIds, hiddenAt, ...words } = await context.db
-    .selectFrom(sql<EvidenceRow>`(${SELECTS[about]} where id = ${aboutId})`.as("evidence"))
+    .selectFrom(sources[about].as("evidence"))
     .selectAll()
     .executeTakeFirstOrThrow();
-  const photos = photoIds.map((id) => privatePhoto(context, id));
+  const photos = photoIds.map((photoId) => privatePhoto(context, photoId));
   return { ...words, photos, hidden: hiddenAt !== null };
 }

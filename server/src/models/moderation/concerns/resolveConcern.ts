@@ -15,13 +15,15 @@ async function close(
   { db, clock }: Context,
   moderatorId: string,
   { kind, id }: ConcernRef,
-  note: string,
+  { note, hide }: Resolution,
 ): Promise<void> {
   const now = clock.now();
   const updates = {
     report: db
       .updateTable("reports")
       .set({ status: "resolved", resolvedAt: now, resolvedBy: moderatorId, resolutionNote: note })
+      // The photos of a listing that was cleared aren't evidence, so they can be erased with it.
+      .$if(!hide, (update) => update.set({ photoIds: [] }))
       .where("id", "=", id)
       .where("status", "=", "open"),
     flag: db
@@ -43,7 +45,7 @@ export function resolveConcern(
 ): Promise<void> {
   return audited(context, moderatorId, async (tx) => {
     const { about, aboutId, targetId, otherId } = await findConcern(tx, ref);
-    await close(tx, moderatorId, ref, note);
+    await close(tx, moderatorId, ref, { note, hide });
 
     if (hide) {
       if (about === "user" || !aboutId) throw invalidField("hide", "There is nothing to hide.");

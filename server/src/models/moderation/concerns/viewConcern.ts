@@ -31,7 +31,7 @@ export async function viewConcern(
     ...concern,
     listedAt: createdAt.toISOString(),
     resolvedAt: concern.resolvedAt?.toISOString() ?? null,
-    evidence: await findEvidence(context, { about, aboutId }),
+    evidence: await findEvidence(context, { id, about, aboutId }),
     threads: await listCaseThreads(context, { kind, id }),
   };
 }
