@@ -14,3 +14,11 @@ export function labelKey(label: string): string {
     .filter((word) => word !== "and")
     .join("");
 }
+
+/** The word with each pair of neighbouring letters the other way round: "slik" gives "silk". */
+export function swapsOf(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
+  ).filter((swapped) => swapped !== word);
+}

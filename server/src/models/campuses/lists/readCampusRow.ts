@@ -65,6 +65,7 @@ export function readCampusRow(row: TableRow, fallbackKind: CampusKind | undefine
   }
 
   const campus = parsed.data;
+  // Asked even when the list gives a zone, because it refuses a point that is out of place.
   const zoneAtPoint = timeZoneAt(campus);
   const timeZone = cells.timeZone || zoneAtPoint;
   if (!IANAZone.create(timeZone).isValid) {

@@ -2,6 +2,7 @@
 export const COSTS = {
   /** The name goes on past what was typed, if only by "School". */
   inexact: 1,
+  inBranch: 1,
   inPlace: 2,
   outOfOrder: 2,
   rewritten: 2,

@@ -19,8 +19,6 @@ export interface Phrase {
 
 /** One name by which a campus is known, followed by its branch, place and kind. */
 export interface Entry {
-  /** Its place in the index. */
-  number: number;
   campus: IndexedCampus;
   name: string;
   words: string[];
@@ -31,11 +29,7 @@ export interface Entry {
   place: WordSet;
 }
 
-export function toEntry(
-  number: number,
-  campus: IndexedCampus,
-  name: string,
-): { entry: Entry; phrases: Phrase[] } {
+export function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: Phrase[] } {
   const words: string[] = [];
   // The limits add up to less than the 31 positions of a WordSet.
   function phrase(text: string, limit: number, cost: number): Phrase {
@@ -46,7 +40,7 @@ export function toEntry(
   const setOf = (some: Phrase["words"]): WordSet => wordsAt(...some.map((word) => word.position));
 
   const institution = phrase(splitName(name).institution, 13, 0);
-  const branch = phrase(splitName(campus.name).branch, 6, COSTS.inPlace);
+  const branch = phrase(splitName(campus.name).branch, 6, COSTS.inBranch);
   const place = [
     phrase(campus.locality, 4, COSTS.inPlace),
     phrase(campus.region, 2, COSTS.inPlace),
@@ -64,7 +58,6 @@ export function toEntry(
   return {
     phrases: [institution, branch, ...place, kind],
     entry: {
-      number,
       campus,
       name,
       words,

@@ -17,26 +17,25 @@ const MAX_RARITY = 4;
  * The last resort, for a query too mangled to read word by word: names that share most of its
  * letter runs. Rare runs count for more, and "high school" not at all.
  */
-export function findLookAlikes({ entries, trigrams }: CampusIndex, query: string): EntryMatch[] {
+export function findLookAlikes({ entryCount, trigrams }: CampusIndex, query: string): EntryMatch[] {
   const telling = plainWords(query).filter((word) => !GENERIC_WORDS.has(word));
   const typed = trigramsOf(telling.join(" "));
   if (typed.size < MIN_TRIGRAMS) return [];
 
-  const shared = new Float32Array(entries.length);
+  const shared = new Map<Entry, number>();
   let whole = 0;
   for (const trigram of typed) {
     const holders = trigrams.get(trigram) ?? [];
-    const rarity = Math.min(Math.log((entries.length + 1) / holders.length), MAX_RARITY);
+    const rarity = Math.min(Math.log((entryCount + 1) / holders.length), MAX_RARITY);
     whole += rarity;
-    for (const number of holders) shared[number] = (shared[number] ?? 0) + rarity;
+    for (const entry of holders) shared.set(entry, (shared.get(entry) ?? 0) + rarity);
   }
 
-  const likeness = (entry: Entry): number => (shared[entry.number] ?? 0) / whole;
-  return entries
-    .filter((entry) => likeness(entry) >= MIN_LIKENESS)
-    .map((entry) => ({
+  return [...shared]
+    .filter(([, part]) => part / whole >= MIN_LIKENESS)
+    .map(([entry, part]) => ({
       entry,
       covered: 0,
-      cost: COSTS.typo + Math.round((1 - likeness(entry)) * COSTS.absentWord),
+      cost: COSTS.typo + Math.round((1 - part / whole) * COSTS.absentWord),
     }));
 }

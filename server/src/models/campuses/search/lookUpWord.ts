@@ -8,15 +8,16 @@ export function lookUpWord(index: CampusIndex, typed: string): WordHits {
   const remembered = index.commonWords.get(typed);
   if (remembered) return remembered;
 
-  const hits: WordHits = { byEntry: new Array(index.entries.length), entryNumbers: [] };
+  const hits: WordHits = new Map();
   for (const meaning of meaningsOf(index, typed)) {
-    for (const { entryNumber, covers, minTyped, cost } of meaning.postings) {
+    for (const { entry, covers, minTyped, cost } of meaning.postings) {
       if (typed.length < minTyped) continue;
-      const next = hits.byEntry[entryNumber];
-      hits.byEntry[entryNumber] = { covers, cost: cost + meaning.cost, next };
-      if (!next) hits.entryNumbers.push(entryNumber);
+      const hit = { covers, cost: cost + meaning.cost };
+      const others = hits.get(entry);
+      if (others) others.push(hit);
+      else hits.set(entry, [hit]);
     }
   }
-  if (hits.entryNumbers.length > COMMON_FROM) index.commonWords.set(typed, hits);
+  if (hits.size > COMMON_FROM) index.commonWords.set(typed, hits);
   return hits;
 }

@@ -6,26 +6,24 @@ import { matchEntry, toReading, type EntryMatch, type Reading } from "./matchEnt
 import { readingsOf } from "./readings";
 
 /**
- * The entries worth a closer look, in the index's order. An entry that lacks all of a reading's
- * rarest words already lacks too much, so the commoner words needn't be gone through.
+ * The entries worth a closer look. An entry that lacks all of the rarest words already lacks too
+ * much, so the commoner words needn't be gone through.
  */
-function candidatesFor({ entries }: CampusIndex, readings: Reading[]): Entry[] {
-  const isCandidate = new Uint8Array(entries.length);
-  for (const { words, maxAbsentWeight } of readings) {
-    const rarestFirst = words
-      .filter((word) => word.weight > 0)
-      .sort((a, b) => a.hits.entryNumbers.length - b.hits.entryNumbers.length);
-    let weightSoFar = 0;
-    for (const { hits, weight } of rarestFirst) {
-      if (weightSoFar > maxAbsentWeight) break;
-      for (const number of hits.entryNumbers) isCandidate[number] = 1;
-      weightSoFar += weight;
-    }
+function candidatesFor({ words, maxAbsentWeight }: Reading): Set<Entry> {
+  const rarestFirst = words
+    .filter((word) => word.weight > 0)
+    .sort((a, b) => a.hits.size - b.hits.size);
+  const candidates = new Set<Entry>();
+  let weightSoFar = 0;
+  for (const { hits, weight } of rarestFirst) {
+    if (weightSoFar > maxAbsentWeight) break;
+    for (const entry of hits.keys()) candidates.add(entry);
+    weightSoFar += weight;
   }
-  return entries.filter((_, number) => isCandidate[number]);
+  return candidates;
 }
 
-/** Each wanted campus's cheapest match, over all of its names and all readings of the query. */
+/** The matches, over all readings of the query, that come close to the cheapest. */
 function matchByWords(
   index: CampusIndex,
   query: string,
@@ -35,19 +33,24 @@ function matchByWords(
 
   const matches: EntryMatch[] = [];
   let maxCost = Infinity;
-  for (const entry of candidatesFor(index, readings)) {
-    for (const reading of readings) {
+  for (const reading of readings) {
+    for (const entry of candidatesFor(reading)) {
       const match = matchEntry(entry, reading, maxCost);
       if (!match || !wanted(entry.campus)) continue;
+      matches.push(match);
       maxCost = Math.min(maxCost, match.cost + COST_WINDOW);
-
-      // A campus's entries are next to each other in the index.
-      const previous = matches.at(-1);
-      if (previous?.entry.campus !== entry.campus) matches.push(match);
-      else if (match.cost < previous.cost) matches[matches.length - 1] = match;
     }
   }
   return matches.filter((match) => match.cost <= maxCost);
+}
+
+function cheapestOfEachCampus(matches: EntryMatch[]): EntryMatch[] {
+  const cheapest = new Map<IndexedCampus, EntryMatch>();
+  for (const match of matches) {
+    const rival = cheapest.get(match.entry.campus);
+    if (!rival || match.cost < rival.cost) cheapest.set(match.entry.campus, match);
+  }
+  return [...cheapest.values()];
 }
 
 /** The campuses that a query may mean, each once, in no order. */
@@ -57,9 +60,10 @@ export function matchCampuses(
   wanted: (campus: IndexedCampus) => boolean,
 ): EntryMatch[] {
   const byWords = matchByWords(index, query, wanted);
-  if (byWords.some((match) => match.cost < DOUBTFUL_COST)) return byWords;
-
-  const lookAlikes = findLookAlikes(index, query).filter(({ entry }) => wanted(entry.campus));
-  const dearestFirst = [...byWords, ...lookAlikes].sort((a, b) => b.cost - a.cost);
-  return [...new Map(dearestFirst.map((match) => [match.entry.campus, match])).values()];
+  const doubtful = byWords.every((match) => match.cost >= DOUBTFUL_COST);
+  const lookAlikes = doubtful ? findLookAlikes(index, query) : [];
+  return cheapestOfEachCampus([
+    ...byWords,
+    ...lookAlikes.filter(({ entry }) => wanted(entry.campus)),
+  ]);
 }

@@ -44,9 +44,9 @@ export function toReading(index: CampusIndex, texts: string[], asTyped: boolean)
 }
 
 /** The cheapest hit on a word that no earlier typed word has taken; on a tie, the earliest. */
-function bestHit(first: Hit | undefined, taken: WordSet): Hit | undefined {
+function bestHit(hits: Hit[] = [], taken: WordSet): Hit | undefined {
   let best: Hit | undefined;
-  for (let hit = first; hit; hit = hit.next) {
+  for (const hit of hits) {
     if (without(hit.covers, taken) === 0) continue;
     if (!best || (hit.cost - best.cost || hit.covers - best.covers) < 0) best = hit;
   }
@@ -66,7 +66,7 @@ export function matchEntry(
   let outOfOrder = false;
 
   for (const word of reading.words) {
-    const hit = bestHit(word.hits.byEntry[entry.number], covered);
+    const hit = bestHit(word.hits.get(entry), covered);
     cost += hit ? hit.cost : word.costIfAbsent;
     absentWeight += hit ? 0 : word.weight;
     if (cost > maxCost || absentWeight > reading.maxAbsentWeight) return undefined;

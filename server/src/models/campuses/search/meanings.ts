@@ -1,3 +1,4 @@
+import { swapsOf } from "@outlend/shared/rules/spelling";
 import { GENERIC_WORDS } from "../names";
 import type { CampusIndex, Posting, Vocabulary } from "./campusIndex";
 import { COSTS } from "./costs";
@@ -25,14 +26,6 @@ function withinEdits(vocabulary: Vocabulary, typed: string, maxEdits: number): M
     .map(([postings, edits]) => ({ postings, cost: edits > 1 ? COSTS.twoTypos : COSTS.typo }));
 }
 
-/** Two letters the wrong way round are one slip, but two edits to the tree. */
-function swapsOf(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
-  ).filter((swapped) => swapped !== word);
-}
-
 /** The word with one letter wrong, missing or extra, short of its first and last. */
 function slipsIn(word: string): string[] {
   return Array.from({ length: word.length - 2 }, (_, before) => before + 1).flatMap((at) => [
@@ -48,6 +41,7 @@ function typosFor({ words, joined }: CampusIndex, typed: string, unknown: boolea
   const tryHard = unknown && typed.length >= MIN_LETTERS.twoTypos;
   const wholeWords = withinEdits(words, typed, tryHard ? 2 : 1);
   const halfTyped = tryHard && !wholeWords.some(({ cost }) => cost === COSTS.typo);
+  // Two letters the wrong way round are one slip, but two edits to the tree.
   const starts = new Set([...swapsOf(typed), ...(halfTyped ? slipsIn(typed) : [])]);
   return [
     ...wholeWords,
@@ -56,9 +50,9 @@ function typosFor({ words, joined }: CampusIndex, typed: string, unknown: boolea
   ];
 }
 
-/** Australians clip a name and add an ending: "bundy", "brissie", "freo". */
+/** Australians clip a name and add an ending: "bundy", "brissie", "freo", "st pats". */
 function nicknamed({ words }: CampusIndex, typed: string): Meaning[] {
-  const stem = typed.match(/^(.{2,}?(.))\2?(?:y|ie|o)$/)?.[1];
+  const stem = typed.match(/^(.{2,}?(.))\2?(?:y|ie|o|s)$/)?.[1];
   if (!stem) return [];
   return Array.from(words.atPrefix(stem).values(), (postings) => ({
     postings,

@@ -1,10 +1,14 @@
 import { plainWords } from "@outlend/shared/rules/spelling";
+import { FILLER_WORDS } from "../names";
 import { STATES } from "../states";
 import type { CampusIndex } from "./campusIndex";
 
 const MAX_WORDS = 12;
 const MAX_LETTERS = 40;
 const MAX_READINGS = 5;
+
+/** As in "i go to the main campus". */
+const CHATTER = new Set(["i", "im", "am", "go", "to", "my", "study", "from", "near", "main"]);
 
 const STATE_NAMES = STATES.map(({ name, code }) => ({
   name: ` ${name.toLowerCase()} `,
@@ -21,6 +25,11 @@ function joinLetters(words: string[]): string[] {
     .join(" ")
     .replace(/(?<=(?:^| )\p{L}) (?=\p{L}(?: |$))/gu, "")
     .split(" ");
+}
+
+function withoutChatter(words: string[]): string[] {
+  if (!words.some((word) => CHATTER.has(word))) return words;
+  return words.filter((word) => !CHATTER.has(word) && !FILLER_WORDS.has(word));
 }
 
 /** A place has its state's code, and a name spells it out: "uni of nsw", "kew victoria". */
@@ -68,6 +77,7 @@ export function readingsOf(index: CampusIndex, query: string): string[][] {
   const readings = [
     typed,
     joinLetters(typed),
+    withoutChatter(typed),
     rewriteStates(typed, "name", "code"),
     rewriteStates(typed, "code", "name"),
     typed.flatMap((word) => splitRunOn(index, word)).slice(0, MAX_WORDS),
