@@ -29,6 +29,8 @@ export async function serveUntilStopped(context: Context, app?: RequestListener)
   });
   surviveUnheardOutages(logger);
 
+  // Built now, so that the first campus search doesn't wait for it.
+  if (role !== "jobs") await context.campusDirectory.index();
   const listener = role === "jobs" ? null : await listen(context, app);
   const worker = role === "api" ? null : await startWorker(context);
   logger.info({ role, port: listener?.port }, "Outlend has started");

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
-import { campusesChangedTopic } from "../../src/models/campuses/announceCampusChange";
 import { editCampus } from "../../src/models/campuses/editCampus";
 import { aCampus } from "../builders/campuses";
+import { eventually } from "../support/eventually";
 import { serverForEachTest, startServer } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -21,23 +21,19 @@ describe("with a second server process", () => {
   test("an edit on one is searchable on the other", async () => {
     const campus = await aCampus(server, { name: "Old Name" });
     await namesOn(other);
-    const heard = new Promise((resolve) => other.broadcasts.on(campusesChangedTopic, resolve));
 
     await editCampus(server, campus.id, { name: "New Name" });
-    await heard;
 
-    expect(await namesOn(other)).toEqual(["New Name"]);
+    await eventually(async () => expect(await namesOn(other)).toEqual(["New Name"]));
   });
 });
 
 test("a change missed while the broadcast connection was down shows once it is back", async () => {
   await namesOn(server);
   await aCampus(server, { name: "Unannounced" });
-  const reconnected = new Promise((resolve) => server.broadcasts.onReconnect(resolve));
 
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query like 'listen %'`.execute(server.db);
-  await reconnected;
 
-  expect(await namesOn(server)).toEqual(["Unannounced"]);
+  await eventually(async () => expect(await namesOn(server)).toEqual(["Unannounced"]));
 });

@@ -5,29 +5,15 @@ import type { Clock } from "../../services/clock";
 import { campusesChangedTopic } from "./announceCampusChange";
 import { CAMPUS_COLUMNS } from "./campusColumns";
 import { countOutfits, type OutfitCounts } from "./outfitCounts";
+import { remembered } from "./remembered";
 import { buildCampusIndex, type CampusIndex } from "./search/campusIndex";
 
 /** What one server process keeps in memory about the listed campuses. */
 export interface CampusDirectory {
+  /** After a change, this is the old index until the new one is built. */
   index(): Promise<CampusIndex>;
   /** Up to a minute old, so fit for ordering campuses but not for showing. */
   recentCounts(clock: Clock): Promise<OutfitCounts>;
-}
-
-/** Loads on first use, and again after a failure or a `forget`. */
-function remembered<Value>(load: () => Promise<Value>): { get(): Promise<Value>; forget(): void } {
-  let value: Promise<Value> | undefined;
-  function forget(): void {
-    value = undefined;
-  }
-  function get(): Promise<Value> {
-    if (!value) {
-      value = load();
-      value.catch(forget);
-    }
-    return value;
-  }
-  return { get, forget };
 }
 
 export async function loadCampusIndex(db: Database): Promise<CampusIndex> {
@@ -41,8 +27,8 @@ export async function loadCampusIndex(db: Database): Promise<CampusIndex> {
 
 export function createCampusDirectory(db: Database, broadcasts: Broadcasts): CampusDirectory {
   const index = remembered(() => loadCampusIndex(db));
-  broadcasts.on(campusesChangedTopic, index.forget);
-  broadcasts.onReconnect(index.forget);
+  broadcasts.on(campusesChangedTopic, index.refresh);
+  broadcasts.onReconnect(index.refresh);
 
   const counts = remembered(() => countOutfits(db));
   let countedMinute = 0;
