@@ -28,11 +28,34 @@ test.each([
   for (const q of queries) expect([q, await market.titles({ q })]).toEqual([q, ["Velvet mini"]]);
 });
 
-test("a price in the text is a top price", async () => {
-  await market.list({ title: "Cheap dress", pricePerDayMinor: 2000 });
-  await market.list({ title: "Dear dress", pricePerDayMinor: 2001 });
-  expect(await market.titles({ q: "dress under $20" })).toEqual(["Cheap dress"]);
+test("a range of sizes takes in those between its ends", async () => {
+  for (const size of ["8", "10", "12", "14", "16"]) await market.list({ title: size, size });
+  expect((await market.titles({ q: "size 10-14" })).sort()).toEqual(["10", "12", "14"]);
 });
+
+test("either side of an or will do", async () => {
+  for (const colour of ["red", "green", "blue"])
+    await market.list({ title: `${colour} dress`, colour });
+  expect((await market.titles({ q: "red or green dress" })).sort()).toEqual([
+    "green dress",
+    "red dress",
+  ]);
+});
+
+test("a gown to wear with heels is not a pair of heels", async () => {
+  await market.list({ title: "Gown", description: "Floor length with heels." });
+  await market.list({ title: "Silver heels" });
+  expect(await market.titles({ q: "heels" })).toEqual(["Silver heels"]);
+});
+
+test.each(["under $20", "under 20 dollars", "$20 or less", "max $20/day"])(
+  "%s is a top price",
+  async (price) => {
+    await market.list({ title: "Cheap dress", pricePerDayMinor: 2000 });
+    await market.list({ title: "Dear dress", pricePerDayMinor: 2001 });
+    expect(await market.titles({ q: `dress ${price}` })).toEqual(["Cheap dress"]);
+  },
+);
 
 test("a dress is found when its title calls it a gown, a midi or a slip", async () => {
   for (const title of ["Gown", "Midi", "Satin slip", "Midi skirt", "Slip-on loafers"])
@@ -47,6 +70,14 @@ test.each([
   ["maroon", { colour: "burgundy" }],
   ["ivory", { colour: "cream" }],
   ["gray", { colour: "grey" }],
+  ["LBD", { title: "Ruched mini", colour: "black" }],
+  ["navy blue", { colour: "navy" }],
+  ["baby pink", { colour: "pink" }],
+  ["men’s navy suit", { title: "Wool suit", colour: "navy" }],
+  ["long frock", { title: "Tiered maxi" }],
+  ["cheap wedding guest dress", { eventTypes: ["wedding"] }],
+  ["job interview", { eventTypes: ["interview"] }],
+  ["21st", { eventTypes: ["party"] }],
 ])("%s finds %j", async (q, listing) => {
   await market.list(listing);
   expect(await market.titles({ q })).toHaveLength(1);

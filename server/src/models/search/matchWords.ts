@@ -1,4 +1,5 @@
 import { COLOURS, EVENT_TYPES } from "@outlend/shared/rules/lists";
+import { swapsOf } from "@outlend/shared/rules/spelling";
 import { GARMENTS, SYNONYMS } from "./clothingWords";
 import { MAX_COMPLETIONS, type Neighbour, type TypedWord } from "./lookUpWords";
 import { sizesCalled } from "./readPhrases";
@@ -8,14 +9,6 @@ const LIST_WORDS = new Set<string>([...COLOURS, ...EVENT_TYPES]);
 
 /** Listers make typos too. A listed word is taken for one when a neighbour is this much commoner. */
 const TYPO_RARITY = 300;
-
-/** The word with each pair of neighbouring letters swapped. */
-function swapsOf(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
-  );
-}
 
 /** What a misspelt word was meant to be: the likeliest kind of slip that explains it. */
 function corrections({ word, stem, uses, neighbours }: TypedWord): Neighbour[] {
@@ -39,28 +32,25 @@ function splitsOf(word: string): string[] {
   return cuts.map((cut) => `${word.slice(0, cut)} & ${word.slice(cut)}`);
 }
 
-function withOtherNames(stem: string): string[] {
-  return [stem, ...(GARMENTS.get(stem) ?? SYNONYMS.get(stem) ?? [])];
+function meaningOf(stem: string): string {
+  return GARMENTS.get(stem) ?? SYNONYMS.get(stem) ?? stem;
 }
 
 /** The tsquery terms, any one of which satisfies a typed word. */
 function termsFor(typed: TypedWord): string[] {
   const { word, stem, uses, completions } = typed;
   const sizes = sizesCalled(word).map((size) => `'size:${size}'`);
-  const asTyped = [...withOtherNames(stem), ...sizes];
+  const asTyped = [meaningOf(stem), ...sizes];
   if (LIST_WORDS.has(word) || /^\d+$/.test(word)) return asTyped;
 
   const longer =
     completions.length < MAX_COMPLETIONS
       ? completions.filter((other) => other !== stem)
       : [`${word}:*`];
-  const respelt = [
-    ...corrections(typed).flatMap((other) => withOtherNames(other.stem)),
-    ...splitsOf(stem),
-  ];
+  const respelt = [...corrections(typed).map((other) => meaningOf(other.stem)), ...splitsOf(stem)];
   // A whole word isn't completed within descriptions, where "suit" would find "suitable".
   if (uses > 0) return [...asTyped, ...longer.map((other) => `^${other}`), ...respelt];
-  if (longer.length > 0) return [...asTyped, ...longer.flatMap(withOtherNames)];
+  if (longer.length > 0) return [...asTyped, ...longer.map(meaningOf)];
   return [...asTyped, ...respelt];
 }
 
@@ -76,15 +66,25 @@ function joined(first?: TypedWord, second?: TypedWord): string[] {
   return first && second ? [first.word + second.stem] : [];
 }
 
-/** A tsquery that needs every word, in any order. Words hold only letters and digits. */
-export function matchWords(typed: TypedWord[]): string {
+/**
+ * A tsquery for each word that is needed, or one for both of "red or green". Words hold only
+ * letters and digits.
+ */
+export function matchWords(typed: TypedWord[]): string[] {
   const telling = typed.filter((word) => !word.isStopWord);
-  return (telling.length > 0 ? telling : typed)
-    .map((word, at, words) => [
-      ...(coloursAGarment(word, words.slice(at + 1)) ? [`^${word.stem}`] : termsFor(word)),
-      ...joined(words[at - 1], word),
-      ...joined(word, words[at + 1]),
-    ])
-    .map((terms) => `(${[...new Set(terms)].join(" | ")})`)
-    .join(" & ");
+  const words = telling.length > 0 ? telling : typed;
+
+  const needs: string[][] = [];
+  for (const [at, word] of words.entries()) {
+    const followsOr = at > 0 && typed[typed.indexOf(word) - 1]?.word === "or";
+    if (!followsOr) needs.push([]);
+    needs
+      .at(-1)
+      ?.push(
+        ...(coloursAGarment(word, words.slice(at + 1)) ? [`^${word.stem}`] : termsFor(word)),
+        ...joined(words[at - 1], word),
+        ...joined(word, words[at + 1]),
+      );
+  }
+  return needs.map((terms) => [...new Set(terms)].join(" | "));
 }
