@@ -15,8 +15,6 @@ export interface MapPin {
   label: string;
   /** Drawn centred on the point. */
   look: ReactNode;
-  /** Higher pins cover lower ones. */
-  layer: number;
   onPress(): void;
 }
 

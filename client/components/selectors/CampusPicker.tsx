@@ -27,7 +27,6 @@ interface Props {
   multiple?: boolean;
   /** Shown first until something is typed, such as a "Use my location" row. */
   topRow?: ReactNode;
-  startOnMap?: boolean;
   /** Makes the map offer "Show 14 outfits" for a tapped campus, in place of choosing it. */
   onPickOnMap?(campus: Campus): void;
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 import type { MapPin, MapProps } from "../map";
 
@@ -17,12 +17,20 @@ function DevicePin({ pin }: { pin: MapPin }): ReactNode {
     <Marker
       coordinate={{ latitude: pin.point.lat, longitude: pin.point.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
-      zIndex={pin.layer}
       tracksViewChanges={drawing}
       accessibilityLabel={pin.label}
       onPress={pin.onPress}
     >
-      {pin.look}
+      {/* Android draws the pin from this view, and VoiceOver reads it in place of the marker. */}
+      <View
+        accessible
+        role="button"
+        aria-label={pin.label}
+        collapsable={false}
+        onAccessibilityTap={pin.onPress}
+      >
+        {pin.look}
+      </View>
     </Marker>
   );
 }

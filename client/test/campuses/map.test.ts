@@ -1,6 +1,6 @@
 import { campusEndpoints } from "@outlend/shared/contracts/campuses";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { areaOf, withRoomForCount } from "@/components/screens/campuses/mapLayout";
+import { areaOf, withRoomForPin } from "@/components/screens/campuses/mapLayout";
 import { campusPage } from "../server/campuses";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { findButton, pressButton } from "../support/forms";
@@ -57,13 +57,16 @@ test("a device with no map isn't offered one", async () => {
   expect(screen.queryByLabelText("Show the map")).toBeNull();
 });
 
-test("a pin that would cover an earlier one loses its count", () => {
-  const [first, beside, apart] = [151, 151.01, 151.4].map((lng) => ({ lat: -34, lng }));
+describe("two campuses a kilometre apart", () => {
+  const campuses = [151, 151.01].map((lng) => ({ lat: -34, lng }));
 
-  expect(withRoomForCount([first, beside, apart], { latSpan: 1, lngSpan: 1 })).toEqual([
-    first,
-    apart,
-  ]);
+  test("share the first one's pin from afar", () => {
+    expect(withRoomForPin(campuses, { lat: -34, lngSpan: 1 }, 390)).toEqual([campuses[0]]);
+  });
+
+  test("each get a pin up close", () => {
+    expect(withRoomForPin(campuses, { lat: -34, lngSpan: 0.03 }, 390)).toEqual(campuses);
+  });
 });
 
 test("an area past the date line wraps round", () => {

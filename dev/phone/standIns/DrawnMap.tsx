@@ -49,11 +49,11 @@ export function DrawnMap({ initialRegion, pins, onRegionChange }: MapProps): Rea
       onResponderRelease={(event) => settle(dragged(event))}
     >
       <DrawnStreets x={x(initialRegion.lng)} y={y(initialRegion.lat)} />
-      {pins.map(({ key, point, label, look, layer, onPress }) => (
+      {pins.map(({ key, point, label, look, onPress }) => (
         <View
           key={key}
           className="absolute items-center justify-center"
-          style={{ left: x(point.lng), top: y(point.lat), width: 0, height: 0, zIndex: layer }}
+          style={{ left: x(point.lng), top: y(point.lat), width: 0, height: 0 }}
         >
           <Pressable role="button" aria-label={label} onPress={onPress}>
             {look}

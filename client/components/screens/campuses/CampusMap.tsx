@@ -1,7 +1,7 @@
 import type { Campus, CampusKind, ListedCampus } from "@outlend/shared/contracts/campuses";
 import type { Point } from "@outlend/shared/rules/distance";
 import { useState, type ComponentType, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { allResults } from "@/api/paging";
 import { NotLoaded } from "@/components/bases/NotLoaded";
@@ -11,10 +11,10 @@ import { useCampusesOnMap } from "@/hooks/campuses/useCampusesOnMap";
 import { useCampusSearch } from "@/hooks/campuses/useCampusSearch";
 import { useNearbyCampuses } from "@/hooks/campuses/useNearbyCampuses";
 import type { MapPin, MapProps } from "@/services/map";
-import { CampusPin, PIN_STYLES, type PinStyle } from "./CampusPin";
+import { CampusPin } from "./CampusPin";
 import { isSelected, type CampusChoice } from "./choice";
 import { MapHint } from "./MapHint";
-import { areaOf, regionAround, withRoomForCount } from "./mapLayout";
+import { areaOf, regionAround, withRoomForPin } from "./mapLayout";
 import { TappedCampus } from "./TappedCampus";
 
 interface Props {
@@ -27,38 +27,28 @@ interface Props {
 function MapAround(props: Props & { centre: Point; found?: ListedCampus }): ReactNode {
   const { MapView, centre, found, kind, choice, onShowOutfits } = props;
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const [initialRegion] = useState(regionAround(centre));
   const [region, setRegion] = useState(initialRegion);
   const [tapped, setTapped] = useState(found);
   const query = useCampusesOnMap({ ...areaOf(region), kind });
   const campuses = query.data?.results ?? [];
-  const counted = withRoomForCount(tapped ? [tapped, ...campuses] : campuses, region);
-
-  function styleOf(campus: ListedCampus): PinStyle {
-    if (campus.id === tapped?.id || (choice.multiple && isSelected(choice, campus)))
-      return "active";
-    return counted.includes(campus) ? "count" : "dot";
-  }
+  const pinned = withRoomForPin(tapped ? [tapped, ...campuses] : campuses, region, width);
 
   function toPin(campus: ListedCampus): MapPin {
-    const style = styleOf(campus);
+    const active = campus.id === tapped?.id || (choice.multiple && isSelected(choice, campus));
     return {
-      key: `${campus.id} ${style} ${campus.outfitCount}`,
+      key: `${campus.id} ${active} ${campus.outfitCount}`,
       point: campus,
       label: `${campus.shortName}, ${formatOutfitCount(campus.outfitCount)}`,
-      look: <CampusPin campus={campus} as={style} />,
-      layer: PIN_STYLES.indexOf(style),
+      look: <CampusPin campus={campus} active={active} />,
       onPress: () => setTapped(campus),
     };
   }
 
   return (
     <View className="flex-1">
-      <MapView
-        initialRegion={initialRegion}
-        pins={campuses.map(toPin)}
-        onRegionChange={setRegion}
-      />
+      <MapView initialRegion={initialRegion} pins={pinned.map(toPin)} onRegionChange={setRegion} />
       <View
         className="border-t border-line bg-surface"
         style={{ paddingBottom: choice.multiple ? 0 : bottom }}
@@ -66,7 +56,7 @@ function MapAround(props: Props & { centre: Point; found?: ListedCampus }): Reac
         {tapped ? (
           <TappedCampus campus={tapped} choice={choice} onShowOutfits={onShowOutfits} />
         ) : (
-          <MapHint query={query} />
+          <MapHint query={query} crowded={pinned.length < campuses.length} />
         )}
       </View>
     </View>

@@ -4,8 +4,9 @@ import {
   type CampusKind,
 } from "@outlend/shared/contracts/campuses";
 import type { Point } from "@outlend/shared/rules/distance";
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ActionBar } from "@/components/bases/ActionBar";
 import { Button } from "@/components/bases/Button";
 import { Screen } from "@/components/bases/Screen";
@@ -28,7 +29,6 @@ interface Props {
   onClose(): void;
   near?: Point | null;
   topRow?: ReactNode;
-  startOnMap?: boolean;
   initialText?: string;
   onShowOutfits?(campus: Campus): void;
   onSuggest?(typed: { name: string; kind?: CampusKind }): void;
@@ -41,9 +41,15 @@ export function FindCampus(props: Props): ReactNode {
   const from = usePickerOrigin(props.near);
   const [typed, setTyped] = useState(props.initialText ?? "");
   const [kind, setKind] = useState<CampusKind>();
-  const [mapWanted, setMapWanted] = useState(props.startOnMap ?? false);
+  const [mapWanted, setMapWanted] = useState(false);
   const onMap = mapWanted && MapView !== null;
   const search = { text: typed.trim(), kind, choice, origin: from.origin };
+
+  // The best match is at the top, wherever the last list was scrolled to.
+  const list = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    list.current?.scrollTo({ y: 0, animated: false });
+  }, [search.text, kind]);
 
   const header = (
     <BackHeader
@@ -87,7 +93,7 @@ export function FindCampus(props: Props): ReactNode {
     );
   }
   return (
-    <ScrollScreen header={header} footer={done}>
+    <ScrollScreen header={header} footer={done} scrollRef={list}>
       {search.text === "" ? (
         <CampusShortcuts {...from} kind={kind} choice={choice} topRow={topRow} />
       ) : (

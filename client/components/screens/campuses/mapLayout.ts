@@ -1,13 +1,12 @@
-import type { Campus, MapArea } from "@outlend/shared/contracts/campuses";
+import type { ListedCampus, MapArea } from "@outlend/shared/contracts/campuses";
 import type { Point } from "@outlend/shared/rules/distance";
 import type { MapRegion } from "@/services/map";
 
 /** About 12 km across. */
 const NEIGHBOURHOOD_SPAN = { latSpan: 0.18, lngSpan: 0.13 };
 
-/** The share of the map's width and height that one pin with a count takes up. */
-const PIN_WIDTH = 0.16;
-const PIN_HEIGHT = 0.055;
+/** The room that a pin needs, in points. */
+const PIN = { width: 64, height: 34 };
 
 export function regionAround({ lat, lng }: Point): MapRegion {
   return { lat, lng, ...NEIGHBOURHOOD_SPAN };
@@ -24,14 +23,20 @@ export function areaOf({ lat, lng, latSpan, lngSpan }: MapRegion): MapArea {
   };
 }
 
-/** Those with room to show a count without covering an earlier one. The rest are drawn as dots. */
-export function withRoomForCount(campuses: Campus[], region: MapRegion): Campus[] {
-  const placed: Campus[] = [];
+/** Those whose pin would cover no earlier one. Zooming in makes room for the rest. */
+export function withRoomForPin(
+  campuses: ListedCampus[],
+  region: MapRegion,
+  mapWidth: number,
+): ListedCampus[] {
+  const lngPerPoint = region.lngSpan / mapWidth;
+  const latPerPoint = lngPerPoint * Math.cos((region.lat * Math.PI) / 180);
+  const placed: ListedCampus[] = [];
   for (const campus of campuses) {
     const overlaps = placed.some(
       (other) =>
-        Math.abs(other.lng - campus.lng) < region.lngSpan * PIN_WIDTH &&
-        Math.abs(other.lat - campus.lat) < region.latSpan * PIN_HEIGHT,
+        Math.abs(other.lng - campus.lng) < PIN.width * lngPerPoint &&
+        Math.abs(other.lat - campus.lat) < PIN.height * latPerPoint,
     );
     if (!overlaps) placed.push(campus);
   }
