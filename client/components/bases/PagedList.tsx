@@ -12,6 +12,8 @@ interface Props<Result> extends Omit<FlashListProps<Result>, "data"> {
   query: PagedQuery<Result>;
   empty: ReactElement;
   skeleton?: ReactNode;
+  /** An earlier copy of the list, shown while the query has no answer. */
+  kept?: Result[];
 }
 
 function Gap(): ReactNode {
@@ -23,6 +25,7 @@ export function PagedList<Result extends { id: string }>({
   query,
   empty,
   skeleton,
+  kept,
   ...props
 }: Props<Result>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
@@ -32,7 +35,7 @@ export function PagedList<Result extends { id: string }>({
 
   return (
     <FlashList
-      data={results}
+      data={kept ?? results}
       keyExtractor={(result) => result.id}
       contentContainerStyle={{ padding: 16, paddingBottom: 16 + insets.bottom }}
       keyboardShouldPersistTaps="handled"

@@ -5,10 +5,13 @@ import type { PagedQuery } from "@/api/paging";
 import { PagedList } from "@/components/bases/PagedList";
 import { ItemCard, type GridItem } from "./ItemCard";
 import { ItemGridSkeleton } from "./ItemGridSkeleton";
+import { OutOfDateNotice } from "./OutOfDateNotice";
 
 interface Props {
   ref?: Ref<FlashListRef<GridItem>>;
   query: PagedQuery<GridItem>;
+  /** What the phone kept of this list, while the query has no answer. */
+  kept?: GridItem[];
   empty: ReactElement;
   /** Scrolls away with the outfits. */
   header?: ReactElement;
@@ -24,13 +27,19 @@ function renderCell({ item, index }: ListRenderItemInfo<GridItem>): ReactElement
 
 /** Outfits in two columns, for Browse, Saved and a store's page. */
 export function ItemGrid({ header, ...props }: Props): ReactNode {
+  const { query, kept } = props;
   return (
     <PagedList
       aria-label="Outfits"
       numColumns={2}
       renderItem={renderCell}
       ItemSeparatorComponent={null}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {kept && query.isError && <OutOfDateNotice onRetry={query.refetch} />}
+          {header}
+        </>
+      }
       skeleton={<ItemGridSkeleton />}
       {...props}
     />

@@ -1,6 +1,6 @@
 import type { Point } from "@outlend/shared/rules/distance";
-import { useQuery } from "@tanstack/react-query";
 import { useAccountQuery } from "@/hooks/auth/useAccount";
+import { usePhoneLocation } from "@/hooks/search/usePhoneLocation";
 import { useServices } from "@/services/services";
 
 export interface PickerOrigin {
@@ -13,22 +13,14 @@ export interface PickerOrigin {
 export function usePickerOrigin(near: Point | null | undefined): PickerOrigin {
   const { locator } = useServices();
   const ownCampus = useAccountQuery().data?.campus;
-  const phone = useQuery({
-    queryKey: ["campuses", "phone-position"],
-    queryFn: async () => {
-      const permission = await locator.permission();
-      return { permission, position: permission === "granted" ? await locator.position() : null };
-    },
-    networkMode: "always",
-    enabled: !near,
-  });
+  const { permission, fix, locate } = usePhoneLocation({ wanted: !near });
 
   async function askForLocation(): Promise<void> {
     await locator.askPermission();
-    await phone.refetch();
+    await locate();
   }
 
-  const from = near ?? phone.data?.position ?? ownCampus;
+  const from = near ?? fix?.point ?? ownCampus;
   if (from) return { origin: { lat: from.lat, lng: from.lng } };
-  return phone.data?.permission === "unasked" ? { origin: null, askForLocation } : { origin: null };
+  return permission === "unasked" ? { origin: null, askForLocation } : { origin: null };
 }

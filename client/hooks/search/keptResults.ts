@@ -7,6 +7,8 @@ import { toQuery, type Filters } from "./filters";
 
 export const KEPT_SEARCHES = 5;
 export const KEPT_RESULTS = 60;
+/** The saved outfits are kept as if they were one more search. */
+export const KEPT_SAVED_KEY = "saved";
 
 export interface KeptSearch {
   key: string;
@@ -25,13 +27,13 @@ export function keptKeyOf({ filters, sort }: { filters: Filters; sort: Sort }): 
   return hashKey([toQuery(filters), sort]);
 }
 
-/** Keeps the latest few searches, and always the one that the app opens on. */
+/** Keeps the latest few searches, and always the saved outfits and the opening search. */
 export function withLatest(kept: KeptSearch[], { key, results }: KeptSearch): KeptSearch[] {
-  const openingKey = keptKeyOf(useSearchStore.getInitialState());
+  const alwaysKept = [KEPT_SAVED_KEY, keptKeyOf(useSearchStore.getInitialState())];
   // Distances go stale as the student moves, and a few of them would give away where they were.
   const undistanced = results.slice(0, KEPT_RESULTS).map((item) => ({ ...item, distanceKm: null }));
   return [{ key, results: undistanced }, ...kept.filter((other) => other.key !== key)].filter(
-    (search, place) => place < KEPT_SEARCHES || search.key === openingKey,
+    (search, place) => place < KEPT_SEARCHES || alwaysKept.includes(search.key),
   );
 }
 

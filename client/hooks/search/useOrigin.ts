@@ -25,7 +25,7 @@ function atCampus(campus: Campus): Origin {
 export function useOrigin(): Origin {
   const chosenCampus = useOriginStore((state) => state.chosenCampus);
   const ownCampus = useAccount().campus;
-  const { fix, settled } = usePhoneLocation();
+  const { fix, settled } = usePhoneLocation({ wanted: !chosenCampus });
 
   if (chosenCampus) return atCampus(chosenCampus);
   if (fix) return { point: fix.point, key: `phone-${fix.takenAt}`, name: "your location", settled };

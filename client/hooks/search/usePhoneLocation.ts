@@ -1,14 +1,9 @@
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
 import { kilometresBetween, type Point } from "@outlend/shared/rules/distance";
 import { useQuery } from "@tanstack/react-query";
-import { obtainPermission } from "@/hooks/app/obtainPermission";
 import type { Permission } from "@/services/permission";
 import { useServices } from "@/services/services";
-import { measureFrom, useOriginStore } from "@/stores/origin";
-import { showFailure } from "@/stores/snackbar";
 
-const REASON =
-  "Outlend uses it to show how far away each outfit is. It's never stored or shown to anyone.";
 /** A shorter move than this isn't worth reshuffling the results for. */
 const NOTICED_MOVE_KM = 0.25;
 
@@ -23,14 +18,13 @@ interface PhoneLocation {
   fix: Fix | null;
   /** False until it is known whether there is a fix. */
   settled: boolean;
-  /** Asks for permission if need be, and measures from the phone if it can be found. */
-  measureFromPhone(): Promise<void>;
+  /** Reads the permission again and, if it is granted, the position. It never prompts. */
+  locate(): Promise<Fix | null>;
 }
 
 /** Held in memory only. It is read again when the app comes forward, as from Settings. */
-export function usePhoneLocation(): PhoneLocation {
+export function usePhoneLocation({ wanted }: { wanted: boolean }): PhoneLocation {
   const { locator } = useServices();
-  const wanted = useOriginStore((state) => state.chosenCampus === null);
   const permission = useQuery({
     queryKey: ["location", "permission"],
     queryFn: () => locator.permission(),
@@ -54,19 +48,15 @@ export function usePhoneLocation(): PhoneLocation {
     refetchOnMount: false,
   });
 
-  async function measureFromPhone(): Promise<void> {
-    const allowed = await obtainPermission(locator, "location", REASON);
-    await permission.refetch();
-    if (!allowed) return;
-    const found = await fix.refetch();
-    if (found.data) measureFrom(null);
-    else showFailure({ message: "We couldn't tell where you are. Try again, or choose a campus." });
+  async function locate(): Promise<Fix | null> {
+    if ((await permission.refetch()).data !== "granted") return null;
+    return (await fix.refetch()).data ?? null;
   }
 
   return {
     permission: permission.data,
     fix: granted ? (fix.data ?? null) : null,
     settled: granted ? !fix.isPending : !permission.isPending,
-    measureFromPhone,
+    locate,
   };
 }

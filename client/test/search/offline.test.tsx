@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { safetyEndpoints } from "@outlend/shared/contracts/safety";
+import { savedItemEndpoints } from "@outlend/shared/contracts/saved";
 import { searchEndpoints } from "@outlend/shared/contracts/search";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
@@ -8,7 +9,7 @@ import { randomUUID } from "node:crypto";
 import { useSignInStore } from "@/stores/signIn";
 import { fakeLocator } from "../fakes/locator";
 import { anItemSummary } from "../server/items";
-import { memoryServerForEachTest } from "../server/memoryServer";
+import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { aPage } from "../server/stores";
 import { endApp } from "../support/endApp";
 import { findButton, pressButton } from "../support/forms";
@@ -63,6 +64,28 @@ test("a restart with the server out of reach shows them too", async () => {
 
   await screen.findByText("From your last visit");
   expect(screen.getByText("Velvet mini")).toBeOnTheScreen();
+});
+
+test("a search that fails shows what was kept of it, and says so", async () => {
+  await openBrowse(server);
+  await resultsAreStored();
+  await endApp();
+  server.on(searchEndpoints.items, refuse("unavailable"));
+
+  await server.open("/");
+
+  await screen.findByText(/these may be out of date/);
+  expect(screen.getByText("Velvet mini")).toBeOnTheScreen();
+});
+
+test("saved outfits are there after a restart offline, though Saved was never opened", async () => {
+  server.on(savedItemEndpoints.list, aPage(anItemSummary({ available: true })));
+  await server.open("/");
+  await restartWithoutServer({ connected: false });
+
+  await pressButton("Saved");
+
+  expect(await screen.findByText("Velvet mini")).toBeOnTheScreen();
 });
 
 test("results found from the phone's position are there after a restart without it", async () => {

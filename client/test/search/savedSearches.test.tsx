@@ -1,6 +1,8 @@
 import { savedSearchEndpoints as endpoints } from "@outlend/shared/contracts/saved";
+import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { fakeLocator } from "../fakes/locator";
+import { anAccount } from "../server/accounts";
 import { aCampus } from "../server/campuses";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { aSavedSearch } from "../server/search";
@@ -35,6 +37,19 @@ test("a search is saved under its filters' names, without the phone's position",
     originCampusId: null,
     alerts: true,
   });
+});
+
+test("with no campus for its alerts to measure from, a search is saved without its radius", async () => {
+  server.on(endpoints.save, aSavedSearch());
+  server.on(accountEndpoints.get, anAccount({ campus: null }));
+  const locator = fakeLocator({ permission: "granted", position: { lat: -33.89, lng: 151.27 } });
+  await openBrowse(server, { services: { locator } });
+  await filterBy("Colour", "Red");
+
+  await pressButton("Save this search");
+
+  await screen.findByText(/^Search saved/);
+  expect(server.callsTo(endpoints.save)[0].body.filters).toEqual({ colour: ["red"] });
 });
 
 test("Browse recognises a search that is already saved", async () => {

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/bases/IconButton";
@@ -14,6 +13,7 @@ import { useSearch } from "@/hooks/search/useSearch";
 import { FilterChips } from "./FilterChips";
 import { OriginButton } from "./OriginButton";
 import { OutfitSearchField } from "./OutfitSearchField";
+import { SavedButton } from "./SavedButton";
 
 export function BrowseHeader(): ReactNode {
   const { filters, origin } = useSearch();
@@ -30,12 +30,7 @@ export function BrowseHeader(): ReactNode {
       </View>
       <View className="flex-row items-center gap-2 px-4">
         <OutfitSearchField />
-        <IconButton
-          icon="heart-outline"
-          label="Saved"
-          className="h-12 w-12 rounded-lg border border-line"
-          onPress={() => router.push("/saved")}
-        />
+        <SavedButton />
         <IconButton
           icon="options-outline"
           colour="on-fill"

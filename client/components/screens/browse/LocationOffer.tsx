@@ -4,12 +4,12 @@ import { Card } from "@/components/bases/Card";
 import { Icon } from "@/components/bases/Icon";
 import { IconButton } from "@/components/bases/IconButton";
 import { Text } from "@/components/bases/Text";
-import { usePhoneLocation } from "@/hooks/search/usePhoneLocation";
+import { useMeasureFromPhone } from "@/hooks/search/useMeasureFromPhone";
 import { useOriginStore } from "@/stores/origin";
 
 /** The phone's own prompt never comes unasked. This offers it, until it is answered or dismissed. */
 export function LocationOffer(): ReactNode {
-  const { permission, measureFromPhone } = usePhoneLocation();
+  const { permission, measureFromPhone } = useMeasureFromPhone();
   const unwanted = useOriginStore(
     (state) => state.locationOfferDismissed || state.chosenCampus !== null,
   );

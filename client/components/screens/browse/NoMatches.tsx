@@ -1,6 +1,7 @@
 import type { RemovableFilter } from "@outlend/shared/contracts/search";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { NextStep } from "@/components/bases/NextStep";
 import { Skeleton } from "@/components/bases/Skeleton";
@@ -13,6 +14,9 @@ import { cleared, isNarrowed, OPENING_FILTERS } from "@/hooks/search/filters";
 import { useAlternatives } from "@/hooks/search/useAlternatives";
 import type { Search } from "@/hooks/search/useSearch";
 import { changeFilters } from "@/stores/search";
+
+/** On a shorter phone, an icon would push the buttons out of sight. */
+const ROOMY_HEIGHT = 700;
 
 interface Props {
   search: Search;
@@ -65,14 +69,15 @@ function WaysOut({ search }: Props): ReactNode {
 
 export function NoMatches({ search }: Props): ReactNode {
   const saved = useSavedMatch(search);
-  const save = useSaveSearch();
+  const save = useSaveSearch(search);
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const { radiusKm } = search.filters;
   const reach = radiusKm === null ? "" : ` within ${radiusKm} km of ${search.origin.name}`;
 
   if (!isNarrowed(search.filters)) {
     return (
       <NextStep
-        icon="shirt-outline"
+        icon={roomy ? "shirt-outline" : undefined}
         title="No outfits here yet"
         message={`Nobody has listed one${reach} so far.`}
       >
@@ -82,7 +87,7 @@ export function NoMatches({ search }: Props): ReactNode {
   }
   return (
     <NextStep
-      icon="search-outline"
+      icon={roomy ? "search-outline" : undefined}
       title="Nothing quite like that"
       message={`No outfit matches${reach}.`}
     >
@@ -93,7 +98,7 @@ export function NoMatches({ search }: Props): ReactNode {
           icon="notifications-outline"
           label="Tell me when one is listed"
           busy={save.isPending}
-          onPress={() => save.mutate(search)}
+          onPress={save.mutate}
         />
       )}
     </NextStep>

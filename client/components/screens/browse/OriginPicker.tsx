@@ -5,7 +5,7 @@ import { Row } from "@/components/bases/Row";
 import { CampusPicker } from "@/components/selectors/CampusPicker";
 import { atCampuses } from "@/hooks/search/filters";
 import type { Origin } from "@/hooks/search/useOrigin";
-import { usePhoneLocation } from "@/hooks/search/usePhoneLocation";
+import { useMeasureFromPhone } from "@/hooks/search/useMeasureFromPhone";
 import { measureFrom } from "@/stores/origin";
 import { changeFilters } from "@/stores/search";
 
@@ -18,7 +18,7 @@ interface Props {
 const showOutfitsAt = (campus: Campus): void => changeFilters(atCampuses([campus]));
 
 export function OriginPicker({ origin, open, onClose }: Props): ReactNode {
-  const { permission, measureFromPhone } = usePhoneLocation();
+  const { permission, measureFromPhone } = useMeasureFromPhone();
   return (
     <CampusPicker
       title="Find outfits near"

@@ -1,29 +1,26 @@
-import type { ItemSummary } from "@outlend/shared/contracts/items";
 import type { ReactNode } from "react";
-import type { PagedQuery } from "@/api/paging";
 import { Text } from "@/components/bases/Text";
 import { formatOutfitCount } from "@/format/campuses";
-import { useOnline } from "@/hooks/app/useOnline";
 import { useFacets } from "@/hooks/search/useFacets";
 import type { Search } from "@/hooks/search/useSearch";
 
 interface Props {
   search: Search;
-  results: PagedQuery<ItemSummary>;
+  /** The search can't be run, so the grid shows what the phone kept of it. */
+  showingKept: boolean;
 }
 
-export function ResultCount({ search, results }: Props): ReactNode {
-  const online = useOnline();
+export function ResultCount({ search, showingKept }: Props): ReactNode {
   const facets = useFacets(search);
   const { radiusKm } = search.filters;
 
   function describe(): string {
+    if (showingKept) return "From your last visit";
     if (facets.data && !facets.isPlaceholderData) {
       const count = formatOutfitCount(facets.data.total);
       return radiusKm === null ? count : `${count} within ${radiusKm} km`;
     }
-    if (!online) return results.data ? "From your last visit" : "";
-    return facets.isError ? "" : "Finding outfits…";
+    return facets.isError || facets.isPaused ? "" : "Finding outfits…";
   }
 
   return (

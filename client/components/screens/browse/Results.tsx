@@ -18,8 +18,9 @@ import { SortButton } from "./SortButton";
 
 export function Results(): ReactNode {
   const search = useSearch();
-  const results = useResults(search);
+  const { query: results, kept } = useResults(search);
   const nothingFound = results.data?.pages[0]?.results.length === 0;
+  const showingKept = kept !== undefined && (results.isError || results.isPaused);
   const grid = useRef<FlashListRef<GridItem>>(null);
   useScrollToTop(grid);
 
@@ -32,13 +33,14 @@ export function Results(): ReactNode {
     <ItemGrid
       ref={grid}
       query={results}
+      kept={kept}
       header={
         <View>
           <SafetyBanner />
-          {!nothingFound && <LocationOffer />}
+          {!nothingFound && !showingKept && <LocationOffer />}
           {!nothingFound && (
             <View className="min-h-12 flex-row items-center">
-              <ResultCount search={search} results={results} />
+              <ResultCount search={search} showingKept={showingKept} />
               <SaveSearchButton search={search} />
               <SortButton search={search} />
             </View>

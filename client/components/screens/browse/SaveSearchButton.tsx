@@ -8,7 +8,7 @@ import type { Search } from "@/hooks/search/useSearch";
 
 export function SaveSearchButton({ search }: { search: Search }): ReactNode {
   const saved = useSavedMatch(search);
-  const save = useSaveSearch();
+  const save = useSaveSearch(search);
   const remove = useRemoveSearch();
   if (!isNarrowed(search.filters)) return null;
 
@@ -18,7 +18,7 @@ export function SaveSearchButton({ search }: { search: Search }): ReactNode {
       colour="brand"
       label={saved ? "Remove this saved search" : "Save this search"}
       disabled={save.isPending || remove.isPending}
-      onPress={() => (saved ? remove.mutate(saved.id) : save.mutate(search))}
+      onPress={() => (saved ? remove.mutate(saved.id) : save.mutate())}
     />
   );
 }

@@ -14,7 +14,7 @@ export function DatesFilter({ draft, onChange }: FilterProps): ReactNode {
   const [shortcutsTaken, setShortcutsTaken] = useState(0);
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-1.5">
         {dateShortcuts(today).map(({ name, dates }) => (
           <Chip
             key={name}

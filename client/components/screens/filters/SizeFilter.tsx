@@ -24,6 +24,7 @@ export function SizeFilter({ draft, onChange, brief }: FilterProps): ReactNode {
       name={sizePhrase(size)}
       shortName={sizeName(size)}
       count={countOf(counts, size)}
+      hideCount={brief}
       chosen={chosen.includes(size)}
       onPress={() => onChange({ size: toggled(chosen, size) })}
     />

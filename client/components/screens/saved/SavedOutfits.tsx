@@ -11,7 +11,7 @@ export function SavedOutfits({ header }: { header: ReactNode }): ReactNode {
   return (
     <Screen header={header}>
       <ItemGrid
-        query={outfits}
+        {...outfits}
         empty={
           <NextStep
             icon="heart-outline"
