@@ -37,6 +37,18 @@ describe("seeding", () => {
     expect(body.user.verification).toBe("verified");
   });
 
+  test("a store gets its rating from a rental that was completed", async () => {
+    await seedIfEmpty(server, folder);
+
+    const listers = await server.db
+      .selectFrom("bookings")
+      .innerJoin("users", "users.id", "bookings.listerId")
+      .select("users.ratingCount")
+      .where("bookings.state", "=", "completed")
+      .execute();
+    expect(listers).toEqual([{ ratingCount: 1 }]);
+  });
+
   test("a database that has a user is left alone", async () => {
     const { id } = await aStudent(server);
 
