@@ -12,7 +12,7 @@ export function formatDue(endDate: string): string {
     hour: "numeric",
     timeZone: "UTC",
   });
-  return `Due back ${formatDayAs(endDate, { weekday: "long" })}, ${hour}`;
+  return `Due back ${formatDayAs(endDate, { weekday: "long" })}, ${hour.replace(" ", "\u00a0")}`;
 }
 
 /** "3 days × $18.00" */

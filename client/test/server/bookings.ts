@@ -5,6 +5,7 @@ import { allowedActions, MAX_CODE_MISSES, nextAction } from "@outlend/shared/rul
 import { randomUUID } from "node:crypto";
 import { aPublicUser, MY_ID } from "./accounts";
 import { anItem } from "./items";
+import { aPhoto } from "./photos";
 import { aPage } from "./stores";
 
 /** Friday 1 June 2035, 10 am in Sydney. */
@@ -58,7 +59,7 @@ export function aBooking({ role = "borrower", otherParty = aPublicUser(), ...ove
     otherParty,
     borrowerId: role === "borrower" ? MY_ID : otherParty.id,
     listerId: role === "lister" ? MY_ID : otherParty.id,
-    item,
+    item: { ...item, photos: [aPhoto()] },
     itemId: item.id,
     itemTitle: item.title,
     coverUrl: item.coverUrl,

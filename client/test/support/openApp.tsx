@@ -1,12 +1,15 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
-import path from "node:path";
 import { TOKENS_KEY } from "@/hooks/auth/useStoredTokens";
 import { ServicesContext } from "@/services/services";
 import { fakeServices } from "../fakes";
 import { everyStore } from "./endApp";
+import { loadApp, ROUTES_FOLDER } from "./loadApp";
 import { setPhoneClock } from "./setPhoneClock";
+
+// On import, where no test's time limit is running.
+loadApp();
 
 /**
  * Starts the whole app at a link, against the server at `apiUrl`. Without `tokens` it starts signed
@@ -24,7 +27,7 @@ export async function openApp(link, { apiUrl, tokens, now, connected = true, ser
     return () => {};
   });
 
-  const view = renderRouter(path.join(__dirname, "../../app"), {
+  const view = renderRouter(ROUTES_FOLDER, {
     initialUrl: link,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });

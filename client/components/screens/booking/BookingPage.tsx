@@ -17,6 +17,7 @@ import { MainAction } from "./MainAction";
 import { MeetingCard } from "./MeetingCard";
 import { MoneyCard } from "./MoneyCard";
 import { OtherActions } from "./OtherActions";
+import { mainActionOf } from "./pageActions";
 import { ReplaceCardSheet } from "./ReplaceCardSheet";
 import { ReportIssueSheet } from "./ReportIssueSheet";
 import { ReviewSheet } from "./ReviewSheet";
@@ -39,8 +40,7 @@ export function BookingPage({ booking, onRefresh }: Props): ReactNode {
   const { suspended } = useAccount();
   const controls = useBookingControls(booking);
   const moment = safetyMoment(booking);
-  const hasMainAction =
-    booking.nextAction !== null || booking.processing || booking.reviews.canPost;
+  const hasMainAction = mainActionOf(booking) !== null || booking.processing;
 
   const header = (
     <BackHeader

@@ -6,6 +6,7 @@ import { Notice } from "@/components/bases/Notice";
 import { Text } from "@/components/bases/Text";
 import { useOnline } from "@/hooks/app/useOnline";
 import { HandoverEntry } from "./HandoverEntry";
+import { mainActionOf } from "./pageActions";
 import type { BookingControls } from "./useBookingControls";
 
 interface Props {
@@ -14,9 +15,10 @@ interface Props {
 }
 
 function Buttons({ booking, controls }: Props): ReactNode {
-  switch (booking.nextAction) {
+  const action = mainActionOf(booking);
+  switch (action) {
     case null:
-      return <Button label="Leave a review" onPress={() => controls.openSheet("review")} />;
+      return null;
     case "handover":
       return <HandoverEntry booking={booking} />;
     case "accept":
@@ -27,11 +29,10 @@ function Buttons({ booking, controls }: Props): ReactNode {
         </View>
       );
     default:
-      return <Button {...controls.button(booking.nextAction)} />;
+      return <Button {...controls.button(action)} />;
   }
 }
 
-/** The one next step. With none left, it is the review. */
 export function MainAction({ booking, controls }: Props): ReactNode {
   const online = useOnline();
   if (booking.processing) {

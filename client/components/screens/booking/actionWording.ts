@@ -1,12 +1,12 @@
 import type { Booking } from "@outlend/shared/contracts/bookingViews";
 import { HOURS_TO_SPEAK_UP } from "@outlend/shared/rules/bookingDeadlines";
-import type { BookingAction } from "@outlend/shared/rules/bookingStates";
 import { formatAmount } from "@/format/money";
 import type { askToConfirm } from "@/stores/confirmation";
+import type { PageAction } from "./pageActions";
 
 type Question = Parameters<typeof askToConfirm>[0];
 
-const LABELS: Record<BookingAction, string> = {
+const LABELS: Record<PageAction, string> = {
   accept: "Accept",
   decline: "Decline",
   replaceCard: "Add another card",
@@ -16,11 +16,15 @@ const LABELS: Record<BookingAction, string> = {
   confirmReturn: "Confirm return",
   cancel: "Cancel booking",
   report: "Report issue",
+  review: "Leave a review",
 };
 
-export function labelFor(action: BookingAction, { state }: Booking): string {
+export function labelFor(action: PageAction, { state, role, timeline }: Booking): string {
   if (action === "cancel" && state === "requested") return "Cancel request";
-  if (action === "report" && state === "disputed") return "Add your side";
+  if (action === "report" && state === "disputed") {
+    const hasReported = timeline.some(({ step, actor }) => step === "report" && actor === role);
+    return hasReported ? "Add to your report" : "Add your side";
+  }
   return LABELS[action];
 }
 
@@ -39,7 +43,7 @@ function refundPreview(booking: Booking): string {
 }
 
 /** What to ask before an action that can't be undone, or null to go straight ahead. */
-export function questionBefore(action: BookingAction, booking: Booking): Question | null {
+export function questionBefore(action: PageAction, booking: Booking): Question | null {
   const { name } = booking.otherParty;
   switch (action) {
     case "decline":

@@ -1,15 +1,15 @@
 import type { Booking } from "@outlend/shared/contracts/bookingViews";
-import type { BookingAction } from "@outlend/shared/rules/bookingStates";
 import { useState } from "react";
 import { useOnline } from "@/hooks/app/useOnline";
 import { useOneTapAction } from "@/hooks/bookings/useOneTapAction";
 import { askToConfirm } from "@/stores/confirmation";
 import { showFailure } from "@/stores/snackbar";
 import { labelFor, questionBefore } from "./actionWording";
+import type { PageAction } from "./pageActions";
 
 type SheetName = "report" | "replaceCard" | "review" | "safety";
 /** The handover has its four boxes instead. */
-export type ButtonAction = Exclude<BookingAction, "handover">;
+type ButtonAction = Exclude<PageAction, "handover">;
 
 export interface BookingSheetProps {
   booking: Booking;
@@ -36,7 +36,9 @@ export function useBookingControls(booking: Booking): BookingControls {
   const [shownSheet, setShownSheet] = useState<SheetName | null>(null);
 
   async function start(action: ButtonAction): Promise<void> {
-    if (action === "report" || action === "replaceCard") return setShownSheet(action);
+    if (action === "report" || action === "replaceCard" || action === "review") {
+      return setShownSheet(action);
+    }
 
     const question = questionBefore(action, booking);
     if (question && !(await askToConfirm(question))) return;

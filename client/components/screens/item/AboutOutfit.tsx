@@ -1,16 +1,15 @@
 import type { Item } from "@outlend/shared/contracts/items";
 import { MAX_RENTAL_DAYS } from "@outlend/shared/rules/dates";
-import { describeDistance } from "@outlend/shared/rules/distance";
 import { CLEANING_NOTE } from "@outlend/shared/rules/listings";
 import type { ReactNode } from "react";
 import { Row } from "@/components/bases/Row";
 import { RowGroup } from "@/components/bases/RowGroup";
 import { Text } from "@/components/bases/Text";
-import { CAMPUS_ICONS } from "@/components/cards/campusIcons";
 import { formatPrice } from "@/format/money";
+import { PickUpRow } from "./PickUpRow";
 
 export function AboutOutfit({ item }: { item: Item }): ReactNode {
-  const { description, pricePerDayMinor, depositMinor, currency, distanceKm } = item;
+  const { description, pricePerDayMinor, depositMinor, currency } = item;
   return (
     <RowGroup title="About this outfit">
       {description ? <Text className="p-3">{description}</Text> : null}
@@ -31,11 +30,7 @@ export function AboutOutfit({ item }: { item: Item }): ReactNode {
         title="Cleaning"
         detail={`${CLEANING_NOTE} ${item.careNote}`.trim()}
       />
-      <Row
-        icon={CAMPUS_ICONS[item.campusKind]}
-        title={item.campusName}
-        detail={distanceKm === null ? undefined : `${describeDistance(distanceKm)} away`}
-      />
+      <PickUpRow item={item} />
     </RowGroup>
   );
 }

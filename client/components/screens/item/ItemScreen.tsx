@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { PricePerDay } from "@/components/badges/PricePerDay";
 import { Button } from "@/components/bases/Button";
 import { NotLoaded } from "@/components/bases/NotLoaded";
+import { RowGroup } from "@/components/bases/RowGroup";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { Skeleton, SkeletonRows } from "@/components/bases/Skeleton";
 import { BackHeader } from "@/components/header/BackHeader";
@@ -13,6 +14,7 @@ import { OFFLINE_OBSTACLE } from "@/hooks/items/useRequestObstacle";
 import { useCachedSummary } from "@/hooks/search/useCachedSummary";
 import { ItemFrame } from "./ItemFrame";
 import { ItemPage } from "./ItemPage";
+import { PickUpRow } from "./PickUpRow";
 import { PriceBar } from "./PriceBar";
 
 function ItemSkeleton(): ReactNode {
@@ -45,7 +47,13 @@ export function ItemScreen(): ReactNode {
     );
     return (
       <ItemFrame item={summary} photoUrls={[summary.coverUrl]} footer={footer}>
-        <NotLoaded query={item} skeleton={<SkeletonRows count={2} />} />
+        {online ? (
+          <NotLoaded query={item} skeleton={<SkeletonRows count={2} />} />
+        ) : (
+          <RowGroup>
+            <PickUpRow item={summary} />
+          </RowGroup>
+        )}
       </ItemFrame>
     );
   }

@@ -9,7 +9,8 @@ import { formatPrice } from "@/format/money";
 export function RunningPrice({ item, dates }: { item: Item; dates: DateRange | null }): ReactNode {
   const { days, rentalMinor, depositMinor } = quoteRental(item, dates ? countDays(dates) : 1);
   const length = dates ? formatCount(days, "day") : "a day";
-  const hold = depositMinor > 0 ? `${formatPrice(depositMinor, item.currency)} hold` : "no deposit";
+  const hold =
+    depositMinor > 0 ? `${formatPrice(depositMinor, item.currency)}\u00a0hold` : "no deposit";
   return (
     <>
       <Text className="font-bold text-xl leading-6 text-brand">
