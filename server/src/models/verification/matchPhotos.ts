@@ -1,8 +1,8 @@
 import type { MatchDoubt } from "@outlend/shared/rules/verification";
-import { once } from "node:events";
 import type { Context } from "../../context";
 import { invalidField, Refusal } from "../../refusal";
 import type { FaceComparison } from "../../services/faces/faceMatcher";
+import { withTimeLimit } from "../../timeLimit";
 
 export interface Match {
   /** Null when the matcher failed or ran out of time. */
@@ -26,10 +26,8 @@ async function compareInTime(
   selfie: Buffer,
   idPhoto: Buffer,
 ): Promise<FaceComparison | null> {
-  const signal = AbortSignal.timeout(settings.FACE_MATCH_TIMEOUT_MS);
-  const timeUp = once(signal, "abort").then(() => Promise.reject(new Error("Timed out")));
   try {
-    return await Promise.race([timeUp, faces.compare(selfie, idPhoto)]);
+    return await withTimeLimit(settings.FACE_MATCH_TIMEOUT_MS, faces.compare(selfie, idPhoto));
   } catch (err) {
     logger.error({ err }, "The face matcher gave no answer, so a moderator will decide");
     return null;
