@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@outlend/shared/rules/dates";
+import { priceAsShown } from "@outlend/shared/rules/prices";
 
 const LOCALE = "en-AU";
-const SHORT_DATE = { day: "numeric", month: "short" } as const;
 
 export function formatMoney(amountMinor: number, currency: string): string {
-  return (amountMinor / 100).toLocaleString(LOCALE, { style: "currency", currency });
+  return priceAsShown(amountMinor, currency, LOCALE);
 }
 
 export function formatCount(count: number): string {
@@ -13,7 +13,11 @@ export function formatCount(count: number): string {
 
 /** A calendar day: "14 Mar". */
 export function formatDay(date: string): string {
-  return new Date(date).toLocaleDateString(LOCALE, { ...SHORT_DATE, timeZone: "UTC" });
+  return new Date(date).toLocaleDateString(LOCALE, {
+    day: "numeric",
+    month: "short",
+    timeZone: "UTC",
+  });
 }
 
 /** A calendar day: "14 March 2005". */

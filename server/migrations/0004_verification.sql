@@ -6,6 +6,8 @@ create table verifications (
   user_id uuid not null references users,
   -- Counts a user's tries from 1. The highest decides their status.
   attempt integer not null default 1,
+  -- True once the user has tried again.
+  replaced boolean not null default false,
   selfie_photo_id uuid references photos on delete set null,
   id_photo_id uuid references photos on delete set null,
   -- Null when the matcher failed.
@@ -18,7 +20,8 @@ create table verifications (
   created_at timestamptz not null,
   unique (user_id, attempt)
 );
-create index on verifications (status, created_at) where reviewed_by is null and status <> 'verified';
+create index verifications_to_review on verifications (status, created_at, id)
+  where reviewed_by is null and status <> 'verified' and selfie_photo_id is not null and not replaced;
 create index on verifications (decided_at) where selfie_photo_id is not null;
 -- Erasing any photo looks for it in both columns.
 create index on verifications (selfie_photo_id) where selfie_photo_id is not null;

@@ -29,5 +29,4 @@ create table reports (
 create index on reports (target_user_id);
 create index on reports (reporter_id);
 create index on reports (booking_id) where booking_id is not null;
-create index on reports (created_at) where status = 'open';
 create index on reports (message_id) where message_id is not null;

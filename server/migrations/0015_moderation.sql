@@ -40,11 +40,20 @@ alter table reports
   add column item_heading text not null default '',
   add column item_text text not null default '';
 
-create index users_by_words on users using gin ((display_name || ' ' || email) gin_trgm_ops);
+-- Whether either side was under 18 when a report was filed or a flagged message sent.
+alter table reports add column involves_under18 boolean not null default false;
+alter table messages add column involves_under18 boolean not null default false;
+
+create index open_reports on reports ((not involves_under18), created_at, id)
+  where status = 'open' and booking_id is null;
+create index open_flags on messages ((not involves_under18), created_at, id)
+  where flagged and flag_resolved_at is null;
+create index users_by_words on users using gin ((' ' || display_name || ' ' || email) gin_trgm_ops);
+create index on users (dob);
 create index users_by_joining on users (created_at, id);
 create index suspended_by_joining on users (created_at, id) where suspended;
 create index on reports (resolved_at, id) where status <> 'open';
-create index on messages (flag_resolved_at, id) where flagged;
+create index on messages (flag_resolved_at, id) where flagged and flag_resolved_at is not null;
 create index on messages (sender_id) where flagged;
 create index on booking_events (created_at, booking_id) where actor = 'moderator';
 create index on campuses (created_at, id) where status = 'pending';

@@ -27,6 +27,8 @@ export type ClientFrame = z.input<typeof clientFrameSchema>;
 /** The `data` of each type of frame that the server sends. */
 export interface ServerEvents {
   "message:new": Message;
+  /** A moderator hid it, or showed it again. */
+  "message:update": Message;
   "message:read": { conversationId: string; userId: string; position: number };
   "booking:update": { id: string; state: string };
   "notification:new": { title: string; body: string; data: Record<string, string> };

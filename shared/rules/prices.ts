@@ -14,3 +14,18 @@ export function parsePrice(text: string): number | null {
 export function priceAsTyped(amountMinor: number): string {
   return (amountMinor / 100).toFixed(amountMinor % 100 === 0 ? 0 : 2);
 }
+
+/** "$54.00", as it is written in this locale. */
+export function priceAsShown(
+  amountMinor: number,
+  currency: string,
+  locale: string,
+  decimals = 2,
+): string {
+  return (amountMinor / 100).toLocaleString(locale, {
+    style: "currency",
+    currency,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+}

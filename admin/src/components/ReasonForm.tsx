@@ -6,6 +6,7 @@ import { Field } from "./ui/Field";
 import { Form, Submit } from "./ui/Form";
 
 interface Props {
+  label?: string;
   /** Who will read the reason. */
   hint?: string;
   confirm: string;
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function ReasonForm({
+  label = "Reason",
   hint = "This goes in the audit log.",
   confirm,
   look = "primary",
@@ -22,7 +24,7 @@ export function ReasonForm({
   const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: "" } });
   return (
     <Form form={form} onSubmit={onSubmit}>
-      <Field name="reason" label="Reason" hint={hint} rows={3} />
+      <Field name="reason" label={label} hint={hint} rows={3} />
       <Submit look={look}>{confirm}</Submit>
     </Form>
   );

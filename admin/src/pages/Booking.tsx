@@ -14,6 +14,7 @@ import { Statements } from "@/components/bookings/Statements";
 import { Timeline } from "@/components/bookings/Timeline";
 import { WhoGetsWhat } from "@/components/bookings/WhoGetsWhat";
 import { MessageRecord } from "@/components/MessageRecord";
+import { SuspensionButton } from "@/components/people/AccountButtons";
 import { PersonCard } from "@/components/people/PersonCard";
 import { Card } from "@/components/ui/Card";
 import { Columns } from "@/components/ui/Columns";
@@ -88,8 +89,12 @@ function Decision({ file }: { file: BookingFile }): ReactNode {
           <WhoGetsWhat file={file} outcome={file} />
         </Card>
       )}
-      <PersonCard part="Borrower" person={file.borrower} />
-      <PersonCard part="Lister" person={file.lister} />
+      <PersonCard part="Borrower" person={file.borrower}>
+        <SuspensionButton person={file.borrower} />
+      </PersonCard>
+      <PersonCard part="Lister" person={file.lister}>
+        <SuspensionButton person={file.lister} />
+      </PersonCard>
     </>
   );
 }

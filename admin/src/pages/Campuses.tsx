@@ -1,8 +1,8 @@
 import { campusEndpoints, type Campus } from "@outlend/shared/contracts/campuses";
 import { campusFileEndpoints } from "@outlend/shared/contracts/moderation/campuses";
+import { CAMPUS_KIND_NAMES, formatPlace } from "@outlend/shared/rules/campusWords";
 import { School, Search } from "lucide-react";
 import type { ReactNode } from "react";
-import { KIND_LABELS, placeOf } from "@/components/campuses/campusWords";
 import { Ago } from "@/components/ui/Ago";
 import { Badge } from "@/components/ui/Badge";
 import { Page } from "@/components/ui/Page";
@@ -15,9 +15,9 @@ import { useChoice, useFilter } from "@/hooks/useFilter";
 import { useList } from "@/hooks/useList";
 
 const FIRST_COLUMNS = {
-  Campus: (campus: Campus) => <Titled title={campus.name} detail={placeOf(campus)} />,
+  Campus: (campus: Campus) => <Titled title={campus.name} detail={formatPlace(campus)} />,
   Kind: ({ kind }: Campus) => (
-    <Badge label={KIND_LABELS[kind]} tone={kind === "school" ? "safety" : "brand"} />
+    <Badge label={CAMPUS_KIND_NAMES[kind]} tone={kind === "school" ? "safety" : "brand"} />
   ),
 };
 

@@ -29,7 +29,7 @@ export function Users(): ReactNode {
         empty={{
           icon: Search,
           title: "Nobody found",
-          hint: "Try part of a name or an email, or look in another group.",
+          hint: "Try three or more letters of a name or an email, or look in another group.",
         }}
         linkTo={({ id }) => `/users/${id}`}
         columns={{

@@ -1,11 +1,12 @@
 import type { Campus, ListedCampus } from "@outlend/shared/contracts/campuses";
+import { CAMPUS_KIND_NAMES, formatPlace } from "@outlend/shared/rules/campusWords";
 import { describeDistance } from "@outlend/shared/rules/distance";
 import type { ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/bases/Icon";
 import { IconCircle } from "@/components/bases/IconCircle";
 import { Text } from "@/components/bases/Text";
-import { CAMPUS_KIND_NAMES, formatOutfitCount, formatPlace } from "@/format/campuses";
+import { formatOutfitCount } from "@/format/campuses";
 import { CAMPUS_ICONS } from "./campusIcons";
 import { MatchedWords } from "./MatchedWords";
 

@@ -29,6 +29,19 @@ export function addToThread(client: QueryClient, conversationId: string, arrived
   if (state.status === "error") client.invalidateQueries({ queryKey: key });
 }
 
+/** Swaps in newer copies of the messages that are already here. */
+export function updateInThread(
+  client: QueryClient,
+  conversationId: string,
+  newer: Message[],
+): void {
+  const newest = (known: Message): Message => newer.find(({ id }) => id === known.id) ?? known;
+  client.setQueryData<Thread>(
+    threadKey(conversationId),
+    (thread) => thread && { ...thread, messages: thread.messages.map(newest) },
+  );
+}
+
 /** Where to catch up from: a live message may have arrived after some that were missed. */
 export function lastBeforeAnyGap(messages: Message[]): Message | undefined {
   return messages.find(({ position }, index) => messages[index + 1]?.position !== position + 1);

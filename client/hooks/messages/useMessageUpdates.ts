@@ -4,7 +4,7 @@ import { useDebouncedCallback } from "use-debounce";
 import { useSocket } from "@/hooks/app/useSocket";
 import { useSocketEvent } from "@/hooks/app/useSocketEvent";
 import { removeFromOutbox, setRefusal, useUnsentStore } from "@/stores/unsentMessages";
-import { addToThread } from "./threadCache";
+import { addToThread, updateInThread } from "./threadCache";
 import { CONVERSATIONS_KEY } from "./useConversations";
 
 /** A burst of messages costs one refresh. */
@@ -36,6 +36,10 @@ export function useMessageUpdates(): void {
   useSocketEvent("message:new", (message) => {
     addToThread(queryClient, message.conversationId, [message]);
     if (message.clientId) removeFromOutbox(message.clientId);
+    refreshConversations();
+  });
+  useSocketEvent("message:update", (message) => {
+    updateInThread(queryClient, message.conversationId, [message]);
     refreshConversations();
   });
   useSocketEvent("error", ({ clientId, message }) => {

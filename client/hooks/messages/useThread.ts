@@ -4,7 +4,13 @@ import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from "@ta
 import { KEPT_OFFLINE } from "@/api/queryCache";
 import { useApi } from "@/hooks/app/useApi";
 import { useSocketEvent } from "@/hooks/app/useSocketEvent";
-import { addToThread, lastBeforeAnyGap, threadKey, type Thread } from "./threadCache";
+import {
+  addToThread,
+  lastBeforeAnyGap,
+  threadKey,
+  updateInThread,
+  type Thread,
+} from "./threadCache";
 
 /** A conversation's latest messages. Each time the socket connects, it fetches those it missed. */
 export function useThread(id: string): UseQueryResult<Thread> {
@@ -46,6 +52,9 @@ export function useThread(id: string): UseQueryResult<Thread> {
       addToThread(queryClient, id, page.results);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
+
+    // A moderator may have hidden one meanwhile.
+    updateInThread(queryClient, id, (await fetchPage({})).results);
   }
   useSocketEvent("connected", () => catchUp().catch(() => thread.refetch()));
 

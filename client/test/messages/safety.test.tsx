@@ -1,10 +1,13 @@
+import { conversationEndpoints } from "@outlend/shared/contracts/messages";
 import { screen, userEvent } from "@testing-library/react-native";
 import { tipFor } from "@/content/tips";
 import { memoryServerForEachTest } from "../server/memoryServer";
 import { aMessage } from "../server/messages";
 import { aPhoto } from "../server/photos";
+import { aPage } from "../server/stores";
 import { findButton, pressButton } from "../support/forms";
-import { openThread, type } from "./thread";
+import { sendFrame } from "../support/socket";
+import { cutSocket, openThread, type } from "./thread";
 
 const server = memoryServerForEachTest();
 
@@ -61,6 +64,28 @@ test("a message that a moderator hid says so", async () => {
   await openThread(server, { messages: [aMessage({ body: "", hidden: true })] });
 
   expect(screen.getByText("Removed by a moderator")).toBeOnTheScreen();
+});
+
+test("a message leaves an open chat when a moderator hides it", async () => {
+  const message = aMessage();
+  await openThread(server, { messages: [message] });
+
+  await sendFrame(server, "message:update", { ...message, body: "", hidden: true });
+
+  expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
+});
+
+test("a message hidden while the line was down leaves once it is back", async () => {
+  const message = aMessage();
+  await openThread(server, { messages: [message] });
+  const mend = await cutSocket(server);
+
+  server.on(conversationEndpoints.messages, ({ query }) =>
+    query.after ? aPage() : aPage({ ...message, body: "", hidden: true }),
+  );
+  mend();
+
+  expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
 });
 
 test("their photo is blurred until tapped", async () => {

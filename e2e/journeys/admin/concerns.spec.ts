@@ -1,3 +1,4 @@
+import { hideMessage } from "@outlend/server/src/models/messages/hideMessage";
 import { aFlaggedMessage, aReportOfItem } from "@outlend/server/test/builders/cases";
 import { aLister, anItem } from "@outlend/server/test/builders/items";
 import { aReport } from "@outlend/server/test/builders/reports";
@@ -49,4 +50,36 @@ test("a flag's thread is read and the flag resolved, and the log shows both", as
     /Resolved a flag.*First time.*kim@example.com/,
     /Read messages for a flag/,
   ]);
+});
+
+test("a message that was hidden by mistake is unhidden", async ({ admin, server }) => {
+  const { id, body, conversation } = await aFlaggedMessage(server);
+  await hideMessage(server, id);
+  const page = await admin(`/flags/${id}`);
+
+  await button(page, "Unhide message").click();
+  await field(page, "Reason").fill("I misread it.");
+  await button(page, "Unhide").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  const chat = await server
+    .as(conversation.lister)
+    .get(`/conversations/${conversation.id}/messages`);
+  expect(chat.body.results).toMatchObject([{ body }]);
+});
+
+test("a false alarm is cleared without typing", async ({ admin, server }) => {
+  const page = await admin(`/flags/${(await aFlaggedMessage(server)).id}`);
+
+  await button(page, "A false alarm.").click();
+  await button(page, "Resolve").click();
+
+  await expect(page.getByText("All clear")).toBeVisible();
+});
+
+test("markup in a report is shown as it was typed", async ({ admin, server }) => {
+  const details = "<b>Bold</b> &amp; <img src=x>";
+  const page = await admin(`/reports/${(await aReport(server, { details })).id}`);
+
+  await expect(page.getByText(details)).toBeVisible();
 });

@@ -41,7 +41,7 @@ test("typing a reason of one's own sets off no shortcut", async ({ admin, server
   await expectOnDesk(page, "Ana Silva");
 
   await page.keyboard.press("r");
-  await field(page, "Reason").pressSequentially("That card ran out in 2031.");
+  await field(page, "Or write your own").pressSequentially("That card ran out in 2031.");
   await button(page, "Reject with this reason").click();
 
   await expect(page.getByText("All clear")).toBeVisible();

@@ -17,6 +17,7 @@ import {
   rejectSuggestion,
 } from "../models/moderation/campuses/campusDecisions";
 import { getCampusFile, listSuggestions } from "../models/moderation/campuses/campusFiles";
+import { changeVisibility } from "../models/moderation/concerns/changeVisibility";
 import { listConcerns } from "../models/moderation/concerns/listConcerns";
 import { resolveConcern } from "../models/moderation/concerns/resolveConcern";
 import { viewConcern } from "../models/moderation/concerns/viewConcern";
@@ -52,6 +53,10 @@ export const concerns: Controllers<typeof concernEndpoints, Moderator> = {
   list: (context, { params, query }) => listConcerns(context, params.kind, query),
   get: (context, { caller, params }) => viewConcern(context, caller.id, params),
   resolve: (context, { caller, params, body }) => resolveConcern(context, caller.id, params, body),
+  hide: (context, { caller, params, body }) =>
+    changeVisibility(context, caller.id, params, "hide", body.reason),
+  unhide: (context, { caller, params, body }) =>
+    changeVisibility(context, caller.id, params, "unhide", body.reason),
 };
 
 export const threads: Controllers<typeof threadEndpoints, Moderator> = {

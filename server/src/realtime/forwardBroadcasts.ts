@@ -1,7 +1,11 @@
 import type { ServerFrame } from "@outlend/shared/contracts/socket";
 import type { Context } from "../context";
 import { getMessage } from "../models/messages/messageRows";
-import { messageSentTopic, messagesReadTopic } from "../models/messages/topics";
+import {
+  messageChangedTopic,
+  messageSentTopic,
+  messagesReadTopic,
+} from "../models/messages/topics";
 import { pushTopic } from "../services/push/socketPushSender";
 import type { Connections } from "./Connections";
 import { accessChangedTopic, bookingChangedTopic } from "./userEvents";
@@ -14,12 +18,21 @@ export function forwardBroadcasts(context: Context, connections: Connections): v
     for (const connection of connections.of(userIds)) connection.send(frame);
   }
 
-  async function newMessageFrame(id: string): Promise<ServerFrame> {
-    return { type: "message:new", data: await getMessage(context, id) };
+  function sendMessageTo(
+    userIds: string[],
+    type: "message:new" | "message:update",
+    id: string,
+  ): void {
+    if (connections.of(userIds).length === 0) return;
+    const frame = getMessage(context, id).then((data) => ({ type, data }));
+    sendTo(userIds, frame);
   }
 
   broadcasts.on(messageSentTopic, ({ userIds, id }) => {
-    if (connections.of(userIds).length > 0) sendTo(userIds, newMessageFrame(id));
+    sendMessageTo(userIds, "message:new", id);
+  });
+  broadcasts.on(messageChangedTopic, ({ userIds, id }) => {
+    sendMessageTo(userIds, "message:update", id);
   });
   broadcasts.on(messagesReadTopic, ({ userIds, ...data }) => {
     sendTo(userIds, { type: "message:read", data });

@@ -85,3 +85,10 @@ test("the thread of a disputed booking is kept", async () => {
 
   expect(await purgeAt(TWO_YEARS_ON)).toHaveLength(2);
 });
+
+test("a thread with a flag that no moderator has resolved is kept", async () => {
+  const chat = await anAnsweredConversation(server);
+  await aMessage(server, chat, chat.borrower, { body: "Text me on 0491 570 156" });
+
+  expect(await purgeAt(TWO_YEARS_ON)).toHaveLength(3);
+});

@@ -47,11 +47,13 @@ test("an award above the deposit is refused, and nothing is logged", async () =>
   expect(await auditEntries(server, "rule_on_dispute")).toEqual([]);
 });
 
-test.each(["borrower", "lister"])("the %s is told the reason", async (role) => {
+test.each(["borrower", "lister"])("the %s is told of the ruling and its reason", async (role) => {
   await rule();
 
-  const bodies = (await noticesFor(server, dispute[role])).map(({ body }) => body);
-  expect(bodies).toContainEqual(expect.stringContaining("The hem was torn."));
+  expect(await noticesFor(server, dispute[role])).toContainEqual({
+    title: "A moderator has ruled",
+    body: expect.stringContaining("The hem was torn."),
+  });
 });
 
 test("a ruling moves the dispute from the queue to those ruled on", async () => {

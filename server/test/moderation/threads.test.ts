@@ -52,6 +52,23 @@ test.each([
   await openThrough(kind, await aCase()).expect(404);
 });
 
+test("confirming the return of an undisputed booking doesn't open its thread", async () => {
+  const booking = await theirBooking("handed_over");
+
+  await staff.post(`/bookings/${booking.id}/return`).send({ reason: "They asked." }).expect(204);
+
+  await openThrough("dispute", booking).expect(404);
+});
+
+test("a dispute's thread can still be read after the ruling", async () => {
+  const booking = await theirBooking("disputed");
+  const ruling = { reason: "Fair wear.", refundMinor: 0, awardMinor: 0 };
+
+  await staff.post(`/bookings/${booking.id}/ruling`).send(ruling).expect(204);
+
+  await openThrough("dispute", booking).expect(200);
+});
+
 test("a closed case doesn't reach what was said afterwards", async () => {
   const report = await theirReport();
   await staff.post(`/concerns/report/${report.id}/resolve`).send({ note: "Fine." });

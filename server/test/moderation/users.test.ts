@@ -23,12 +23,15 @@ async function namesFound(query) {
 }
 
 describe("searching", () => {
-  test.each(["park", "  PARK  zoe ", "zp@uni"])("%j finds Zoe Park", async (q) => {
-    await aStudent(server, { displayName: "Zoe Park", email: "zp@uni.example" });
-    await aStudent(server);
+  test.each(["park", "  PARK  zoe ", "zp@uni", "ark", "zo", "zoe p"])(
+    "%j finds Zoe Park",
+    async (q) => {
+      await aStudent(server, { displayName: "Zoe Park", email: "zp@uni.example" });
+      await aStudent(server);
 
-    expect(await namesFound({ q })).toEqual(["Zoe Park"]);
-  });
+      expect(await namesFound({ q })).toEqual(["Zoe Park"]);
+    },
+  );
 
   test("an id finds its student", async () => {
     const { id } = await aStudent(server, { displayName: "Zoe Park" });

@@ -19,6 +19,9 @@ export const AUDIT_ACTION_LABELS = {
   hide_item: "Hid an item",
   hide_message: "Hid a message",
   hide_review: "Hid a review",
+  unhide_item: "Unhid an item",
+  unhide_message: "Unhid a message",
+  unhide_review: "Unhid a review",
   rule_on_dispute: "Ruled on a dispute",
   confirm_return: "Confirmed a return",
   suspend_user: "Suspended an account",
@@ -31,7 +34,7 @@ export const AUDIT_ACTION_LABELS = {
 } as const;
 export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;
 
-export const auditActionSchema = z.enum(Object.keys(AUDIT_ACTION_LABELS) as AuditAction[]);
+const auditActionSchema = z.enum(Object.keys(AUDIT_ACTION_LABELS) as AuditAction[]);
 
 const auditQuery = pageQuery.extend({
   action: auditActionSchema.optional(),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema, pageOf, pageQuery, timestampSchema, typedText } from "../common";
 import type { Endpoints } from "../endpoint";
 import { photoSchema } from "../photos";
-import { listedSchema, personSchema } from "./people";
+import { listedSchema, personSchema, reasonSchema } from "./people";
 import { caseThreadSchema } from "./threads";
 
 /** A concern is a student's report, or a message that was flagged for contact details. */
@@ -56,6 +56,8 @@ export const resolutionSchema = z.object({
 });
 export type Resolution = z.output<typeof resolutionSchema>;
 
+const withReason = { method: "post", params: concernParams, body: reasonSchema } as const;
+
 export const concernEndpoints = {
   list: {
     method: "get",
@@ -78,5 +80,15 @@ export const concernEndpoints = {
     summary: "Resolve a report or a flag, and optionally hide what it is about",
     params: concernParams,
     body: resolutionSchema,
+  },
+  hide: {
+    ...withReason,
+    path: "/admin/api/concerns/:kind/:id/hide",
+    summary: "Hide the item, message or review that a report or a flag is about",
+  },
+  unhide: {
+    ...withReason,
+    path: "/admin/api/concerns/:kind/:id/unhide",
+    summary: "Undo the hiding of what a report or a flag is about",
   },
 } as const satisfies Endpoints;

@@ -44,6 +44,12 @@ export function RulingForm({ file }: { file: BookingFile }): ReactNode {
   return (
     <Card title="Your ruling">
       <Form form={form} onSubmit={(body) => rule.mutateAsync({ params: { id: file.id }, body })}>
+        {!file.handedOver && (
+          <Notice tone="warning">The borrower has paid, but no handover was recorded.</Notice>
+        )}
+        {file.canConfirmReturn && (
+          <Notice tone="warning">Nobody has confirmed that the outfit is back.</Notice>
+        )}
         <div className="grid grid-cols-2 gap-3" onKeyDown={ignoreEnter}>
           <Field
             name="refundMinor"

@@ -3,6 +3,7 @@ import {
   campusFileEndpoints,
   type CampusFile,
 } from "@outlend/shared/contracts/moderation/campuses";
+import { CAMPUS_KIND_NAMES } from "@outlend/shared/rules/campusWords";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Card } from "@/components/ui/Card";
@@ -11,7 +12,6 @@ import { Form, Submit } from "@/components/ui/Form";
 import { Tabs } from "@/components/ui/Tabs";
 import { useAction } from "@/hooks/useAction";
 import { campusFormSchema } from "./campusFormSchema";
-import { KIND_LABELS } from "./campusWords";
 import { PointField } from "./PointField";
 
 /** Edits a listed campus, or approves a suggestion with its corrections. */
@@ -43,7 +43,7 @@ export function CampusForm({ campus }: { campus: CampusFile }): ReactNode {
   return (
     <Card
       title="Details"
-      aside={<Tabs labels={KIND_LABELS} value={kind.value} onChange={kind.onChange} />}
+      aside={<Tabs labels={CAMPUS_KIND_NAMES} value={kind.value} onChange={kind.onChange} />}
     >
       <Form form={form} onSubmit={(body) => save.mutateAsync({ params: { id: campus.id }, body })}>
         <Field name="name" label="Full name" />

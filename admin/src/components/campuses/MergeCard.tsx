@@ -3,6 +3,7 @@ import {
   campusFileEndpoints,
   type CampusFile,
 } from "@outlend/shared/contracts/moderation/campuses";
+import { formatPlace } from "@outlend/shared/rules/campusWords";
 import { useState, type ReactNode } from "react";
 import { Card } from "@/components/ui/Card";
 import { ConfirmButton } from "@/components/ui/ConfirmButton";
@@ -11,7 +12,6 @@ import { SearchBox } from "@/components/ui/SearchBox";
 import { Titled } from "@/components/ui/Table";
 import { useAction } from "@/hooks/useAction";
 import { useList } from "@/hooks/useList";
-import { placeOf } from "./campusWords";
 
 export function MergeCard({ campus }: { campus: CampusFile }): ReactNode {
   const [q, setQ] = useState(campus.name);
@@ -42,7 +42,7 @@ function MergeRow({ campus, into }: { campus: CampusFile; into: Campus }): React
   return (
     <div className="flex items-center justify-between gap-3 text-sm">
       <p>
-        <Titled title={into.shortName} detail={placeOf(into)} />
+        <Titled title={into.shortName} detail={formatPlace(into)} />
       </p>
       <ConfirmButton
         label="Merge"

@@ -11,6 +11,8 @@ export const CONCERN_WORDS = {
     target: "Reported",
     other: "Reporter",
     noteHint: "Only moderators read this. The reporter is told that you've reviewed it.",
+    usualNotes: ["No rule was broken.", "It breaks the rules."],
+    verb: "reported",
   },
   flag: {
     to: "/flags",
@@ -20,6 +22,8 @@ export const CONCERN_WORDS = {
     target: "Sender",
     other: "Recipient",
     noteHint: "Only moderators read this.",
+    usualNotes: ["A false alarm.", "Harmless in context."],
+    verb: "got this from",
   },
 };
 
@@ -32,4 +36,9 @@ export const ABOUT_WORDS = {
 
 export function titleOf({ reason }: ConcernSummary): string {
   return reason ? REPORT_REASON_LABELS[reason as ReportReason] : "Contact details in a chat";
+}
+
+export function whatHidingDoes(about: ConcernSummary["about"]): string {
+  const requests = about === "item" ? ", and its open requests are declined" : "";
+  return `Students stop seeing it${requests}. It stays here as evidence.`;
 }

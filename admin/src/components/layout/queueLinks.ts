@@ -12,6 +12,6 @@ export const QUEUE_LINKS: Required<PageLink>[] = [
   { to: "/reports", label: "Reports", icon: Flag, queue: "reports" },
   { to: "/flags", label: "Flagged messages", icon: MessageSquareWarning, queue: "flags" },
   { to: "/disputes", label: "Disputes", icon: Scale, queue: "disputes" },
-  { to: "/verifications", label: "Verifications", icon: ScanFace, queue: "verifications" },
   { to: "/campuses", label: "Campuses", icon: School, queue: "campuses" },
+  { to: "/verifications", label: "Verifications", icon: ScanFace, queue: "verifications" },
 ];

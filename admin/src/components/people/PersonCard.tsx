@@ -30,7 +30,7 @@ export function PersonCard({ part, person, children }: Props): ReactNode {
   );
   return (
     <Card title={part} aside={history}>
-      <div className="flex flex-wrap items-start justify-between gap-2 font-semibold">
+      <div className="space-y-2 font-semibold">
         <PersonName person={person} />
         <PersonBadges person={person} />
       </div>

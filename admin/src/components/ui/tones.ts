@@ -1,5 +1,5 @@
 export const TINTS = {
-  neutral: "bg-page text-muted",
+  neutral: "bg-line/60 text-muted",
   brand: "bg-brand-tint text-brand",
   safety: "bg-safety-tint text-safety",
   warning: "bg-warning-tint text-warning",

@@ -62,7 +62,8 @@ export function RejectButton({
             <Notice tone="danger">{failureOf(reject.error).message}</Notice>
           )}
           <ReasonForm
-            hint="Or write your own. The student reads it."
+            label="Or write your own"
+            hint="The student reads this."
             confirm="Reject with this reason"
             look="danger"
             onSubmit={(body) => reject.mutateAsync({ params, body }).then(close)}

@@ -3,6 +3,7 @@ import {
   type Campus,
   type CampusSuggestion,
 } from "@outlend/shared/contracts/campuses";
+import { CAMPUS_KIND_NAMES } from "@outlend/shared/rules/campusWords";
 import { useState, type ReactNode } from "react";
 import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
@@ -14,7 +15,6 @@ import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { Text } from "@/components/bases/Text";
 import { CAMPUS_ICONS } from "@/components/cards/campusIcons";
 import { BackHeader } from "@/components/header/BackHeader";
-import { CAMPUS_KIND_NAMES } from "@/format/campuses";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useOnline } from "@/hooks/app/useOnline";
 import { useSuggestCampus } from "@/hooks/campuses/useSuggestCampus";

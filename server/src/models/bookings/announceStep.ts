@@ -1,6 +1,7 @@
 import { HOURS_TO_ANSWER, HOURS_TO_SPEAK_UP } from "@outlend/shared/rules/bookingDeadlines";
 import {
   BOOKING_ROLES,
+  isFinished,
   type BookingActor,
   type BookingRole,
   type BookingStep,
@@ -19,7 +20,7 @@ export interface StepTaken {
 }
 
 function noticeOf(
-  { step, note }: StepTaken,
+  { step, actor, note }: StepTaken,
   booking: BookingRow,
   reader: BookingRole,
 ): BookingNotice {
@@ -31,6 +32,9 @@ function noticeOf(
   });
   const money = describeRefund(booking);
 
+  if (actor === "moderator" && isFinished(booking.state)) {
+    return say("A moderator has ruled", `Their ruling on ${outfit}: “${note}”`, money);
+  }
   switch (step) {
     case "request":
       return say(

@@ -8,7 +8,7 @@ import { PHOTO_IS_USED } from "../photos/photoUse";
 const RETENTION = { years: 2 };
 const BATCH_SIZE = 1000;
 
-/** One participant has reported the other, or a moderator has yet to rule on their booking. */
+/** A moderator has yet to settle one participant's report of the other, their booking or a flag. */
 const CASE_IS_OPEN = sql<boolean>`(
   exists (
     select from reports
@@ -19,6 +19,9 @@ const CASE_IS_OPEN = sql<boolean>`(
     select from bookings
     where item_id = conversations.item_id and borrower_id = conversations.borrower_id
       and case_opened_at is not null
+  ) or exists (
+    select from messages as flag
+    where flag.conversation_id = conversations.id and flag.flagged and flag.flag_resolved_at is null
   )
 )`;
 

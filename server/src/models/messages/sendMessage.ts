@@ -10,6 +10,7 @@ import { inTransaction } from "../../db/transaction";
 import { broadcast } from "../../realtime/broadcasts";
 import { invalidField, Refusal } from "../../refusal";
 import { requireOwnPhotos } from "../photos/requireOwnPhotos";
+import { anyUnder18 } from "../safety/under18Sql";
 import { lockConversation, type LockedConversation } from "./lockConversation";
 import { announceMessage } from "./messageNotices";
 import { MESSAGE_COLUMNS, toMessage, type MessageRow } from "./messageRows";
@@ -69,9 +70,11 @@ export function sendMessage(
     const photoId = photoUrl ? await ownPhotoAt(tx, senderId, photoUrl) : null;
     const position = conversation.lastPosition + 1;
     const createdAt = tx.clock.now();
+    const userIds = [senderId, conversation.otherId];
+    const flag = { flagged, involvesUnder18: flagged && anyUnder18(tx, userIds) };
     const row = await tx.db
       .insertInto("messages")
-      .values({ conversationId, position, senderId, clientId, body, photoId, flagged, createdAt })
+      .values({ conversationId, position, senderId, clientId, body, photoId, ...flag, createdAt })
       .returning(MESSAGE_COLUMNS)
       .executeTakeFirstOrThrow();
     await tx.db
@@ -81,7 +84,6 @@ export function sendMessage(
       .execute();
 
     await announceMessage(tx, senderId, conversation);
-    const userIds = [senderId, conversation.otherId];
     await broadcast(tx.db, messageSentTopic, { userIds, id: row.id });
     return toMessage(tx, row);
   });

@@ -14,3 +14,6 @@ export const messagesReadTopic = {
     position: z.int(),
   }),
 };
+
+/** A moderator hid the message, or showed it again. */
+export const messageChangedTopic = { name: "message_changed", payload: messageSentTopic.payload };

@@ -5,6 +5,7 @@ import { invalidField, notFound } from "../../refusal";
 import { spendAllowance, type Allowance } from "../auth/allowances";
 import { copyOfItem } from "./copyOfItem";
 import { findReportSubject } from "./findReportSubject";
+import { anyUnder18 } from "./under18Sql";
 
 export const REPORT_ALLOWANCE: Allowance = {
   name: "reports",
@@ -38,9 +39,10 @@ export async function fileReport(
   if (repeated) return repeated;
 
   const copy = subject.itemId ? await copyOfItem(context, subject.itemId) : {};
+  const involvesUnder18 = anyUnder18(context, [reporterId, subject.targetUserId]);
   return db
     .insertInto("reports")
-    .values({ ...report, ...copy, createdAt: clock.now() })
+    .values({ ...report, ...copy, involvesUnder18, createdAt: clock.now() })
     .returning(RECEIPT)
     .executeTakeFirstOrThrow();
 }

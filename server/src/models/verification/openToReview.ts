@@ -8,8 +8,5 @@ export const OPEN_TO_REVIEW = sql<boolean>`(
   verifications.reviewed_by is null
   and verifications.status <> 'verified'
   and verifications.selfie_photo_id is not null
-  and not exists (
-    select from verifications as newer
-    where newer.user_id = verifications.user_id and newer.attempt > verifications.attempt
-  )
+  and not verifications.replaced
 )`;

@@ -19,6 +19,11 @@ export function recordAttempt(
   return inTransaction(context, async (tx) => {
     await lockApplicant(tx, userId);
     await requireMayTry(tx, userId);
+    await tx.db
+      .updateTable("verifications")
+      .set({ replaced: true })
+      .where("userId", "=", userId)
+      .execute();
 
     const now = tx.clock.now();
     const status = statusForScore(match.matchScore);

@@ -1,6 +1,8 @@
 import { suggestCampus } from "../../../src/models/campuses/suggestCampus";
+import { hideMessage } from "../../../src/models/messages/hideMessage";
 import { suspendUser } from "../../../src/models/moderation/people/accountActions";
 import { aCampus } from "../../builders/campuses";
+import { aFlaggedMessage } from "../../builders/cases";
 import { STAFF_PASSWORD } from "../../builders/moderators";
 import { aReport } from "../../builders/reports";
 import { aStudent } from "../../builders/students";
@@ -12,9 +14,11 @@ import { aChat } from "./messages";
 
 const WITH_REASON = { body: { reason: "We heard from both sides." } };
 const OF_REPORTS = { params: { kind: "report" } };
+const FLAG_WITH_REASON = { params: { kind: "flag" }, ...WITH_REASON };
 const CAMPUS_DETAILS = { aliases: ["Seaside"], postcode: "2034", ...POINT };
 
 const anAttempt = ({ server }) => aVerification(server);
+const aFlag = ({ server }) => aFlaggedMessage(server);
 const aListedCampus = ({ server }) => aCampus(server);
 const aSuggestion = ({ server, owner }) =>
   suggestCampus(server, { userId: owner.id }, aSuggestionNear(owner));
@@ -23,6 +27,12 @@ async function aReportedChat(scene) {
   const { id: threadId, borrower, lister } = await aChat(scene);
   const { id } = await aReport(scene.server, { reporterId: borrower.id, targetUserId: lister.id });
   return { kind: "report", id, threadId };
+}
+
+async function aHiddenFlag({ server }) {
+  const message = await aFlaggedMessage(server);
+  await hideMessage(server, message.id);
+  return message;
 }
 
 async function aSuspendedStudent({ server, moderator }) {
@@ -59,6 +69,8 @@ export const MODERATION_ROUTES = {
     STAFF,
     about(aReportedChat, { ...OF_REPORTS, body: { note: "Warned them." } }),
   ),
+  "POST /admin/api/concerns/:kind/:id/hide": row(STAFF, about(aFlag, FLAG_WITH_REASON)),
+  "POST /admin/api/concerns/:kind/:id/unhide": row(STAFF, about(aHiddenFlag, FLAG_WITH_REASON)),
   "GET /admin/api/cases/:kind/:id/threads/:threadId": row(STAFF, async (scene) => ({
     params: await aReportedChat(scene),
   })),

@@ -1,15 +1,20 @@
 import type { Page, PageQuery } from "@outlend/shared/contracts/common";
 import type { DisputesQuery, ListedBooking } from "@outlend/shared/contracts/moderation/bookings";
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../../context";
 import type { DB } from "../../../db/tables.generated";
 import { hasParty } from "../../bookings/bookingRow";
+import { anyUnder18 } from "../../safety/under18Sql";
 import { readList, type ListRows } from "../lists";
-import { involvesUnder18, personJson } from "../personSql";
+import { personJson } from "../personSql";
+
+/** A condition on `booking_events`. */
+export const IS_RULING = sql<boolean>`actor = 'moderator' and step in ('complete', 'cancel')`;
 
 export function selectListedBookings(
   context: Context,
 ): SelectQueryBuilder<DB, "bookings", Omit<ListedBooking, "listedAt">> {
+  const parties = [sql<string>`bookings.borrower_id`, sql<string>`bookings.lister_id`];
   return context.db
     .selectFrom("bookings")
     .select(["bookings.id", "bookings.state", "itemTitle", "currency", "rentalMinor"])
@@ -17,7 +22,7 @@ export function selectListedBookings(
       "depositMinor",
       personJson(context, "bookings.borrowerId").as("borrower"),
       personJson(context, "bookings.listerId").as("lister"),
-      involvesUnder18(context, "bookings.borrowerId", "bookings.listerId").as("involvesUnder18"),
+      anyUnder18(context, parties).as("involvesUnder18"),
     ]);
 }
 
@@ -35,8 +40,7 @@ export function listDisputes(context: Context, query: DisputesQuery): Promise<Pa
   const ruledOn = selectListedBookings(context)
     .innerJoin("bookingEvents", "bookingEvents.bookingId", "bookings.id")
     .select("bookingEvents.createdAt as listedAt")
-    .where("actor", "=", "moderator")
-    .where("step", "in", ["complete", "cancel"]);
+    .where(IS_RULING);
   return readList<ListedBooking>(context, ruledOn, "newest", query);
 }
 

@@ -7,13 +7,14 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../../context";
 import type { DB } from "../../../db/tables.generated";
 import { notFound } from "../../../refusal";
-import { involvesUnder18, personJson } from "../personSql";
+import { personJson } from "../personSql";
 
 export interface ConcernRow extends Pick<ConcernSummary, "id" | "about" | "reason" | "open"> {
   /** The id of the item, message or review. Null when it is about a user. */
   aboutId: string | null;
   targetId: string;
   otherId: string;
+  involvesUnder18: boolean;
   details: string;
   createdAt: Date;
   resolvedAt: Date | null;
@@ -28,7 +29,7 @@ const SOURCES = {
       case when item_id is not null then 'item' when message_id is not null then 'message'
         when review_id is not null then 'review' else 'user' end as about,
       coalesce(item_id, message_id, review_id) as about_id,
-      target_user_id as target_id, reporter_id as other_id,
+      target_user_id as target_id, reporter_id as other_id, involves_under18,
       created_at, resolved_at, resolved_by, resolution_note
     from reports where booking_id is null
   )`,
@@ -36,8 +37,8 @@ const SOURCES = {
     select messages.id, null as reason, '' as details, flag_resolved_at is null as open,
       'message' as about, messages.id as about_id, sender_id as target_id,
       case when sender_id = lister_id then borrower_id else lister_id end as other_id,
-      messages.created_at, flag_resolved_at as resolved_at, flag_resolved_by as resolved_by,
-      flag_resolution_note as resolution_note
+      involves_under18, messages.created_at, flag_resolved_at as resolved_at,
+      flag_resolved_by as resolved_by, flag_resolution_note as resolution_note
     from messages left join conversations on conversations.id = conversation_id
     where flagged
   )`,
@@ -54,9 +55,9 @@ export function selectConcerns(
       "about",
       "reason",
       "open",
+      "involvesUnder18",
       personJson(context, "concerns.targetId").as("target"),
       personJson(context, "concerns.otherId").as("other"),
-      involvesUnder18(context, "concerns.targetId", "concerns.otherId").as("involvesUnder18"),
     ]);
 }
 

@@ -1,63 +1,61 @@
 import type { ConcernRef, Resolution } from "@outlend/shared/contracts/moderation/concerns";
 import type { Context } from "../../../context";
-import { invalidField, Refusal } from "../../../refusal";
-import { hideItem } from "../../items/hideItem";
-import { hideMessage } from "../../messages/hideMessage";
+import { Refusal } from "../../../refusal";
 import { notify } from "../../notifications/notify";
-import { hideReview } from "../../reviews/hideReview";
-import { audit, audited } from "../audit";
+import { audited } from "../audit";
+import { changeVisibility, releaseClearedPhotos } from "./changeVisibility";
 import { findConcern } from "./concernRows";
+import { findEvidence } from "./findEvidence";
 
-const HIDE = { item: hideItem, message: hideMessage, review: hideReview };
+/** Says whether there was one open. Of two moderators who try at once, the second finds none. */
+type Close = (context: Context, moderatorId: string, id: string, note: string) => Promise<boolean>;
 
-/** Of two moderators who try at once, the second finds nothing open to update. */
-async function close(
-  { db, clock }: Context,
-  moderatorId: string,
-  { kind, id }: ConcernRef,
-  { note, hide }: Resolution,
-): Promise<void> {
-  const now = clock.now();
-  const updates = {
-    report: db
-      .updateTable("reports")
-      .set({ status: "resolved", resolvedAt: now, resolvedBy: moderatorId, resolutionNote: note })
-      // The photos of a listing that was cleared aren't evidence, so they can be erased with it.
-      .$if(!hide, (update) => update.set({ photoIds: [] }))
-      .where("id", "=", id)
-      .where("status", "=", "open"),
-    flag: db
-      .updateTable("messages")
-      .set({ flagResolvedAt: now, flagResolvedBy: moderatorId, flagResolutionNote: note })
-      .where("id", "=", id)
-      .where("flagResolvedAt", "is", null),
-  };
-  const { numUpdatedRows } = await updates[kind].executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw new Refusal("conflict", `That ${kind} has already been resolved.`);
-}
+const closeReport: Close = async ({ db, clock }, resolvedBy, id, resolutionNote) => {
+  const { numUpdatedRows } = await db
+    .updateTable("reports")
+    .set({ status: "resolved", resolvedAt: clock.now(), resolvedBy, resolutionNote })
+    .where("id", "=", id)
+    .where("status", "=", "open")
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+};
+
+const closeFlag: Close = async ({ db, clock }, flagResolvedBy, id, flagResolutionNote) => {
+  const { numUpdatedRows } = await db
+    .updateTable("messages")
+    .set({ flagResolvedAt: clock.now(), flagResolvedBy, flagResolutionNote })
+    .where("id", "=", id)
+    .where("flagged", "=", true)
+    .where("flagResolvedAt", "is", null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+};
 
 /** The note is for other moderators. A reporter learns only that it was reviewed, and what went. */
 export function resolveConcern(
   context: Context,
   moderatorId: string,
-  ref: ConcernRef,
+  { kind, id }: ConcernRef,
   { note, hide }: Resolution,
 ): Promise<void> {
   return audited(context, moderatorId, async (tx) => {
-    const { about, aboutId, targetId, otherId } = await findConcern(tx, ref);
-    await close(tx, moderatorId, ref, { note, hide });
+    const concern = await findConcern(tx, { kind, id });
+    const { about, aboutId, targetId, otherId } = concern;
 
-    if (hide) {
-      if (about === "user" || !aboutId) throw invalidField("hide", "There is nothing to hide.");
-      await HIDE[about](tx, aboutId);
-      await audit(tx, moderatorId, {
-        action: `hide_${about}`,
-        subjectId: aboutId,
-        userIds: [targetId],
-      });
+    const close = kind === "report" ? closeReport : closeFlag;
+    if (!(await close(tx, moderatorId, id, note))) {
+      throw new Refusal("conflict", `That ${kind} has already been resolved.`);
     }
-    if (ref.kind === "report") {
-      const outcome = hide ? `has hidden the ${about} you reported` : "has looked into it";
+    const alreadyHidden = (await findEvidence(tx, concern))?.hidden;
+    if (hide && !alreadyHidden) await changeVisibility(tx, moderatorId, { kind, id }, "hide");
+
+    if (kind === "report") {
+      // The same message may wait as a flag too, and needn't be judged twice.
+      if (about === "message" && aboutId) await closeFlag(tx, moderatorId, aboutId, note);
+
+      const cleared = !hide && !alreadyHidden;
+      if (cleared) await releaseClearedPhotos(tx, id);
+      const outcome = cleared ? "has looked into it" : `has hidden the ${about} you reported`;
       await notify(tx, otherId, {
         topic: "account",
         title: "We've reviewed your report",
@@ -65,6 +63,6 @@ export function resolveConcern(
         link: "/safety",
       });
     }
-    return { action: `resolve_${ref.kind}`, subjectId: ref.id, userIds: [targetId, otherId], note };
+    return { action: `resolve_${kind}`, subjectId: id, userIds: [targetId, otherId], note };
   });
 }

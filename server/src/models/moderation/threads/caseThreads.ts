@@ -3,6 +3,7 @@ import type { CaseRef, CaseThread } from "@outlend/shared/contracts/moderation/t
 import { sql, type Expression } from "kysely";
 import type { Context } from "../../../context";
 import { notFound } from "../../../refusal";
+import { IS_RULING } from "../bookings/listBookingFiles";
 import { findConcern } from "../concerns/concernRows";
 
 /** What a case lets moderators read. */
@@ -32,18 +33,18 @@ async function reachOfConcern(context: Context, ref: ConcernRef): Promise<Reach>
 }
 
 async function reachOfDispute({ db }: Context, bookingId: string): Promise<Reach> {
-  const lastModerated = sql<Date | null>`(
-    select max(created_at) from booking_events where booking_id = bookings.id and actor = 'moderator'
+  const ruling = sql<Date | null>`(
+    select created_at from booking_events where booking_id = bookings.id and ${IS_RULING}
   )`;
-  const { itemId, borrowerId, caseOpenedAt, closedAt } = await db
+  const { itemId, borrowerId, caseOpenedAt, ruledAt } = await db
     .selectFrom("bookings")
-    .select(["itemId", "borrowerId", "caseOpenedAt", lastModerated.as("closedAt")])
+    .select(["itemId", "borrowerId", "caseOpenedAt", ruling.as("ruledAt")])
     .where("id", "=", bookingId)
     .executeTakeFirstOrThrow(() => notFound("booking"));
-  if (!caseOpenedAt && !closedAt) return NOTHING;
+  if (!caseOpenedAt && !ruledAt) return NOTHING;
   return {
     threads: sql`item_id = ${itemId} and borrower_id = ${borrowerId}`,
-    until: caseOpenedAt ? null : closedAt,
+    until: ruledAt,
   };
 }
 
