@@ -5,9 +5,12 @@ create extension if not exists fuzzystrmatch;
 create extension if not exists unaccent;
 
 -- A point on the unit sphere. Straight lines between these sort as distances on the ground do.
+-- In PL/pgSQL, because a SQL function is planned afresh at each mention in a search.
 create function globe_point(lat double precision, lng double precision) returns cube
-  immutable parallel safe
+language plpgsql immutable parallel safe as $$
+begin
   return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+end $$;
 
 -- Listings and queries are both split by this: "Alémais’ Mini-Dress" gives alemais, mini, dress.
 create function words_in(phrase text) returns text[] stable parallel safe
@@ -45,7 +48,8 @@ create table search_entries (
   label_key text collate "C" not null,
   -- Such as ',formal,party,'. Text is matched and grouped several times faster than an array.
   event_types text collate "C" not null,
-  -- Each word's stem, then `^stem` for those outside the description, and `size:10`.
+  -- Each word's stem, then `^stem` for those outside the description, `size:10`, and the tenth of a
+  -- degree that it lies in, such as `cell:-340,1512`.
   terms tsvector not null
 );
 -- It covers the counts, which then read an area without touching the table.
@@ -58,6 +62,12 @@ create index on search_entries (size, colour);
 create index on search_entries (colour);
 create index on search_entries (label_key);
 create index on search_entries using gin (terms) with (gin_pending_list_limit = 256);
+
+-- As last analysed. A function, so that the planner knows the number too.
+create function estimated_entries() returns real language plpgsql stable parallel safe as $$
+begin
+  return (select greatest(reltuples, 0) from pg_class where oid = 'search_entries'::regclass);
+end $$;
 
 -- Items share few points, so the nearest are found by walking these outwards.
 create table search_places (
@@ -107,6 +117,7 @@ begin
         select stem_of(left(word, 40)) from unnest(heading || body) as word
         union all select '^' || stem_of(left(word, 40)) from unnest(heading) as word
         union all select 'size:' || size
+        union all select 'cell:' || floor(lat * 10)::integer || ',' || floor(lng * 10)::integer
       ))
     from live
   )

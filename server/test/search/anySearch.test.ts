@@ -1,7 +1,7 @@
 import { labelKey } from "@outlend/shared/rules/spelling";
 import fc from "fast-check";
 import { sql } from "kysely";
-import { ENTRIES_WALKED } from "../../src/models/search/searchItems";
+import { SHORTEST_WALK } from "../../src/models/search/searchItems";
 import { aCampus } from "../builders/campuses";
 import { aLister, anItem } from "../builders/items";
 import { serverForEachTest } from "../support/testServer";
@@ -45,7 +45,7 @@ test("any mix of filters, sort and paging gives what a plain filter does, counts
   const market = await aMarket(server);
   // More than one walk covers, so that both ways of filling a page are used.
   const stores = [];
-  for (const km of [0, 3.5, 12.5]) stores.push(await aFullStore(km, ENTRIES_WALKED / 2));
+  for (const km of [0, 3.5, 12.5]) stores.push(await aFullStore(km, SHORTEST_WALK));
   await blockUser(server, (await aFullStore(1.5, 100)).lister, market.borrower);
   await change(server, "users", (await aFullStore(2.5, 100)).lister, { suspended: true });
   await sql`analyze`.execute(server.db);

@@ -8,6 +8,9 @@ export type PhotoFiles = Record<PhotoSize, Buffer>;
 
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
 
+// No upload is read twice, so sharp's cache would only hold on to memory.
+sharp.cache(false);
+
 export function photoFileName(id: string, size: PhotoSize): string {
   return `${id}-${size}.webp`;
 }

@@ -2,7 +2,7 @@ import type { RemovableFilter, SearchFilters } from "@outlend/shared/contracts/s
 import type { Point } from "@outlend/shared/rules/distance";
 import { labelKey } from "@outlend/shared/rules/spelling";
 import { sql, type RawBuilder } from "kysely";
-import { entriesWithin } from "./area";
+import { entriesWithin, inCellsAround } from "./area";
 import type { TypedWord } from "./lookUpWords";
 import { matchWords } from "./matchWords";
 import type { Phrases } from "./readPhrases";
@@ -23,13 +23,17 @@ function oneOf(column: string, values: string[] = []): Condition {
 
 const priceAtMost = (minor: number): Condition => sql`price_minor <= ${minor}`;
 
-/** Leaves out listers who are suspended, or on either side of a block with the viewer. */
-export function listerIsShownTo(viewerId: string): RawBuilder<boolean> {
-  return usuallyTrue(sql`lister_id not in (
+/** A subquery for those who are suspended, or on either side of a block with the viewer. */
+export function listersHiddenFrom(viewerId: string): RawBuilder<string> {
+  return sql`(
     select id from users where suspended
     union all select blocked_id from blocked_users where blocker_id = ${viewerId}
     union all select blocker_id from blocked_users where blocked_id = ${viewerId}
-  )`);
+  )`;
+}
+
+export function listerIsShownTo(viewerId: string): RawBuilder<boolean> {
+  return usuallyTrue(sql`lister_id not in ${listersHiddenFrom(viewerId)}`);
 }
 
 /** A subquery for an entry's blocks on the days asked for. */
@@ -41,9 +45,11 @@ export function clashingBlocks({ from, to }: SearchFilters): RawBuilder<unknown>
 
 export function textCondition(phrases: Phrases, words: TypedWord[]): Condition {
   const { sizes, maxPriceMinor, text } = phrases;
+  if (sizes?.length === 0) return sql`false`;
+  const sizeTerms = sizes ? [sizes.map((size) => `'size:${size}'`).join(" | ")] : [];
   const parts = [
-    words.length > 0 ? sql`terms @@ ${matchWords(words)}::tsquery` : undefined,
-    sizes ? sql`size = any (${sizes})` : undefined,
+    // Given one tsquery a word, the index leaps from match to match of the rarest.
+    ...[...sizeTerms, ...matchWords(words)].map((need) => sql`terms @@ ${need}::tsquery`),
     maxPriceMinor === null ? undefined : priceAtMost(maxPriceMinor),
   ];
   if (parts.some(Boolean)) return allOf(parts);
@@ -51,11 +57,15 @@ export function textCondition(phrases: Phrases, words: TypedWord[]): Condition {
   return text ? sql`false` : undefined;
 }
 
+export function radiusCondition({ radiusKm, q }: SearchFilters, origin: Point | null): Condition {
+  if (!origin || !radiusKm) return undefined;
+  return allOf([entriesWithin(origin, radiusKm), q ? inCellsAround(origin, radiusKm) : undefined]);
+}
+
 export function filterConditions(
   filters: SearchFilters,
-  origin: Point | null,
-): Omit<Conditions, "q" | "lister"> {
-  const { eventType = [], radiusKm, maxPriceMinor } = filters;
+): Omit<Conditions, "radiusKm" | "q" | "lister"> {
+  const { eventType = [], maxPriceMinor } = filters;
   const events = eventType.map((event) => `%,${event},%`);
   // Punctuation alone has no key, and mustn't match the items that have no label.
   const labels = filters.label?.filter(Boolean).map((label) => labelKey(label) || label);
@@ -67,7 +77,6 @@ export function filterConditions(
     label: oneOf("label_key", labels),
     campusId: oneOf("campus_id", filters.campusId),
     maxPriceMinor: maxPriceMinor === undefined ? undefined : priceAtMost(maxPriceMinor),
-    radiusKm: origin && radiusKm ? entriesWithin(origin, radiusKm) : undefined,
     dates: clashes && sql`not exists (${clashes})`,
   };
 }

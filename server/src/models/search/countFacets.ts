@@ -2,7 +2,7 @@ import { COUNTED_LABELS, type Facets, type FacetsQuery } from "@outlend/shared/c
 import { labelKey } from "@outlend/shared/rules/spelling";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { allOf } from "./conditions";
+import { optionCounts } from "./optionCounts";
 import { resolveSearch, type Searcher } from "./resolveSearch";
 import { labelMatches, toLabel } from "./suggestLabels";
 
@@ -15,33 +15,16 @@ interface Count {
   count: number;
 }
 
-/** Counts all four facets in one pass. An entry counts for one when it passes the other three. */
 export async function countFacets(
   context: Context,
   searcher: Searcher,
   query: FacetsQuery,
 ): Promise<Facets> {
   const { conditions } = await resolveSearch(context, searcher, query);
-  const { eventType, size, colour, label, ...rest } = conditions;
-  const forEvents = allOf([size, colour, label]);
-  const forSizes = allOf([colour, label, eventType]);
-  const forColours = allOf([size, label, eventType]);
-  const forLabels = allOf([size, colour, eventType]);
   const chosenLabels = (query.label ?? []).map(labelKey);
 
   const { rows } = await sql<Count>`
-    with counts as (
-      select event_types, size, colour, key, count(*) from (
-        select case when ${forEvents} then event_types end as event_types,
-          case when ${forSizes} then size end as size,
-          case when ${forColours} then colour end as colour,
-          case when ${forLabels} then label_key end as key
-        from search_entries
-        where ${allOf(Object.values(rest))}
-          and (${forEvents} or ${forSizes} or ${forColours} or ${forLabels})
-      ) as entries
-      group by grouping sets (event_types, size, colour, key)
-    )
+    with counts as (${optionCounts(conditions, searcher.id)})
     select 'eventType' as facet, value, '' as name, sum(count) as count
     from counts, string_to_table(event_types, ',') as value where value <> '' group by value
     union all select 'size', size, '', count from counts where size is not null
@@ -60,7 +43,7 @@ export async function countFacets(
 
   const sizes = optionsOf("size");
   // Every item has one size, so the chosen sizes' counts add up to the total.
-  const chosenSizes = sizes.filter(({ value }) => !size || query.size?.includes(value));
+  const chosenSizes = sizes.filter(({ value }) => !conditions.size || query.size?.includes(value));
   return {
     total: chosenSizes.reduce((total, { count }) => total + count, 0),
     eventType: optionsOf("eventType"),

@@ -4,7 +4,13 @@ import { sql } from "kysely";
 import type { Context } from "../../context";
 import type { Student } from "../auth/identifyStudent";
 import { campusJson } from "../campuses/campusColumns";
-import { filterConditions, listerIsShownTo, textCondition, type Conditions } from "./conditions";
+import {
+  filterConditions,
+  listerIsShownTo,
+  radiusCondition,
+  textCondition,
+  type Conditions,
+} from "./conditions";
 import { findOrigin, givenPoint } from "./findOrigin";
 import { lookUpWords, type TypedWord } from "./lookUpWords";
 import { readPhrases } from "./readPhrases";
@@ -39,10 +45,12 @@ export async function resolveSearch(
   const { origin, words } = await findOriginAndWords(context, searcher, query, phrases.text);
   return {
     origin,
+    // PostgreSQL tries them in about this order, so the quick ones that rule out most come first.
     conditions: {
+      radiusKm: radiusCondition(query, origin),
+      ...filterConditions(query),
       q: textCondition(phrases, words),
       lister: listerIsShownTo(searcher.id),
-      ...filterConditions(query, origin),
     },
   };
 }

@@ -74,7 +74,7 @@ function nearestFirst({ cursor, radiusKm }: ResultsQuery, origin: Point): SortOr
     select entries.* from (
       select lat, lng from (
         select *, ${distance} as distance from search_places where ${allOf([notPassed])}
-        order by distance limit ${sql.lit(PLACES_WALKED)}
+        order by distance fetch first ${sql.lit(PLACES_WALKED)} rows with ties
       ) as nearest where ${allOf([inRadius])} order by distance, lat, lng
     ) as place, lateral (
       select * from search_entries
