@@ -1,4 +1,3 @@
-import axios from "axios";
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
@@ -9,7 +8,6 @@ import { openApp } from "@/test/support/openApp";
 export function realServerForEachTest() {
   let child;
   let apiUrl;
-  let now;
 
   /** Calls a server test builder, or another command of serverProcess.ts. One at a time. */
   async function run(name, ...values) {
@@ -27,7 +25,7 @@ export function realServerForEachTest() {
     return run("prepare");
   });
   beforeEach(async () => {
-    ({ apiUrl, now } = await run("start"));
+    apiUrl = await run("start");
   });
   afterEach(async () => {
     await endApp();
@@ -40,11 +38,8 @@ export function realServerForEachTest() {
 
   return {
     run,
-    /** Calls the API as a student who isn't holding this phone. */
-    as: ({ accessToken }) =>
-      axios.create({ baseURL: apiUrl, headers: { Authorization: `Bearer ${accessToken}` } }),
     /** Starts the app at a link, signed in as `student`, with its clock set to the server's. */
-    open: (link, student, options = {}) =>
-      openApp(link, { apiUrl, tokens: student, now, ...options }),
+    open: async (link, student, options = {}) =>
+      openApp(link, { apiUrl, tokens: student, now: await run("readClock"), ...options }),
   };
 }

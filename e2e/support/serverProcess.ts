@@ -12,6 +12,7 @@ import { startThrowawayServer } from "./throwawayServer";
 const BUILDERS = path.join(__dirname, "../../server/test/builders");
 const template = `outlend_template_${process.pid}_${Date.now()}`;
 let server;
+let stopped;
 
 const commands = Object.assign(
   {
@@ -20,10 +21,12 @@ const commands = Object.assign(
     },
     async start() {
       server = await startThrowawayServer(template);
-      return { apiUrl: server.url, now: server.clock.now() };
+      stopped = undefined;
+      return server.url;
     },
-    stop: () => server.stop(),
+    stop: () => (stopped ??= server.stop()),
     cleanUp: () => dropDatabase(template),
+    readClock: ({ clock }) => clock.now(),
     setClock: ({ clock }, moment) => clock.set(moment),
     pushesSent: ({ push }) => push.sent,
     rowsOf: ({ db }, table) => db.selectFrom(table).selectAll().execute(),
