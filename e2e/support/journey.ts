@@ -1,8 +1,8 @@
-import { test as base } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 import { openPhone, servePreview } from "./preview";
 import { startThrowawayServer } from "./throwawayServer";
 
-export { expect } from "@playwright/test";
+export { expect };
 
 export const test = base.extend({
   /** The real server on an empty database, as the server's own tests have it. */
@@ -13,10 +13,11 @@ export const test = base.extend({
     await server.stop();
   },
 
-  /** `await phone(student, link)` opens the preview on one more phone. No student is signed out. */
+  /** `await phone(student, link)` opens one more phone. Without a student, it is signed out. */
   phone: async ({ browser, server }, provide) => {
     const preview = await servePreview(server);
     const phones = [];
+    const crashes = [];
     await provide(async (student, link = "/", options = {}) => {
       const page = await openPhone(browser, preview, {
         student,
@@ -24,10 +25,12 @@ export const test = base.extend({
         ...options,
       });
       phones.push(page);
+      page.on("pageerror", (error) => crashes.push(error));
       await page.goto(link);
       return page;
     });
     for (const page of phones) await page.context().close();
     await preview.stop();
+    expect(crashes).toEqual([]);
   },
 });
