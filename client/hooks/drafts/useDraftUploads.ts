@@ -23,16 +23,15 @@ export function useDraftUploads(draft: Draft): DraftUploads {
   const api = useApi();
   const online = useOnline();
   const { draftPhotos } = useServices();
-  const [current, setCurrent] = useState<DraftUploads["current"]>(null);
+  const [fractionsSent, setFractionsSent] = useState<Record<string, number>>({});
 
   async function uploadWaiting(): Promise<void> {
     const source = readDraft(draft.id)?.photos.find(isWaiting)?.source;
     if (!source) return;
 
-    setCurrent({ source, fraction: 0 });
     const { id: uploadId } = await api.call(photoEndpoints.upload, {
       files: { photo: draftPhotos.addressOf(source) },
-      onProgress: (fraction) => setCurrent({ source, fraction }),
+      onProgress: (fraction) => setFractionsSent({ [source]: fraction }),
     });
     changeDraftPhotos(draft.id, (photos) =>
       photos.map((photo) => (photo.source === source ? { ...photo, uploadId } : photo)),
@@ -40,7 +39,7 @@ export function useDraftUploads(draft: Draft): DraftUploads {
     await uploadWaiting();
   }
 
-  const { mutate, mutateAsync, error } = useMutation({
+  const { mutate, mutateAsync, isPending, error } = useMutation({
     mutationFn: uploadWaiting,
     scope: { id: `uploads-${draft.id}` },
   });
@@ -50,5 +49,7 @@ export function useDraftUploads(draft: Draft): DraftUploads {
     if (online && next) mutate();
   }, [online, next, mutate]);
 
+  const current =
+    next && (isPending || error) ? { source: next, fraction: fractionsSent[next] ?? 0 } : null;
   return { current, error: next ? error : null, uploadAll: mutateAsync, retry: mutate };
 }
