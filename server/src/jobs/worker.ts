@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "@outlend/shared/rules/dates";
 import { parseCronItems, run, type CronItem, type TaskList } from "graphile-worker";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Context } from "../context";
 import { openDatabase, openPool } from "../db/connection";
 import { tasks } from "./index";
@@ -47,6 +48,8 @@ export async function startWorker(context: Context): Promise<Worker> {
     ended: runner.promise,
     async stop() {
       await runner.stop();
+      // The last job's result has yet to be handed a connection, and an ending pool gives none.
+      await nextTurn();
       await pool.end();
     },
   };

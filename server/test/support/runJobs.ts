@@ -9,7 +9,8 @@ import { workerLogger } from "../../src/jobs/workerLogger";
  * enqueue. A job that fails is tried again at once, until its tries run out.
  */
 export async function runDueJobs(context) {
-  const pgPool = openPool(context.settings.DATABASE_URL, 2, context.logger);
+  // The queue doesn't wait for its record of a job's result. On one connection, we come after it.
+  const pgPool = openPool(context.settings.DATABASE_URL, 1, context.logger);
   const bringDueJobsForward = () =>
     pgPool.query(
       `select id from graphile_worker.reschedule_jobs(
