@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import type { Server, ServerResponse } from "node:http";
 
-/** The app gives up on an answer after this long. */
-const GRACE_MS = 15_000;
+/** Enough for the slowest call, a face match, and less than the process has to stop in. */
+const GRACE_MS = 22_000;
 
 function makeLastOnItsConnection(response: ServerResponse): void {
   if (!response.headersSent) response.setHeader("Connection", "close");
