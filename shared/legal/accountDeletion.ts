@@ -19,7 +19,7 @@ export const DELETION_EFFECTS: LegalSection[] = [
       "Messages, for two years or while a case is open",
       "Past bookings, payments, reviews and reports",
       "Photos that are part of a chat or a booking",
-      "A listing that is part of an open case",
+      "The words of any listing that was reported, and its photos if the case is open or a moderator hid it",
     ],
   },
 ];

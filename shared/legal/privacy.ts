@@ -66,6 +66,7 @@ export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
       heading: "Your choices",
       paragraphs: [
         "In Profile you can change your name, campus and notifications, or delete your account.",
+        "If a listing of yours was reported, we keep its words as evidence, even after you delete your account. Its photos stay too if the case is open or a moderator hid it.",
         `You, or your parent or guardian, can write to ${supportEmail} to see or correct what we hold, or to make a complaint.`,
       ],
     },

@@ -21,7 +21,7 @@ const ACTIONS = {
   delete: {
     verb: "Delete",
     about:
-      "This can't be undone, so do it only when the owner has asked. Their details, listings and ID photos are erased. Messages, bookings and reviews are kept.",
+      "This can't be undone, so do it only when the owner has asked. Their details, listings and ID photos are erased. Messages, bookings, reviews and the evidence in reports are kept.",
     hint: "This stays in the audit log for good, so leave their name and email out.",
     done: "Account deleted.",
   },
