@@ -46,9 +46,15 @@ describe("reading the log", () => {
     });
   });
 
-  test("it filters by action, moderator or student", async () => {
+  test("it filters by action", async () => {
     expect(await actions({ action: "sign_in" })).toEqual(["sign_in", "sign_in"]);
+  });
+
+  test("it filters by moderator", async () => {
     expect(await actions({ moderatorId: kim.id })).toEqual(["suspend_user", "sign_in"]);
+  });
+
+  test("it filters by student", async () => {
     expect(await actions({ userId: student.id })).toEqual(["suspend_user"]);
   });
 

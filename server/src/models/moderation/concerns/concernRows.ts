@@ -34,13 +34,15 @@ const SOURCES = {
     from reports where booking_id is null
   )`,
   flag: sql<ConcernRow>`(
-    select messages.id, null as reason, '' as details, flag_resolved_at is null as open,
-      'message' as about, messages.id as about_id, sender_id as target_id,
-      case when sender_id = lister_id then borrower_id else lister_id end as other_id,
-      involves_under18, messages.created_at, flag_resolved_at as resolved_at,
+    select id, null as reason, '' as details, flag_resolved_at is null as open,
+      'message' as about, id as about_id, sender_id as target_id,
+      (
+        select case when sender_id = lister_id then borrower_id else lister_id end
+        from conversations where conversations.id = conversation_id
+      ) as other_id,
+      involves_under18, created_at, flag_resolved_at as resolved_at,
       flag_resolved_by as resolved_by, flag_resolution_note as resolution_note
-    from messages left join conversations on conversations.id = conversation_id
-    where flagged
+    from messages where flagged
   )`,
 };
 

@@ -7,12 +7,14 @@ import { measureQueue } from "../lists";
 import { verificationQueue } from "../verifications/verificationQueue";
 
 export async function measureQueues(context: Context): Promise<Queues> {
-  return {
-    verifications: await measureQueue(context, verificationQueue(context, "pending")),
-    failedVerifications: await measureQueue(context, verificationQueue(context, "failed")),
-    reports: await measureQueue(context, concernList(context, "report", { status: "open" })),
-    flags: await measureQueue(context, concernList(context, "flag", { status: "open" })),
-    disputes: await measureQueue(context, disputeQueue(context)),
-    campuses: await measureQueue(context, suggestionQueue(context)),
-  };
+  const [verifications, failedVerifications, reports, flags, disputes, campuses] =
+    await Promise.all([
+      measureQueue(context, verificationQueue(context, "pending")),
+      measureQueue(context, verificationQueue(context, "failed")),
+      measureQueue(context, concernList(context, "report", { status: "open" })),
+      measureQueue(context, concernList(context, "flag", { status: "open" })),
+      measureQueue(context, disputeQueue(context)),
+      measureQueue(context, suggestionQueue(context)),
+    ]);
+  return { verifications, failedVerifications, reports, flags, disputes, campuses };
 }
