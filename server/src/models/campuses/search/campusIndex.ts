@@ -1,23 +1,7 @@
-import { LRUCache } from "lru-cache";
 import SearchableMap from "minisearch/SearchableMap";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { toEntry, type Entry, type IndexedCampus } from "./entries";
+import { toEntry, type Entry, type IndexedCampus, type Posting } from "./entries";
 import { initialTerms, joinedTerms, trigramsOf, wordTerms, type Term } from "./terms";
-import type { WordSet } from "./wordSets";
-
-/** Words of an entry that a typed word may stand for. */
-export interface Hit {
-  covers: WordSet;
-  cost: number;
-}
-
-export type WordHits = Map<Entry, Hit[]>;
-
-/** One place where a term occurs. */
-export interface Posting extends Hit {
-  entry: Entry;
-  minTyped: number;
-}
 
 /** MiniSearch's radix tree, which finds terms by their start or within a number of edits. */
 export type Vocabulary = SearchableMap<Posting[]>;
@@ -30,7 +14,6 @@ export interface CampusIndex {
   initials: Vocabulary;
   /** For each run of three letters, the entries whose names hold it. */
   trigrams: SearchableMap<Entry[]>;
-  commonWords: LRUCache<string, WordHits>;
 }
 
 /** Other work gets a turn after this many. One request takes several turns, so they are short. */
@@ -38,7 +21,15 @@ const CAMPUSES_PER_TURN = 10;
 
 function addTerms(vocabulary: Vocabulary, terms: Term[], entry: Entry, cost: number): void {
   for (const { text, covers, minTyped } of terms) {
-    vocabulary.fetch(text, () => []).push({ entry, covers, minTyped, cost });
+    const posting: Posting = {
+      entry,
+      covers,
+      minTyped,
+      cost,
+      term: vocabulary.fetch(text, () => []),
+    };
+    posting.term.push(posting);
+    entry.postings.push(posting);
   }
 }
 
@@ -50,7 +41,6 @@ export async function buildCampusIndex(campuses: IndexedCampus[]): Promise<Campu
     joined: new SearchableMap(),
     initials: new SearchableMap(),
     trigrams: new SearchableMap(),
-    commonWords: new LRUCache({ max: 64 }),
   };
   for (const [done, campus] of campuses.entries()) {
     if (done % CAMPUSES_PER_TURN === 0) await nextTurn();

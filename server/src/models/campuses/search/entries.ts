@@ -17,6 +17,20 @@ export interface Phrase {
   cost: number;
 }
 
+/** Words of an entry that a typed word may stand for. */
+export interface Hit {
+  covers: WordSet;
+  cost: number;
+}
+
+/** One place where a term occurs. */
+export interface Posting extends Hit {
+  entry: Entry;
+  minTyped: number;
+  /** Every posting of the same term, which also serves to identify it. */
+  term: Posting[];
+}
+
 /** One name by which a campus is known, followed by its branch, place and kind. */
 export interface Entry {
   campus: IndexedCampus;
@@ -27,6 +41,7 @@ export interface Entry {
   /** Those of them that tell it from other campuses. */
   telling: WordSet;
   place: WordSet;
+  postings: Posting[];
 }
 
 export function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: Phrase[] } {
@@ -64,6 +79,7 @@ export function toEntry(campus: IndexedCampus, name: string): { entry: Entry; ph
       title: setOf(title),
       telling: setOf(telling),
       place: setOf(place.flatMap((part) => part.words)),
+      postings: [],
     },
   };
 }

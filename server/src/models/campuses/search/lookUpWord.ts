@@ -1,23 +1,33 @@
-import type { CampusIndex, WordHits } from "./campusIndex";
+import type { CampusIndex } from "./campusIndex";
+import type { Entry, Hit, Posting } from "./entries";
 import { meaningsOf } from "./meanings";
+import { without, type WordSet } from "./wordSets";
 
-/** A word that hits more entries than this, such as "school", is worth remembering. */
-const COMMON_FROM = 1000;
+export interface LookedUpWord {
+  letters: number;
+  /** The terms that it may stand for, each at its least cost. */
+  costs: Map<Posting[], number>;
+  occurrences: number;
+}
 
-export function lookUpWord(index: CampusIndex, typed: string): WordHits {
-  const remembered = index.commonWords.get(typed);
-  if (remembered) return remembered;
-
-  const hits: WordHits = new Map();
-  for (const meaning of meaningsOf(index, typed)) {
-    for (const { entry, covers, minTyped, cost } of meaning.postings) {
-      if (typed.length < minTyped) continue;
-      const hit = { covers, cost: cost + meaning.cost };
-      const others = hits.get(entry);
-      if (others) others.push(hit);
-      else hits.set(entry, [hit]);
-    }
+export function lookUpWord(index: CampusIndex, typed: string): LookedUpWord {
+  const costs = new Map<Posting[], number>();
+  for (const { postings, cost } of meaningsOf(index, typed)) {
+    costs.set(postings, Math.min(cost, costs.get(postings) ?? cost));
   }
-  if (hits.size > COMMON_FROM) index.commonWords.set(typed, hits);
-  return hits;
+  const occurrences = [...costs.keys()].reduce((sum, postings) => sum + postings.length, 0);
+  return { letters: typed.length, costs, occurrences };
+}
+
+/** The cheapest hit on a word that no earlier typed word has taken; on a tie, the earliest. */
+export function bestHit(word: LookedUpWord, entry: Entry, taken: WordSet): Hit | undefined {
+  let best: Hit | undefined;
+  for (const { term, covers, minTyped, cost: costInEntry } of entry.postings) {
+    if (word.letters < minTyped || without(covers, taken) === 0) continue;
+    const costOfTerm = word.costs.get(term);
+    if (costOfTerm === undefined) continue;
+    const cost = costOfTerm + costInEntry;
+    if (!best || (cost - best.cost || covers - best.covers) < 0) best = { covers, cost };
+  }
+  return best;
 }

@@ -1,3 +1,4 @@
+import { plainWords } from "@outlend/shared/rules/spelling";
 import type { CampusIndex } from "./campusIndex";
 import { COST_WINDOW, DOUBTFUL_COST } from "./costs";
 import type { Entry, IndexedCampus } from "./entries";
@@ -12,12 +13,14 @@ import { readingsOf } from "./readings";
 function candidatesFor({ words, maxAbsentWeight }: Reading): Set<Entry> {
   const rarestFirst = words
     .filter((word) => word.weight > 0)
-    .sort((a, b) => a.hits.size - b.hits.size);
+    .sort((a, b) => a.lookedUp.occurrences - b.lookedUp.occurrences);
   const candidates = new Set<Entry>();
   let weightSoFar = 0;
-  for (const { hits, weight } of rarestFirst) {
+  for (const { lookedUp, weight } of rarestFirst) {
     if (weightSoFar > maxAbsentWeight) break;
-    for (const entry of hits.keys()) candidates.add(entry);
+    for (const postings of lookedUp.costs.keys()) {
+      for (const { entry } of postings) candidates.add(entry);
+    }
     weightSoFar += weight;
   }
   return candidates;
@@ -62,8 +65,10 @@ export function matchCampuses(
   const byWords = matchByWords(index, query, wanted);
   const doubtful = byWords.every((match) => match.cost >= DOUBTFUL_COST);
   const lookAlikes = doubtful ? findLookAlikes(index, query) : [];
-  return cheapestOfEachCampus([
-    ...byWords,
-    ...lookAlikes.filter(({ entry }) => wanted(entry.campus)),
-  ]);
+  const matches = [...byWords, ...lookAlikes.filter(({ entry }) => wanted(entry.campus))];
+  if (matches.length > 0) return cheapestOfEachCampus(matches);
+
+  // The query may end in a suburb other than the one that the campus is listed under.
+  const withoutLastWord = plainWords(query).slice(0, -1).join(" ");
+  return cheapestOfEachCampus(matchByWords(index, withoutLastWord, wanted));
 }

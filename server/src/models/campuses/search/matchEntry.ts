@@ -1,9 +1,9 @@
 import { GENERIC_WORDS } from "../names";
-import type { CampusIndex, Hit, WordHits } from "./campusIndex";
+import type { CampusIndex } from "./campusIndex";
 import { costOfFit } from "./costOfFit";
 import { COSTS } from "./costs";
 import type { Entry } from "./entries";
-import { lookUpWord } from "./lookUpWord";
+import { bestHit, lookUpWord, type LookedUpWord } from "./lookUpWord";
 import { firstOf, without, type WordSet } from "./wordSets";
 
 export interface EntryMatch {
@@ -13,7 +13,7 @@ export interface EntryMatch {
 }
 
 interface TypedWord {
-  hits: WordHits;
+  lookedUp: LookedUpWord;
   /** Its share of what the query is about. */
   weight: number;
   costIfAbsent: number;
@@ -31,7 +31,7 @@ export function toReading(index: CampusIndex, texts: string[], asTyped: boolean)
   const words = texts.map((text) => {
     const optional = GENERIC_WORDS.has(text) && !allGeneric;
     return {
-      hits: lookUpWord(index, text),
+      lookedUp: lookUpWord(index, text),
       weight: optional ? 0 : text.length,
       costIfAbsent: optional ? COSTS.absentGenericWord : COSTS.absentWord,
     };
@@ -41,16 +41,6 @@ export function toReading(index: CampusIndex, texts: string[], asTyped: boolean)
   return asTyped
     ? { words, cost: 0, maxAbsentWeight: weight / 2 }
     : { words, cost: COSTS.rewritten, maxAbsentWeight: 0 };
-}
-
-/** The cheapest hit on a word that no earlier typed word has taken; on a tie, the earliest. */
-function bestHit(hits: Hit[] = [], taken: WordSet): Hit | undefined {
-  let best: Hit | undefined;
-  for (const hit of hits) {
-    if (without(hit.covers, taken) === 0) continue;
-    if (!best || (hit.cost - best.cost || hit.covers - best.covers) < 0) best = hit;
-  }
-  return best;
 }
 
 /** No match if too much of the query is absent, or if it costs more than `maxCost`. */
@@ -66,7 +56,7 @@ export function matchEntry(
   let outOfOrder = false;
 
   for (const word of reading.words) {
-    const hit = bestHit(word.hits.get(entry), covered);
+    const hit = bestHit(word.lookedUp, entry, covered);
     cost += hit ? hit.cost : word.costIfAbsent;
     absentWeight += hit ? 0 : word.weight;
     if (cost > maxCost || absentWeight > reading.maxAbsentWeight) return undefined;

@@ -1,7 +1,8 @@
 import { swapsOf } from "@outlend/shared/rules/spelling";
 import { GENERIC_WORDS } from "../names";
-import type { CampusIndex, Posting, Vocabulary } from "./campusIndex";
+import type { CampusIndex, Vocabulary } from "./campusIndex";
 import { COSTS } from "./costs";
+import type { Posting } from "./entries";
 
 /** A term that a typed word may have been meant as. */
 interface Meaning {
