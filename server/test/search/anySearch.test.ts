@@ -58,10 +58,14 @@ test("any mix of filters, sort and paging gives what a plain filter does, counts
       const expected = plainResults(shown, query, origin).map((item) => item.id);
       expect((await market.allPages(query)).map((item) => item.id)).toEqual(expected);
 
-      const facets = await market.get("/items/facets", query);
-      expect(facets.total).toBe(expected.length);
-      for (const [facet, counts] of Object.entries(plainCounts(shown, query, origin))) {
-        expect(countsByValue(facets[facet])).toEqual(counts);
+      // With the options alone, the counts come from the tallies.
+      const { eventType, size, colour, label } = query;
+      for (const filters of [query, { eventType, size, colour, label, sort: query.sort }]) {
+        const facets = await market.get("/items/facets", filters);
+        expect(facets.total).toBe(plainResults(shown, filters, origin).length);
+        for (const [facet, counts] of Object.entries(plainCounts(shown, filters, origin))) {
+          expect(countsByValue(facets[facet])).toEqual(counts);
+        }
       }
     },
   );

@@ -29,15 +29,22 @@ function addUp(rows: RawBuilder<unknown>, conditions: Conditions): RawBuilder<un
 export function optionCounts(conditions: Conditions, viewerId: string): RawBuilder<unknown> {
   const { eventType, size, colour, label, lister, ...others } = conditions;
   const untallied = Object.values(others);
-  if (label || untallied.some(Boolean)) {
+  if (untallied.some(Boolean)) {
     const entries = sql`select *, 1 as entries from search_entries where ${allOf([...untallied, lister])}`;
     return addUp(entries, conditions);
   }
 
-  const tallied = addUp(talliesShownTo(viewerId), conditions);
-  if (!eventType && !size && !colour) return tallied;
-  // A label's tally has no event, size or colour, so it passed none of those filters.
-  return sql`${tallied} union all
-    select null, null, null, label_key, count(*) from search_entries
-    where ${allOf(Object.values(conditions))} group by label_key`;
+  // Labels are tallied apart from the other options, so where one filters the other, no tally
+  // passes, and the entries that do are counted instead.
+  const counts = [addUp(talliesShownTo(viewerId), conditions)];
+  if (label) {
+    const entries = sql`select event_types, size, colour, null as label_key, 1 as entries
+      from search_entries where ${allOf([label, lister])}`;
+    counts.push(addUp(entries, { ...conditions, label: undefined }));
+  }
+  if (eventType || size || colour) {
+    counts.push(sql`select null, null, null, label_key, count(*) from search_entries
+      where ${allOf([eventType, size, colour, lister])} group by label_key`);
+  }
+  return sql.join(counts, sql` union all `);
 }
