@@ -46,6 +46,7 @@ test.each([
   ["a stored nickname", "churchie", "Anglican Church Grammar School"],
   ["the wrong word for a school", "mckinnon high", "McKinnon Secondary College"],
   ["a suburb", "trinity summer hill", "Trinity Grammar School, Summer Hill"],
+  ["the suburb next door", "loreto kirribilli milsons point wharf", "Loreto Kirribilli"],
   ["a city", "scotch perth", "Scotch College, Swanbourne"],
   ["a state's code", "st catherines vic", "St Catherine's School, Toorak"],
   ["a state's name", "wesley western australia", "Wesley College, South Perth"],
