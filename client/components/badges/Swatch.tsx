@@ -7,7 +7,8 @@ export function Swatch({ colour, size }: { colour: Colour; size: number }): Reac
   const [first, second = first, ...rest] = COLOUR_DETAILS[colour].swatch;
   return (
     <View
-      className="overflow-hidden rounded-full border border-line"
+      // The usual hairline would leave black unseen on a dark surface.
+      className={`overflow-hidden rounded-full border ${colour === "black" ? "border-muted" : "border-line"}`}
       style={{ width: size, height: size }}
     >
       <LinearGradient

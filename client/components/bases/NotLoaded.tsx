@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useOnline } from "@/hooks/app/useOnline";
 import { Button } from "./Button";
 import { NextStep } from "./NextStep";
 import { SkeletonRows } from "./Skeleton";
@@ -13,8 +14,9 @@ interface Props {
 /** Stands in for a query's data until it has some: the skeleton, the offline state or the error. */
 export function NotLoaded({ query, skeleton = <SkeletonRows /> }: Props): ReactNode {
   const { error, fetchStatus, refetch } = query;
+  const online = useOnline();
 
-  if (fetchStatus === "paused") {
+  if (fetchStatus === "paused" || (error?.code === "offline" && !online)) {
     return (
       <NextStep
         icon="cloud-offline-outline"

@@ -61,6 +61,15 @@ test("a search that failed can be tried again", async () => {
   expect(await screen.findByText("Velvet mini")).toBeOnTheScreen();
 });
 
+test("a search that failed has nothing to sort", async () => {
+  server.on(searchEndpoints.items, refuse("internal"));
+
+  await server.open("/");
+
+  await findButton("Try again");
+  expect(screen.queryByLabelText(/^Sort:/)).not.toBeOnTheScreen();
+});
+
 test("the results can be sorted by price", async () => {
   await openBrowse(server);
 

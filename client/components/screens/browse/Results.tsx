@@ -19,8 +19,10 @@ import { SortButton } from "./SortButton";
 export function Results(): ReactNode {
   const search = useSearch();
   const { query: results, kept } = useResults(search);
+  const stalled = results.isError || results.isPaused;
+  const showingKept = stalled && kept !== undefined;
   const nothingFound = results.data?.pages[0]?.results.length === 0;
-  const showingKept = kept !== undefined && (results.isError || results.isPaused);
+  const nothingToShow = nothingFound || (stalled && !results.data && !kept);
   const grid = useRef<FlashListRef<GridItem>>(null);
   useScrollToTop(grid);
 
@@ -37,8 +39,8 @@ export function Results(): ReactNode {
       header={
         <View>
           <SafetyBanner />
-          {!nothingFound && !showingKept && <LocationOffer />}
-          {!nothingFound && (
+          {!nothingToShow && !showingKept && <LocationOffer />}
+          {!nothingToShow && (
             <View className="min-h-12 flex-row items-center">
               <ResultCount search={search} showingKept={showingKept} />
               <SaveSearchButton search={search} />

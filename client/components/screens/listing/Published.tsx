@@ -34,7 +34,7 @@ export function Published({ listing, store }: { listing: Listing; store: OwnStor
   );
   return (
     <ScrollScreen header={<BackHeader title="List an item" />} footer={footer}>
-      <View className="grow items-center justify-center gap-2">
+      <View className="grow items-center justify-center gap-2 pt-5">
         <Animated.View entering={ZoomIn}>
           {coverUrl ? (
             <Picture url={coverUrl} className="h-52 w-40 -rotate-3 rounded-sheet" />
