@@ -13,7 +13,7 @@ export function pastStories(lister: string, storeNumber: number): Story[] {
     borrower: inTurn(borrowers, storeNumber + rental),
     lister,
     outfit: -1 - rental,
-    startsOnDay: -10 - 5 * rental,
+    startsOnDay: -10 - 5 * rental - (storeNumber % 5),
     steps: COMPLETED,
   }));
 }

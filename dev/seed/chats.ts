@@ -33,8 +33,8 @@ const CHATS = [
     lines: [
       "Hi! Does it run true to size?",
       "Yes, with a little stretch at the back.",
-      "Perfect. Friday after class?",
-      "4 pm at the library works",
+      "Perfect. Can I grab it after class?",
+      "Sure, see you at the main entrance",
     ],
   },
 ];

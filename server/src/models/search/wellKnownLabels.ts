@@ -9,7 +9,7 @@ const NAMES = [
   "Christopher Esber", "Connor", "Cotton On", "Cue", "Dion Lee", "Dissh", "Dr. Martens", "Elliatt",
   "Faithfull the Brand", "Ganni", "Glassons", "Gorman", "H&M", "Hello Molly", "Hugo Boss", "Jadore",
   "Leo Lin", "Lioness", "Manning Cartell", "Mimco", "Natalie Rolt", "Nike", "Nookie", "Oh Polly",
-  "Peppermayo", "Peter Jackson", "Portia and Scarlett", "Portmans", "R.M. Williams",
+  "Peppermayo", "Peter Jackson", "Portia & Scarlett", "Portmans", "R.M. Williams",
   "Ralph Lauren", "Rat & Boa", "Rebecca Vallance", "Reformation", "Review", "Saba",
   "Sass & Bide", "Scanlan Theodore", "Seed Heritage", "Self-Portrait", "Sir", "Sonya Moda", "Spell",
   "Sportsgirl", "Ted Baker", "Tiger Mist", "Tommy Hilfiger", "Tony Bianco", "Uniqlo", "Van Heusen",
