@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { fillIn, findButton, pressButton } from "@/test/support/forms";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { fillIn, findButton } from "@/test/support/forms";
 import { realServerForEachTest } from "../support/realServer";
 
 const server = realServerForEachTest();
@@ -7,7 +7,7 @@ const server = realServerForEachTest();
 async function enterCode({ id, borrower }, code) {
   await server.open(`/booking/${id}`, borrower);
   await fillIn({ "Handover code": code });
-  await pressButton("Handed over");
+  fireEvent.press(await findButton("Handed over"));
 }
 
 const anAcceptedBooking = () =>

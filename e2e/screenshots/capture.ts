@@ -1,4 +1,3 @@
-import { setTimeout } from "node:timers/promises";
 import path from "node:path";
 import { ALSO_DARK } from "./screens";
 
@@ -10,11 +9,14 @@ const VIEWS = {
   phone: { viewport: PHONE, colorScheme: "light" },
   dark: { viewport: PHONE, colorScheme: "dark" },
   small: { viewport: { width: 320, height: 568 }, colorScheme: "light" },
-  admin: { viewport: { width: 1280, height: 800 }, colorScheme: "light" },
+  desktop: { viewport: { width: 1280, height: 800 }, colorScheme: "light" },
 };
 
-const LOOK_EVERY_MS = 200;
 const MOST_LOOKS = 100;
+
+/** Unlike a timer, an empty animation ends only once a busy browser has drawn its frames. */
+const letDraw = (page) =>
+  page.evaluate(async () => void (await document.body.animate(null, 200).finished));
 
 /** The page's markup, or null while it is blank or something in it is loading. */
 function markupOnceLoaded() {
@@ -39,19 +41,21 @@ function watchForStillness(page) {
       const markup = requests.size === 0 ? await page.evaluate(markupOnceLoaded) : null;
       if (markup !== null && markup === before) return;
       before = markup;
-      await setTimeout(LOOK_EVERY_MS);
+      await letDraw(page);
     }
     throw new Error("The screen never came to rest.");
   };
 }
 
 async function switchTo(page, view) {
-  await page.setViewportSize(VIEWS[view].viewport);
   await page.emulateMedia({ colorScheme: VIEWS[view].colorScheme });
+  // Chromium drops the change of scheme if a resize makes the app read it first.
+  await letDraw(page);
+  await page.setViewportSize(VIEWS[view].viewport);
 }
 
 function viewsOf(tour, name) {
-  if (tour.admin) return ["admin"];
+  if (tour.desktop) return ["desktop"];
   return ALSO_DARK.test(name) ? ["phone", "dark", "small"] : ["phone", "small"];
 }
 

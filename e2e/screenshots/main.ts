@@ -26,9 +26,9 @@ const PAGE_OPTIONS = {
   deviceScaleFactor: Number(values.scale),
 };
 
-async function openPage({ browser, server, preview, idOf }, { admin, as: login }) {
+async function openPage({ browser, server, preview, idOf }, { desktop, as: login }) {
   const now = server.clock.now();
-  if (!admin) {
+  if (!desktop) {
     const student = login && (await startSignIn(server, idOf(login)));
     return openPhone(browser, preview, { student, now, ...PAGE_OPTIONS });
   }

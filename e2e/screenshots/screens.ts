@@ -69,7 +69,8 @@ export const tours = (links) => [
   ] },
   { as: "mia", rows: [
     ["item", open(links.item)],
-    ["item-dates", press("Friday 11 June"), press("Sunday 13 June"), scrollTo("About this outfit")],
+    ["item-photo", press(/^Enlarge photo 1/)],
+    ["item-dates", press("Close photo"), press("Friday 11 June"), press("Sunday 13 June"), scrollTo("About this outfit")],
     ["checkout", press("Request")],
     ["checkout-invalid", press("Send request")],
     ["checkout-refused", fillInCheckout("4000 0000 0000 0002"), press("Send request")],
@@ -97,6 +98,8 @@ export const tours = (links) => [
     ["store", open(links.store)],
     ["store-reviews", openTab("reviews")],
     ["my-store", open("/my-store")],
+    ["my-store-options", press("Options for Green silk slip dress")],
+    ["listing-edit", press("Close"), press(/^Green silk slip dress/)],
     ["my-store-edit", open("/edit-store")],
     ["friend-owners", open("/friend-owners")],
     ["friend-owner-add", press("Add a friend")],
@@ -126,12 +129,20 @@ export const tours = (links) => [
   ] },
   { as: "newcomer", rows: [
     ...inState("empty", OWN_LISTS),
+    ["my-store-set-up", open("/edit-store")],
     ["delete-account", open("/settings/delete-account")],
+  ] },
+  { as: "new-lister", rows: [["my-store-new", open("/my-store")]] },
+  { as: "suspended", rows: [["suspended", open("/bookings")]] },
+  { as: "grace", rows: [
+    ["browse-offline-cached", open("/"), goOffline, openTab("Messages"), press(/^Notifications/), press("Back"), openTab("Browse")],
+    ["item-offline-cached", press(/Pink linen puff-sleeve midi/)],
   ] },
   { as: "mia", first: breakServer, rows: inState("error", loadedScreens(links)) },
   { as: "mia", first: goOffline, rows: inState("offline", loadedScreens(links)) },
-  { admin: true, as: null, rows: [["admin-sign-in", open("/admin/")]] },
-  { admin: true, as: "moderator", rows: [
+  { desktop: true, as: null, rows: [["web-privacy", open("/privacy")]] },
+  { desktop: true, as: null, rows: [["admin-sign-in", open("/admin/")]] },
+  { desktop: true, as: "moderator", rows: [
     ...ADMIN_LISTS.map((list) => [`admin-${list}`, open(`/admin/${list}`)]),
     ...Object.entries(links.adminCases).map(([name, link]) => [`admin-${name}`, open(link)]),
   ] },

@@ -1,9 +1,17 @@
 import { seedIfEmpty } from "@outlend/dev/seed";
 import { loadBundledCampuses } from "@outlend/server/src/models/campuses/loadBundledCampuses";
+import { aLister } from "@outlend/server/test/builders/items";
 import { aStudent } from "@outlend/server/test/builders/students";
 
 /** Tuesday 1 June, 3 pm in Sydney, so that every run shows the same dates. */
 const NOW = "2027-06-01T05:00:00Z";
+
+const findCampus = ({ db }, shortName) =>
+  db
+    .selectFrom("campuses")
+    .select("id")
+    .where("shortName", "=", shortName)
+    .executeTakeFirstOrThrow();
 
 /** Seeds the server. Gives users' ids by login, and the links that hold an id. */
 export async function seed(server) {
@@ -11,6 +19,11 @@ export async function seed(server) {
   await loadBundledCampuses(server.db);
   await seedIfEmpty(server);
   await aStudent(server, { email: "newcomer@outlend.example", displayName: "Ava Lee" });
+  await aLister(server, {
+    email: "new-lister@outlend.example",
+    campusId: (await findCampus(server, "UTS City")).id,
+  });
+  await aStudent(server, { email: "suspended@outlend.example", suspended: true });
 
   const [users, items, bookings, chats, messages, reports, campuses] = await Promise.all(
     ["users", "items", "bookings", "conversations", "messages", "reports", "campuses"].map(

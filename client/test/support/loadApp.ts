@@ -4,6 +4,7 @@ import path from "node:path";
 export const ROUTES_FOLDER = path.join(__dirname, "../../app");
 
 const LOADED_ON_FIRST_USE = [
+  "ActivityIndicator",
   "Animated",
   "Modal",
   "Pressable",
