@@ -1,4 +1,5 @@
-import { idSchema, type Page } from "@outlend/shared/contracts/common";
+import { idSchema, type Page, type PageQuery } from "@outlend/shared/contracts/common";
+import { sql, type SelectQueryBuilder, type StringReference } from "kysely";
 import { z } from "zod";
 import { invalidField } from "../refusal";
 
@@ -19,6 +20,23 @@ export function readCursor<Position>(
   } catch {
     throw invalidField("cursor", "That page link isn't valid.");
   }
+}
+
+/** Reads the rows for `toPage`, in a list whose cursor holds these two columns. */
+export function readNewestFirst<Tables, From extends keyof Tables, Row>(
+  list: SelectQueryBuilder<Tables, From, Row>,
+  [time, id]: [StringReference<Tables, From>, StringReference<Tables, From>],
+  { cursor, limit }: PageQuery,
+): Promise<Row[]> {
+  const position = readCursor(cursor, timeAndId);
+  const rest = position
+    ? list.where(sql<boolean>`(${sql.ref(time)}, ${sql.ref(id)}) < (${sql.join(position)})`)
+    : list;
+  return rest
+    .orderBy(time, "desc")
+    .orderBy(id, "desc")
+    .limit(limit + 1)
+    .execute();
 }
 
 /** Makes a page from a query that asked for `limit + 1` rows: the extra one says there is more. */

@@ -5,20 +5,41 @@ import {
   type ListingStatus,
 } from "@outlend/shared/contracts/listings";
 import type { Context } from "../../context";
-import { toPage } from "../../db/paging";
+import { readNewestFirst, toPage } from "../../db/paging";
 import { notFound } from "../../refusal";
 import { listedPhoto, privatePhoto } from "../photos/photoLinks";
 import { blocksJson } from "./blocksJson";
-import { createdBefore } from "./createdBefore";
+import type { ItemRow } from "./lockOwnItem";
 
 interface Wanted extends PageQuery {
   id?: string;
   status?: ListingStatus;
 }
 
-async function findListings(context: Context, userId: string, wanted: Wanted): Promise<Listing[]> {
+function toListing(
+  context: Context,
+  row: ItemRow & Pick<Listing, "ownerBlocks" | "bookingBlocks">,
+): Listing {
+  const hidden = row.hiddenAt !== null;
+  const onShow = row.status !== "draft" && !hidden;
+  const photos = row.photoIds.map((id) => (onShow ? listedPhoto(id) : privatePhoto(context, id)));
+  // Parsing drops every column that the contract doesn't name, the point among them.
+  return listingSchema.parse({
+    ...row,
+    hidden,
+    photos: photos.map(({ url }) => url),
+    coverUrl: photos[0]?.gridUrl ?? null,
+    createdAt: row.createdAt.toISOString(),
+  });
+}
+
+export async function listListings(
+  context: Context,
+  userId: string,
+  wanted: Wanted,
+): Promise<Page<Listing>> {
   const now = context.clock.now();
-  const rows = await context.db
+  const items = context.db
     .selectFrom("stores")
     .innerJoin("items", "items.storeId", "stores.id")
     .innerJoin("campuses", "campuses.id", "items.campusId")
@@ -27,44 +48,18 @@ async function findListings(context: Context, userId: string, wanted: Wanted): P
     .select(blocksJson(now, ["booking"]).as("bookingBlocks"))
     .where("stores.ownerUserId", "=", userId)
     .where("items.status", "<>", "removed")
-    .where((eb) => eb.and({ "items.id": wanted.id, "items.status": wanted.status }))
-    .where(createdBefore(wanted.cursor))
-    .orderBy("items.createdAt", "desc")
-    .orderBy("items.id", "desc")
-    .limit(wanted.limit)
-    .execute();
+    .where((eb) => eb.and({ "items.id": wanted.id, "items.status": wanted.status }));
 
-  return rows.map((row) => {
-    const hidden = row.hiddenAt !== null;
-    const onShow = row.status !== "draft" && !hidden;
-    const photos = row.photoIds.map((id) => (onShow ? listedPhoto(id) : privatePhoto(context, id)));
-    // Parsing drops every column that the contract doesn't name, the point among them.
-    return listingSchema.parse({
-      ...row,
-      hidden,
-      photos: photos.map(({ url }) => url),
-      coverUrl: photos[0]?.gridUrl ?? null,
-      createdAt: row.createdAt.toISOString(),
-    });
-  });
+  return toPage(
+    await readNewestFirst(items, ["items.createdAt", "items.id"], wanted),
+    wanted.limit,
+    (row) => [row.createdAt, row.id],
+    (row) => toListing(context, row),
+  );
 }
 
 export async function getListing(context: Context, userId: string, id: string): Promise<Listing> {
-  const [listing] = await findListings(context, userId, { id, limit: 1 });
+  const [listing] = (await listListings(context, userId, { id, limit: 1 })).results;
   if (!listing) throw notFound("item");
   return listing;
-}
-
-export async function listListings(
-  context: Context,
-  userId: string,
-  query: Omit<Wanted, "id">,
-): Promise<Page<Listing>> {
-  const listings = await findListings(context, userId, { ...query, limit: query.limit + 1 });
-  return toPage(
-    listings,
-    query.limit,
-    (listing) => [listing.createdAt, listing.id],
-    (listing) => listing,
-  );
 }

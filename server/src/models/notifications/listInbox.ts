@@ -1,27 +1,21 @@
 import type { Page, PageQuery } from "@outlend/shared/contracts/common";
 import { notificationTopicSchema, type InboxEntry } from "@outlend/shared/contracts/notifications";
 import type { Context } from "../../context";
-import { readCursor, timeAndId, toPage } from "../../db/paging";
+import { readNewestFirst, toPage } from "../../db/paging";
 
 export async function listInbox(
   { db }: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<InboxEntry>> {
-  const after = readCursor(cursor, timeAndId);
-  let query = db
+  const inbox = db
     .selectFrom("notifications")
     .select(["id", "topic", "title", "body", "link", "readAt", "createdAt"])
-    .where("userId", "=", userId)
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(limit + 1);
-  if (after)
-    query = query.where((eb) => eb(eb.refTuple("createdAt", "id"), "<", eb.tuple(...after)));
+    .where("userId", "=", userId);
 
   return toPage(
-    await query.execute(),
-    limit,
+    await readNewestFirst(inbox, ["createdAt", "id"], page),
+    page.limit,
     ({ createdAt, id }) => [createdAt, id],
     ({ topic, readAt, createdAt, ...entry }) => ({
       ...entry,

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from "@outlend/shared/contracts/common";
 import type { Contact } from "@outlend/shared/contracts/safety";
 import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
-import { readCursor, timeAndId, toPage } from "../../db/paging";
+import { readNewestFirst, toPage } from "../../db/paging";
 import { publicUserJson, toPublicUser } from "../accounts/publicUser";
 
 interface Dealing {
@@ -36,21 +36,15 @@ function latestDealings(userId: string): RawBuilder<Dealing> {
 export async function listContacts(
   { db }: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Contact>> {
-  const after = readCursor(cursor, timeAndId);
-  let query = db
+  const contacts = db
     .selectFrom(latestDealings(userId).as("latest"))
-    .select((eb) => ["itemTitle", "dealtAt", publicUserJson(eb.ref("latest.otherId")).as("user")])
-    .orderBy("dealtAt", "desc")
-    .orderBy("otherId", "desc")
-    .limit(limit + 1);
-  if (after)
-    query = query.where((eb) => eb(eb.refTuple("dealtAt", "otherId"), "<", eb.tuple(...after)));
+    .select((eb) => ["itemTitle", "dealtAt", publicUserJson(eb.ref("latest.otherId")).as("user")]);
 
   return toPage(
-    await query.execute(),
-    limit,
+    await readNewestFirst(contacts, ["dealtAt", "otherId"], page),
+    page.limit,
     ({ dealtAt, user }) => [dealtAt, user.id],
     ({ dealtAt, itemTitle, user }) => ({
       ...toPublicUser(user),

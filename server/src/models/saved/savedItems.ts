@@ -3,7 +3,7 @@ import { MAX_SAVED_ITEMS, type SavedItem } from "@outlend/shared/contracts/saved
 import type { Point } from "@outlend/shared/rules/distance";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
-import { readCursor, timeAndId, toPage } from "../../db/paging";
+import { readNewestFirst, toPage } from "../../db/paging";
 import type { DB } from "../../db/tables.generated";
 import { notFound, Refusal } from "../../refusal";
 import { listerIsShownTo } from "../search/conditions";
@@ -38,19 +38,13 @@ export async function listSavedItems(
   student: Searcher,
   query: PageQuery & Partial<Point>,
 ): Promise<Page<SavedItem>> {
-  const position = readCursor(query.cursor, timeAndId);
   const origin = await findOrigin(context, query, student.campusId);
   const saved = savedBy(context, student.id)
     .innerJoin("campuses", "campuses.id", "items.campusId")
-    .select([...SUMMARY_COLUMNS, "items.status", "savedItems.createdAt as savedAt"])
-    .orderBy("savedItems.createdAt", "desc")
-    .orderBy("items.id", "desc")
-    .limit(query.limit + 1);
-  const page = position
-    ? saved.where(sql<boolean>`(saved_items.created_at, items.id) < (${sql.join(position)})`)
-    : saved;
+    .select([...SUMMARY_COLUMNS, "items.status", "savedItems.createdAt as savedAt"]);
+
   return toPage(
-    await page.execute(),
+    await readNewestFirst(saved, ["savedItems.createdAt", "items.id"], query),
     query.limit,
     (row) => [row.savedAt, row.id],
     (row) => ({ ...toItemSummary(row, origin), available: row.status === "live" }),
