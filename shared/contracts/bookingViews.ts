@@ -89,6 +89,8 @@ export const bookingSchema = bookingSummarySchema.extend({
     pricePerDayMinor: minorSchema,
   }),
   storeId: idSchema,
+  /** Our reference for the rental's payment. It changes if the card does before the accept. */
+  paymentId: idSchema,
   days: z.int(),
   /** Rental money given back, by a cancellation or a ruling. */
   refundMinor: minorSchema,
@@ -101,7 +103,6 @@ export const bookingSchema = bookingSummarySchema.extend({
   /** Why the borrower has to give another card. */
   cardProblem: z.enum(CARD_PROBLEMS).nullable(),
   codeLocked: z.boolean(),
-  codeTriesLeft: z.int(),
   reviews: z.object({
     canPost: z.boolean(),
     mine: reviewSchema.nullable(),

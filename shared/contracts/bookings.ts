@@ -64,7 +64,7 @@ export const bookingEndpoints = {
     path: "/bookings",
     summary: "Request an outfit, and hold the rental and the deposit on a card",
     headers: z.object({
-      "idempotency-key": z.string(KEY_MESSAGE).pipe(typedText(200).min(1, KEY_MESSAGE)),
+      "idempotency-key": z.string(KEY_MESSAGE).pipe(typedText(255).min(1, KEY_MESSAGE)),
     }),
     body: checkoutSchema,
     response: bookingSchema,

@@ -10,20 +10,21 @@ export function digitsSchema(min: number, max: number, message: string): z.ZodTy
     .regex(new RegExp(`^\\d{${min},${max}}$`), { message, abort: true });
 }
 
-const NUMBER_MESSAGE = "Check the card number.";
+export const CARD_NUMBER_MESSAGE = "Check the card number.";
 const MONTH_MESSAGE = "Enter a month from 01 to 12.";
 const YEAR_MESSAGE = "Check the expiry year.";
 
+/** 4 or "04", as it is printed on the card. */
+const wholeNumber = (message: string): z.ZodCoercedNumber<number> =>
+  z.coerce.number<number>(message).int(message);
+
 export const cardSchema = z.object(
   {
-    number: digitsSchema(12, 19, NUMBER_MESSAGE).refine(
-      (number) => cardValidator.number(number).isValid,
-      NUMBER_MESSAGE,
-    ),
-    expMonth: z.int(MONTH_MESSAGE).min(1, MONTH_MESSAGE).max(12, MONTH_MESSAGE),
+    /** Whether it is a real card is for the gateway to say. */
+    number: digitsSchema(12, 19, CARD_NUMBER_MESSAGE),
+    expMonth: wholeNumber(MONTH_MESSAGE).min(1, MONTH_MESSAGE).max(12, MONTH_MESSAGE),
     /** Two digits or four. */
-    expYear: z
-      .int(YEAR_MESSAGE)
+    expYear: wholeNumber(YEAR_MESSAGE)
       .overwrite((year) => (year >= 0 && year < 100 ? 2000 + year : year))
       .min(2000, YEAR_MESSAGE)
       .max(2099, YEAR_MESSAGE),

@@ -36,3 +36,9 @@ test.each([
 ])("the expiry %s is refused beside its field", (expiry, message) => {
   expect(withExpiry(expiry).error.issues).toMatchObject([{ path: ["expiry"], message }]);
 });
+
+test("a number with one digit wrong is refused beside its field", () => {
+  const typed = { number: "4242 4242 4242 4243", expiry: "04/99", cvc: "123" };
+
+  expect(typedCardSchema.safeParse(typed).error.issues).toMatchObject([{ path: ["number"] }]);
+});

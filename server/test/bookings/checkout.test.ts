@@ -42,16 +42,24 @@ test("a refused card gives 402 and makes no booking", async () => {
   expect(await rowsOf("bookings")).toEqual([]);
 });
 
-test("a card typed with spaces and a two-digit year is taken", async () => {
-  const card = { ...GOOD_CARD, number: "4242 4242 4242 4242", expYear: 45 };
+test("the gateway judges a card number, whatever its check digit", async () => {
+  await checkOut(borrower, item, { card: { ...GOOD_CARD, number: "4242424242420002" } }).expect(
+    402,
+  );
+});
 
-  const { body } = await checkOut(borrower, item, { card });
+test.each([
+  ["spaces in its number", { number: "4242 4242 4242 4242" }],
+  ["a two-digit year", { expYear: 45 }],
+  ["its expiry as text", { expMonth: "04", expYear: "45" }],
+])("a card with %s is taken", async (_case, fields) => {
+  const { body } = await checkOut(borrower, item, { card: { ...GOOD_CARD, ...fields } });
 
   expect(body.card).toEqual({ brand: "Visa", last4: "4242" });
 });
 
 test.each([
-  ["a mistyped card number", "card.number", { card: { ...GOOD_CARD, number: "4242424242424243" } }],
+  ["half a card number", "card.number", { card: { ...GOOD_CARD, number: "42424242" } }],
   ["an expired card", "card.expYear", { card: { ...GOOD_CARD, expMonth: 5, expYear: 2035 } }],
   ["an unticked checklist", "safetyConfirmed", { safetyConfirmed: false }],
   ["meeting at a home", "meetingPlace", { meetingPlace: "my place" }],
@@ -93,10 +101,20 @@ test("a request without an Idempotency-Key says that it needs one", async () => 
   expect(body.error.message).toMatch(/Idempotency-Key/);
 });
 
+test("an Idempotency-Key may be 255 characters long", async () => {
+  await checkOut(borrower, item, { key: "k".repeat(255) }).expect(201);
+});
+
 test("a request leaves its days free for others to ask for", async () => {
   await aBooking(server, { item });
 
   await checkOut(borrower, item).expect(201);
+});
+
+test("a borrower can offer the lister a second, overlapping choice of days", async () => {
+  await aBooking(server, { item, borrower, startDate: "2035-06-10" });
+
+  await checkOut(borrower, item, { startDate: "2035-06-11" }).expect(201);
 });
 
 test("an under-18's booking records their longer checklist", async () => {

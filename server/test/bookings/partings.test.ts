@@ -7,16 +7,14 @@ import { confirmReturnAsModerator } from "../../src/models/bookings/returnItem";
 import { aBooking } from "../builders/bookings";
 import { aLister } from "../builders/items";
 import { bookingCalls } from "../support/bookingCalls";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
 const { act, read, passTime } = bookingCalls(server);
 
-const change = ({ id }, columns) =>
-  server.db.updateTable("users").set(columns).where("id", "=", id).execute();
-
 async function suspend(student) {
-  await change(student, { suspended: true });
+  await changeRow(server, "users", student, { suspended: true });
   await closeBookingsOfSuspended(server, student.id);
 }
 
@@ -141,7 +139,7 @@ test.each([
 ])("a booking whose lister is %s opens and explains", async (_case, columns) => {
   const booking = await aBooking(server, { state: "returned" });
 
-  await change(booking.lister, columns);
+  await changeRow(server, "users", booking.lister, columns);
 
   expect(await read(booking)).toMatchObject({
     guidance: expect.stringContaining("The lister's account is no longer active."),

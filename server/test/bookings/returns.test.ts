@@ -8,6 +8,10 @@ import { serverForEachTest } from "../support/testServer";
 const server = serverForEachTest();
 const { act, read, loseJobs, passTime, passTimeUntil, pushesTo } = bookingCalls(server);
 
+const remindersTo = (student) =>
+  server.push.sent
+    .filter(({ userId, data }) => userId === student.id && data.topic === "reminders")
+    .map(({ title }) => title);
 const timesTold = (student, title) => pushesTo(student).filter((each) => each === title).length;
 
 test("the lister's word makes a booking returned", async () => {
@@ -50,8 +54,15 @@ test("the borrower is reminded 24 hours before the due time, and at it", async (
   await passTimeUntil(later(booking.dueAt, -DAY_MS));
   await passTimeUntil(booking.dueAt);
 
-  const reminders = server.push.sent.filter(({ data }) => data.topic === "reminders");
-  expect(reminders.map(({ title }) => title)).toEqual(["Due back soon", "Due back now"]);
+  expect(remindersTo(booking.borrower)).toEqual(["Due back soon", "Due back now"]);
+});
+
+test("the lister's notice at the due time is a reminder too, so their phone shows only one", async () => {
+  const booking = await aBooking(server, { state: "handed_over" });
+
+  await passTimeUntil(booking.dueAt);
+
+  expect(remindersTo(booking.lister)).toEqual(["Not back yet"]);
 });
 
 test("an outfit that is back brings no reminder", async () => {
@@ -63,7 +74,7 @@ test("an outfit that is back brings no reminder", async () => {
 
   await passTimeUntil(booking.dueAt);
 
-  expect(server.push.sent.filter(({ data }) => data.topic === "reminders")).toEqual([]);
+  expect(remindersTo(booking.borrower)).toEqual([]);
 });
 
 test("the hourly job alone makes an overdue booking late, and tells both", async () => {

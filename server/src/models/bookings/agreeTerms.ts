@@ -12,7 +12,7 @@ import type { Context } from "../../context";
 import { invalidField, notFound, Refusal } from "../../refusal";
 import { blockedBetween } from "../safety/blockedBetween";
 import type { BookingColumns } from "./bookingRow";
-import { overlaps, requireFreeDates } from "./reserveDates";
+import { requireFreeDates } from "./reserveDates";
 
 type AgreedItem = "itemId" | "itemTitle" | "itemPhotoIds" | "itemDetails";
 type AgreedMeeting = "borrowerId" | "listerId" | "meetingPlace" | "checklist";
@@ -100,7 +100,8 @@ async function refuseSecondRequest(
     .where("itemId", "=", checkout.itemId)
     .where("borrowerId", "=", borrowerId)
     .where("state", "=", "requested")
-    .where(overlaps(checkout))
+    .where("startDate", "=", checkout.startDate)
+    .where("endDate", "=", checkout.endDate)
     .executeTakeFirst();
   if (open) throw new Refusal("conflict", "You've already asked for those days. It's in Bookings.");
 }

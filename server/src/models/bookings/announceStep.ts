@@ -9,7 +9,7 @@ import {
 import type { Context } from "../../context";
 import { toPublicUser } from "../accounts/publicUser";
 import { otherRole, type BookingRow } from "./bookingRow";
-import { describeRefund } from "./guidance";
+import { describeMoney } from "./describeEnding";
 import { tell, type BookingNotice } from "./tell";
 
 export interface StepTaken {
@@ -30,7 +30,7 @@ function noticeOf(
     title,
     body: sentences.filter(Boolean).join(" "),
   });
-  const money = describeRefund(booking);
+  const money = describeMoney(booking);
 
   if (actor === "moderator" && isFinished(booking.state)) {
     return say("A moderator has ruled", `Their ruling on ${outfit}: “${note}”`, money);
@@ -51,20 +51,26 @@ function noticeOf(
     case "expire":
       return say("Request expired", `The request for ${outfit} wasn't accepted in time.`, money);
     case "cancel":
-      return say("Booking cancelled", `The booking for ${outfit} was cancelled.`, note, money);
+      return actor === "outlend"
+        ? say("Booking cancelled", `The booking for ${outfit} was cancelled.`, note, money)
+        : say("Booking cancelled", `${they} cancelled the booking for ${outfit}.`, money);
     case "replaceCard":
       return say("Card changed", `${they} added a working card for ${outfit}.`);
     case "newCode":
       return say("New handover code", `${they} has a new code to show you for ${outfit}.`);
     case "handover":
       return say("Handed over", `${they} now has ${outfit}.`);
-    case "markLate":
+    case "markLate": {
       if (booking.returnClaimedAt) {
         return say("Return not confirmed", `${outfit} is due, and its return isn't confirmed yet.`);
       }
-      return reader === "borrower"
-        ? { ...say("Due back now", `${outfit} is due. Arrange its return.`), topic: "reminders" }
-        : say("Not back yet", `${outfit} is now late. If you have it, confirm the return.`);
+      const due =
+        reader === "borrower"
+          ? say("Due back now", `${outfit} is due. Arrange its return.`)
+          : say("Not back yet", `${outfit} is now late. If you have it, confirm the return.`);
+      // The topic tells a phone that it has set this reminder for itself already.
+      return { ...due, topic: "reminders" };
+    }
     case "claimReturn":
       return say(
         "Confirm the return",

@@ -3,11 +3,7 @@ import {
   type Booking,
   type BookingEvent,
 } from "@outlend/shared/contracts/bookingViews";
-import {
-  allowedActions,
-  isCodeLocked,
-  MAX_CODE_MISSES,
-} from "@outlend/shared/rules/bookingActions";
+import { allowedActions, isCodeLocked } from "@outlend/shared/rules/bookingActions";
 import { countDays } from "@outlend/shared/rules/dates";
 import { settle } from "@outlend/shared/rules/settlement";
 import type { Context } from "../../context";
@@ -21,14 +17,16 @@ export async function getBooking(context: Context, userId: string, id: string): 
   const now = context.clock.now();
   const booking = await findBooking(context, id);
   const role = roleIn(booking, userId);
+  const timeline = await timelineOf(context, id);
   return {
     ...toBookingSummary(context, booking, role),
-    guidance: guidanceFor(booking, role, now),
+    guidance: guidanceFor(booking, timeline, role, now),
     actions: booking[role].suspended ? [] : allowedActions(booking, role, now),
     canMessage: partiesCanDeal(booking),
-    timeline: await timelineOf(context, id),
+    timeline,
     item: itemAsAgreed(context, booking),
     storeId: booking.storeId,
+    paymentId: booking.paymentId,
     days: countDays(booking),
     refundMinor: booking.refundMinor,
     awardMinor: booking.awardMinor,
@@ -36,7 +34,6 @@ export async function getBooking(context: Context, userId: string, id: string): 
     processing: booking.capturing && booking.state === "requested",
     cardProblem: booking.cardProblem,
     codeLocked: isCodeLocked(booking),
-    codeTriesLeft: MAX_CODE_MISSES - booking.codeMisses,
     reviews: await reviewsOnBooking(context, booking, role),
     ...(role === "lister"
       ? await listersPart(context, booking)

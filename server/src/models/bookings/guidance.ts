@@ -1,3 +1,4 @@
+import type { BookingEvent } from "@outlend/shared/contracts/bookingViews";
 import { hasExpired, isCodeLocked, obstacleTo } from "@outlend/shared/rules/bookingActions";
 import {
   DAYS_LATE_BEFORE_DISPUTE,
@@ -6,23 +7,7 @@ import {
 import { isFinished, type BookingRole } from "@outlend/shared/rules/bookingStates";
 import { toPublicUser } from "../accounts/publicUser";
 import { otherRole, type BookingRow } from "./bookingRow";
-
-/** What became of a finished booking's money. */
-export function describeRefund(booking: BookingRow): string {
-  const { rentalMinor, refundMinor, depositMinor, awardMinor } = booking;
-  if (!booking.acceptedAt && refundMinor === 0) return "Nothing was charged.";
-
-  const sentences: string[] = [];
-  if (refundMinor === rentalMinor) sentences.push("The rental is refunded in full.");
-  else if (refundMinor > 0) sentences.push("Part of the rental is refunded.");
-
-  if (awardMinor > 0) {
-    sentences.push(
-      `${awardMinor < depositMinor ? "Part of the" : "The"} deposit goes to the lister.`,
-    );
-  } else if (depositMinor > 0) sentences.push("The deposit is released.");
-  return sentences.join(" ");
-}
+import { describeEnding, describeMoney } from "./describeEnding";
 
 function beforeAccept(booking: BookingRow, role: BookingRole, they: string, now: Date): string {
   if (booking.capturing) return "We're confirming the payment. This usually takes under a minute.";
@@ -43,20 +28,23 @@ function beforeHandover(booking: BookingRow, role: BookingRole, they: string, no
       ? "The outfit isn't back from its last rental. You can wait, or cancel for a full refund."
       : "The outfit isn't back from its last rental. Confirm that return before this handover.";
   }
+  if (booking.itemOutElsewhere && !booking.cardProblem) {
+    return "It's booked. The outfit is on another rental for now, and the handover follows its return.";
+  }
   if (now >= booking.dueAt) {
     return `No handover was recorded. Report what happened within ${HOURS_TO_SPEAK_UP} hours of the due time, or it counts as a late cancellation.`;
   }
   if (role === "borrower") {
     return (
       obstacleTo("handover", booking) ??
-      `Check the outfit when you meet, then enter the code that ${they} shows you.`
+      `Message ${they} to agree on a time, then collect it at the meeting place.`
     );
   }
   if (booking.cardProblem)
     return "The deposit needs another card. Keep the outfit until it's there.";
   if (isCodeLocked(booking))
     return "The code is locked after too many wrong tries. Issue a new one.";
-  return `Show ${they} your code in person, as you hand the outfit over.`;
+  return `Message ${they} to agree on a time. Show them your code as you hand it over.`;
 }
 
 function whileOut(booking: BookingRow, role: BookingRole, they: string): string {
@@ -78,6 +66,12 @@ function whileOut(booking: BookingRow, role: BookingRole, they: string): string 
     : "When the outfit comes back, check it over and confirm the return.";
 }
 
+function inDispute({ handedOverAt, returnedAt }: BookingRow): string {
+  const aboutTheOutfit =
+    handedOverAt && !returnedAt ? ", and will help with the outfit's return" : "";
+  return `A moderator is looking into this${aboutTheOutfit}. The money stays put until they rule.`;
+}
+
 function whatHappensNext(booking: BookingRow, role: BookingRole, they: string, now: Date): string {
   switch (booking.state) {
     case "requested":
@@ -89,20 +83,21 @@ function whatHappensNext(booking: BookingRow, role: BookingRole, they: string, n
       return whileOut(booking, role, they);
     case "returned":
       return `The outfit is back. Unless either of you reports an issue, the booking completes ${HOURS_TO_SPEAK_UP} hours after the return.`;
-    case "disputed":
-      return "A moderator is looking into this. The money stays put until they rule.";
-    case "declined":
-      return `This request didn't go ahead. ${describeRefund(booking)}`;
-    case "cancelled":
-      return `This booking was cancelled. ${describeRefund(booking)}`;
-    case "completed":
-      return `All done. ${describeRefund(booking)}`;
+    default:
+      return inDispute(booking);
   }
 }
 
 /** Where a booking stands and what happens next, for one of its parties. */
-export function guidanceFor(booking: BookingRow, role: BookingRole, now: Date): string {
-  if (booking[role].suspended && !isFinished(booking.state)) {
+export function guidanceFor(
+  booking: BookingRow,
+  timeline: BookingEvent[],
+  role: BookingRole,
+  now: Date,
+): string {
+  const ending = timeline.find(({ state }) => isFinished(state));
+  if (ending) return `${describeEnding(ending, role)} ${describeMoney(booking)}`.trim();
+  if (booking[role].suspended) {
     return "While your account is suspended you can read this booking, but not change it.";
   }
   const other = toPublicUser(booking[otherRole(role)]);

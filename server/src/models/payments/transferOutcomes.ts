@@ -2,6 +2,7 @@ import { DAY_MS, later } from "@outlend/shared/rules/dates";
 import type { Context } from "../../context";
 import { afterRentalCaptured, afterRentalRefused } from "../bookings/afterCapture";
 import type { BookingRow } from "../bookings/bookingRow";
+import { writtenAmount } from "../bookings/describeEnding";
 import { saveBooking } from "../bookings/saveBooking";
 import { tell } from "../bookings/tell";
 import type { Transfer } from "./orderTransfer";
@@ -18,10 +19,10 @@ export const WHEN_DONE: Outcomes = {
   rental: afterRentalCaptured,
   refund: payOutIfDue,
   award: payOutIfDue,
-  payout: (tx, booking) =>
+  payout: (tx, booking, { amountMinor }) =>
     tell(tx, booking, ["lister"], {
       title: "You've been paid",
-      body: `Your earnings from ${booking.itemTitle} are on their way to your account.`,
+      body: `${writtenAmount(amountMinor, booking)} from ${booking.itemTitle} is on its way to your account.`,
       link: "/earnings",
     }),
 };
