@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useReadAloud } from "@/hooks/app/useReadAloud";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useReadAloud(message);
   if (!message) return null;
   return (
     <View className="flex-row gap-1">

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { useReadAloud } from "@/hooks/app/useReadAloud";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TONES, type Tone } from "./tones";
@@ -24,6 +25,7 @@ interface Props {
 
 export function Notice({ tone, title, message, icon, trailing, className }: Props): ReactNode {
   const { role, text, tint } = TONES[tone];
+  useReadAloud(tone === "danger" ? message : undefined);
   return (
     <View
       aria-live={tone === "danger" || tone === "warning" ? "polite" : "off"}

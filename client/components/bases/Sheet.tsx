@@ -6,13 +6,15 @@ import {
 } from "@gorhom/bottom-sheet";
 import { radii } from "@outlend/shared/theme";
 import { useEffect, useRef, type ReactNode } from "react";
-import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "@/hooks/app/useBackButton";
 import { useColours } from "@/hooks/app/useColours";
+import { DialogTitle } from "./DialogTitle";
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
+import { SheetContent } from "./SheetContent";
+import { useSheetStack } from "./SheetHost";
 
 interface Props {
   open: boolean;
@@ -25,8 +27,6 @@ interface Props {
   footer?: ReactNode;
   /** Takes the full height, for content that grows and shrinks. */
   tall?: boolean;
-  /** Another sheet is open over it, so a screen reader should be in that one. */
-  covered?: boolean;
 }
 
 /** The handle, and a strip of the screen behind. */
@@ -44,10 +44,10 @@ export function Sheet({
   headerAction,
   footer,
   tall,
-  covered,
 }: Props): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
   const presented = useRef(false);
+  const { covered } = useSheetStack(open);
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -82,9 +82,10 @@ export function Sheet({
       <BottomSheetView>
         <View
           role="dialog"
-          aria-modal={!covered}
           aria-hidden={covered}
           aria-label={title}
+          onAccessibilityEscape={onClose}
+          collapsable={false}
           style={{
             maxHeight,
             height: tall ? maxHeight : undefined,
@@ -92,18 +93,13 @@ export function Sheet({
           }}
         >
           <View className="flex-row items-center pl-4 pr-1.5">
-            <Text variant="title" className="flex-1">
+            <DialogTitle variant="title" className="flex-1">
               {title}
-            </Text>
+            </DialogTitle>
             {headerAction}
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-4 pb-4 pt-2"
-          >
-            {children}
-          </ScrollView>
+          <SheetContent keyboardUp={keyboardHeight > 0}>{children}</SheetContent>
           {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
         </View>
       </BottomSheetView>

@@ -9,14 +9,18 @@ interface Props extends ComponentProps<typeof Button> {
 }
 
 /** Sends a form. A failure that belongs to none of its fields shows above the button. */
-export function SubmitButton({ mutation: { isPending, error }, ...props }: Props): ReactNode {
+export function SubmitButton({
+  mutation: { isPending, error },
+  disabled,
+  ...props
+}: Props): ReactNode {
   const online = useOnline();
   return (
     <>
       {error && Object.keys(error.fields).length === 0 && (
         <Notice tone="danger" message={error.message} />
       )}
-      <Button busy={isPending} disabled={!online} {...props} />
+      <Button busy={isPending} disabled={disabled || !online} {...props} />
     </>
   );
 }
