@@ -36,13 +36,13 @@ function formatSpan(ms: number): string {
   return `${Math.max(1, Math.floor(ms / MINUTE_MS))} min`;
 }
 
-const TIME_LEFT_FOR: Record<Exclude<DeadlineKind, "return_late">, string> = {
-  answer: "for an answer",
-  handover: "for the handover",
-  report_missed_handover: "to say what happened",
-  return: "until it's due",
-  confirm_return: "to confirm the return",
-  report_after_return: "to report an issue",
+const TIME_LEFT: Record<Exclude<DeadlineKind, "return_late">, (span: string) => string> = {
+  answer: (span) => `${span} left for an answer`,
+  handover: (span) => `Started, and ends in ${span}`,
+  report_missed_handover: (span) => `${span} left to say what happened`,
+  return: (span) => `Due back in ${span}`,
+  confirm_return: (span) => `${span} left to confirm the return`,
+  report_after_return: (span) => `${span} left to report an issue`,
 };
 
 /** "5 hours left for an answer", or null when no clock is running. */
@@ -56,5 +56,5 @@ export function formatTimeLeft(booking: BookingSummary, now: Date): string | nul
     return `Starts in ${formatSpan(until(startsAt))}`;
   }
   if (until(deadline.at) <= 0) return "Time's up";
-  return `${formatSpan(until(deadline.at))} left ${TIME_LEFT_FOR[deadline.kind]}`;
+  return TIME_LEFT[deadline.kind](formatSpan(until(deadline.at)));
 }

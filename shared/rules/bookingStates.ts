@@ -109,3 +109,8 @@ export function stateAfter(
 export function isFinished(state: BookingState): boolean {
   return Object.keys(TRANSITIONS[state]).length === 0;
 }
+
+/** Finished without a rental. */
+export function isCalledOff(state: BookingState): boolean {
+  return state === "declined" || state === "cancelled";
+}

@@ -1,9 +1,11 @@
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
 import { Share } from "react-native";
+import { mainActionOf } from "@/components/screens/booking/pageActions";
 import { tipFor } from "@/content/tips";
 import { anAccount, aPublicUser } from "../server/accounts";
-import { aStep } from "../server/bookings";
+import { aBooking, aStep, NOW } from "../server/bookings";
 import { memoryServerForEachTest } from "../server/memoryServer";
 import { CONVERSATION_ID } from "../server/messages";
 import { findButton, pressButton } from "../support/forms";
@@ -13,15 +15,25 @@ import { openBooking } from "./openBooking";
 const server = memoryServerForEachTest();
 
 test.each([
+  ["requested", "borrower", "accepting"],
   ["requested", "lister", "accepting"],
   ["accepted", "borrower", "handover"],
+  ["accepted", "lister", "handover"],
   ["handed_over", "borrower", "return"],
+  ["handed_over", "lister", "return"],
+  ["late", "borrower", "overdue"],
   ["late", "lister", "overdue"],
 ])("in %s, the %s's one safety reminder is for %s", async (state, role, moment) => {
   await openBooking(server, { state, role });
 
   const reminder = screen.getByRole("link", { name: /Safety tip/ });
   expect(reminder).toHaveTextContent(tipFor(moment, { role }).title, { exact: false });
+});
+
+test("a borrower who has given the outfit back gets no advice on running late", async () => {
+  await openBooking(server, { state: "late", returnClaimedAt: NOW });
+
+  expect(screen.queryByRole("link", { name: /Safety tip/ })).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -70,6 +82,29 @@ test("a dispute that the other party opened asks for your side", async () => {
   await openBooking(server, { state: "disputed", timeline: [aStep(), theirReport] });
 
   expect(await findButton("Add your side")).toBeEnabled();
+});
+
+test("a lister whose handover was missed has Report issue as their main action", () => {
+  const deadline = { kind: "report_missed_handover", at: NOW };
+
+  expect(mainActionOf(aBooking({ state: "accepted", role: "lister", deadline }))).toBe("report");
+});
+
+test("a declined borrower is led back to Browse", async () => {
+  const app = await openBooking(server, { state: "declined" });
+
+  await pressButton("Find another outfit");
+
+  await waitFor(() => expect(app.pathname()).toBe("/"));
+});
+
+test("the lister's name opens their store", async () => {
+  const storeId = randomUUID();
+  const app = await openBooking(server, { storeId });
+
+  await pressButton(/Lister/);
+
+  await waitFor(() => expect(app.pathname()).toBe(`/store/${storeId}`));
 });
 
 test("Message opens the booking's conversation", async () => {

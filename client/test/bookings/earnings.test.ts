@@ -30,7 +30,7 @@ test("earnings show what is pending, what is paid and the commission", async () 
 
   expect(await screen.findByLabelText("Pending: $20.25")).toBeOnTheScreen();
   expect(screen.getByLabelText("Paid: $48.60")).toBeOnTheScreen();
-  expect(screen.getByText(/10% commission, \$7.65 so far/)).toBeOnTheScreen();
+  expect(screen.getByText(/10% commission \(\$7.65 so far\)/)).toBeOnTheScreen();
 });
 
 test("a rental of a friend's outfit shows the split", async () => {

@@ -30,6 +30,17 @@ test("a report needs a reason", async () => {
   expect(await screen.findByText("Choose what went wrong.")).toBeOnTheScreen();
 });
 
+test("an outfit that is back can't be reported as missing", () => {
+  expect(screen.getByRole("radio", { name: "The outfit is damaged" })).toBeOnTheScreen();
+  expect(screen.queryByRole("radio", { name: /hasn't come back/ })).not.toBeOnTheScreen();
+});
+
+test("someone who felt unsafe is offered help straight away", async () => {
+  await userEvent.press(screen.getByRole("radio", { name: "I felt unsafe" }));
+
+  expect(await findButton(/Emergency: 000/)).toBeOnTheScreen();
+});
+
 test("a report goes to a moderator with its photo", async () => {
   await describeDamage();
 

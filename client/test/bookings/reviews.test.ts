@@ -47,7 +47,7 @@ test("a review refused for contact details keeps its text", async () => {
 test("a review that waits for yours is announced", async () => {
   await openCompleted({ canPost: true, theirsWaiting: true });
 
-  expect(screen.getByText(/has reviewed you. Leave yours to read it/)).toBeOnTheScreen();
+  expect(screen.getByText("Leave yours to read it.")).toBeOnTheScreen();
 });
 
 test("their review can be reported", async () => {

@@ -1,5 +1,8 @@
 import type { Booking } from "@outlend/shared/contracts/bookingViews";
+import { isCalledOff } from "@outlend/shared/rules/bookingStates";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Button } from "@/components/bases/Button";
 import { Card } from "@/components/bases/Card";
 import { IconButton } from "@/components/bases/IconButton";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
@@ -24,11 +27,13 @@ import { ReviewSheet } from "./ReviewSheet";
 import { Timeline } from "./Timeline";
 import { useBookingControls } from "./useBookingControls";
 
-function safetyMoment({ state, role }: Booking): Moment | null {
-  if (state === "requested" && role === "lister") return "accepting";
+function safetyMoment({ state, role, returnClaimedAt }: Booking): Moment | null {
+  if (state === "requested") return "accepting";
   if (state === "accepted") return "handover";
-  if (state === "handed_over") return "return";
-  return state === "late" ? "overdue" : null;
+  if (state !== "handed_over" && state !== "late") return null;
+  // Once the borrower has given it back, all that is left is the lister's check.
+  if (returnClaimedAt) return role === "lister" ? "return" : null;
+  return state === "late" ? "overdue" : "return";
 }
 
 interface Props {
@@ -41,6 +46,7 @@ export function BookingPage({ booking, onRefresh }: Props): ReactNode {
   const controls = useBookingControls(booking);
   const moment = safetyMoment(booking);
   const hasMainAction = mainActionOf(booking) !== null || booking.processing;
+  const needsAnOutfit = booking.role === "borrower" && isCalledOff(booking.state) && !suspended;
 
   const header = (
     <BackHeader
@@ -66,6 +72,9 @@ export function BookingPage({ booking, onRefresh }: Props): ReactNode {
         <AgreedOutfit booking={booking} />
         <StatusLine booking={booking} />
         <Text aria-live="polite">{booking.guidance}</Text>
+        {needsAnOutfit && (
+          <Button label="Find another outfit" onPress={() => router.dismissTo("/")} />
+        )}
       </Card>
       {booking.actions.includes("newCode") && <HandoverCode booking={booking} />}
       {moment && <SafetyReminder moment={moment} role={booking.role} />}

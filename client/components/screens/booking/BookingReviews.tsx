@@ -19,7 +19,8 @@ export function BookingReviews({ booking }: { booking: Booking }): ReactNode {
       <Notice
         tone="brand"
         icon="star"
-        message={`${name} has reviewed you. Leave yours to read it.`}
+        title={`${name} has reviewed you`}
+        message="Leave yours to read it."
       />
     );
   }

@@ -47,7 +47,7 @@ export function HandoverEntry({ booking }: { booking: Booking }): ReactNode {
       <SubmitButton
         label={labelFor("handover", booking)}
         mutation={handOver}
-        {...(code.length < CODE_LENGTH && { disabled: true })}
+        disabled={code.length < CODE_LENGTH}
         onPress={() => handOver.mutate(code, { onError: clearIfWrong })}
       />
     </>

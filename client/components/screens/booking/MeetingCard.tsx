@@ -6,9 +6,9 @@ import { Button } from "@/components/bases/Button";
 import { Card } from "@/components/bases/Card";
 import { IconCircle } from "@/components/bases/IconCircle";
 import { Text } from "@/components/bases/Text";
-import { PersonHeading } from "@/components/cards/PersonHeading";
 import { ShareMeetingButton } from "@/components/safety/ShareMeetingButton";
 import { formatDay } from "@/format/dates";
+import { OtherParty } from "./OtherParty";
 
 function nextMeeting({ state, startDate, endDate, returnClaimedAt }: Booking): string | null {
   if (returnClaimedAt) return null;
@@ -18,16 +18,11 @@ function nextMeeting({ state, startDate, endDate, returnClaimedAt }: Booking): s
 }
 
 export function MeetingCard({ booking }: { booking: Booking }): ReactNode {
-  const { id, role, otherParty, itemTitle, meetingPlace: place, canMessage } = booking;
-  const theirRole = role === "borrower" ? "Lister" : "Borrower";
+  const { id, otherParty, itemTitle, meetingPlace: place, canMessage } = booking;
   const when = nextMeeting(booking);
   return (
     <Card>
-      <PersonHeading
-        person={otherParty}
-        name={otherParty.name}
-        detail={otherParty.active ? theirRole : "No longer active"}
-      />
+      <OtherParty booking={booking} />
       <View className="flex-row items-center gap-3">
         <IconCircle icon="location-outline" tone="neutral" size={44} />
         <View className="flex-1">

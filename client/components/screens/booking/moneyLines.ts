@@ -1,5 +1,5 @@
 import type { Booking } from "@outlend/shared/contracts/bookingViews";
-import { isFinished } from "@outlend/shared/rules/bookingStates";
+import { isCalledOff, isFinished } from "@outlend/shared/rules/bookingStates";
 import { COMMISSION_PCT } from "@outlend/shared/rules/money";
 import { formatAmount } from "@/format/money";
 
@@ -10,8 +10,7 @@ export interface MoneyLine {
 }
 
 function neverWentAhead({ state, timeline }: Booking): boolean {
-  const calledOff = state === "declined" || state === "cancelled";
-  return calledOff && !timeline.some(({ step }) => step === "accept");
+  return isCalledOff(state) && !timeline.some(({ step }) => step === "accept");
 }
 
 /** What is added to the rental, or taken off it, for this party. */

@@ -5,9 +5,11 @@ import type { BookingAction } from "@outlend/shared/rules/bookingStates";
 export type PageAction = BookingAction | "review";
 
 /** The one that is pinned to the bottom. */
-export function mainActionOf({ nextAction, state, actions, reviews }: Booking): PageAction | null {
+export function mainActionOf(booking: Booking): PageAction | null {
+  const { nextAction, state, deadline, actions, reviews } = booking;
   if (nextAction) return nextAction;
-  if (state === "disputed" && actions.includes("report")) return "report";
+  const askedWhatHappened = state === "disputed" || deadline?.kind === "report_missed_handover";
+  if (askedWhatHappened && actions.includes("report")) return "report";
   return reviews.canPost ? "review" : null;
 }
 

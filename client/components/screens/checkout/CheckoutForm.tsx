@@ -80,7 +80,10 @@ export function CheckoutForm({ item, firstDates, onRequested }: Props): ReactNod
         <View className="gap-3" onLayout={({ nativeEvent }) => setMeetingTop(nativeEvent.layout.y)}>
           <MeetingFields campus={item.campus} />
         </View>
-        <CardFields />
+        <View className="gap-2">
+          <Text variant="subheading">How will you pay?</Text>
+          <CardFields />
+        </View>
       </FormProvider>
       <CancellationTerms startDate={dates.startDate} timeZone={item.campus.timeZone} />
     </ScrollScreen>

@@ -34,7 +34,7 @@ export function EarningsSummary({ earnings }: { earnings: Earnings }): ReactNode
           <Total label="Paid" amount={amount(paidMinor)} />
         </View>
         <Text variant="caption">
-          {`After Outlend's ${COMMISSION_PCT}% commission, ${amount(commissionMinor)} so far. You're paid ${HOURS_TO_SPEAK_UP} hours after each return.`}
+          {`Both are after Outlend's ${COMMISSION_PCT}% commission (${amount(commissionMinor)} so far). You're paid ${HOURS_TO_SPEAK_UP} hours after each return.`}
         </Text>
       </View>
       {!payoutAccount && readyMinor > 0 && (
