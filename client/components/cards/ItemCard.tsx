@@ -4,19 +4,23 @@ import { sizePhrase } from "@outlend/shared/rules/lists";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { CampusName } from "@/components/badges/CampusName";
+import { PricePerDay } from "@/components/badges/PricePerDay";
 import { Badge } from "@/components/bases/Badge";
 import { Card } from "@/components/bases/Card";
-import { Icon } from "@/components/bases/Icon";
 import { Picture } from "@/components/bases/Picture";
 import { Text } from "@/components/bases/Text";
-import { formatPrice } from "@/format/money";
-import { CAMPUS_ICONS } from "./campusIcons";
-import { SaveButton } from "./SaveButton";
 
 /** Only a saved outfit can be unavailable: other lists leave those out. */
 export type GridItem = ItemSummary & { available?: boolean };
 
-export function ItemCard({ item }: { item: GridItem }): ReactNode {
+interface Props {
+  item: GridItem;
+  /** The button over the photo's corner. */
+  action: ReactNode;
+}
+
+export function ItemCard({ item, action }: Props): ReactNode {
   return (
     <Card className="grow gap-0 p-0">
       <Pressable
@@ -42,21 +46,11 @@ export function ItemCard({ item }: { item: GridItem }): ReactNode {
           <Text variant="caption" numberOfLines={1}>
             {[sizePhrase(item.size), item.label].filter(Boolean).join(" · ")}
           </Text>
-          <Text className="font-bold text-lg leading-6 text-brand">
-            {formatPrice(item.pricePerDayMinor, item.currency)}
-            <Text variant="caption"> / day</Text>
-          </Text>
-          <View className="flex-row items-center gap-1">
-            <Icon name={CAMPUS_ICONS[item.campusKind]} size={13} colour="muted" />
-            <Text variant="caption" numberOfLines={1} className="flex-1">
-              {item.campusName}
-            </Text>
-          </View>
+          <PricePerDay minor={item.pricePerDayMinor} currency={item.currency} />
+          <CampusName name={item.campusName} kind={item.campusKind} />
         </View>
       </Pressable>
-      <View className="absolute right-0.5 top-0.5">
-        <SaveButton item={item} />
-      </View>
+      <View className="absolute right-0.5 top-0.5">{action}</View>
     </Card>
   );
 }

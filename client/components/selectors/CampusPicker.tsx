@@ -11,8 +11,8 @@ import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { FullScreenModal } from "@/components/bases/FullScreenModal";
-import { FindCampus } from "@/components/screens/campuses/FindCampus";
-import { SuggestCampus } from "@/components/screens/campuses/SuggestCampus";
+import { FindCampus } from "@/components/campuses/FindCampus";
+import { SuggestCampus } from "@/components/campuses/SuggestCampus";
 import { useRecentCampusesStore } from "@/stores/recentCampuses";
 
 interface Props {

@@ -1,6 +1,6 @@
 import { campusEndpoints } from "@outlend/shared/contracts/campuses";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { areaOf, withRoomForPin } from "@/components/screens/campuses/mapLayout";
+import { areaOf, withRoomForPin } from "@/components/campuses/mapLayout";
 import { campusPage } from "../server/campuses";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { findButton, pressButton } from "../support/forms";

@@ -90,7 +90,7 @@ test("text is searched for once, when the typing pauses", async () => {
 });
 
 test("typing doesn't redraw the grid until it pauses", async () => {
-  const drawGrid = jest.spyOn(require("@/components/cards/ItemGrid"), "ItemGrid");
+  const drawGrid = jest.spyOn(require("@/components/items/ItemGrid"), "ItemGrid");
   await openBrowse(server);
   drawGrid.mockClear();
 

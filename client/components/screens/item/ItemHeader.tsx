@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/bases/IconButton";
 import { Text } from "@/components/bases/Text";
-import { SaveButton } from "@/components/cards/SaveButton";
+import { SaveButton } from "@/components/items/SaveButton";
 import { goBack } from "@/components/header/goBack";
 import { useColours } from "@/hooks/app/useColours";
 

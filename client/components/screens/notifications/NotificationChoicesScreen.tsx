@@ -13,10 +13,8 @@ import { Toggle } from "@/components/bases/Toggle";
 import { BackHeader } from "@/components/header/BackHeader";
 import { NOTIFICATION_TOPICS } from "@/content/notificationTopics";
 import { useOnline } from "@/hooks/app/useOnline";
-import {
-  useNotificationChoices,
-  useSaveNotificationChoices,
-} from "@/hooks/notifications/useNotificationChoices";
+import { useNotificationChoices } from "@/hooks/notifications/useNotificationChoices";
+import { useSaveNotificationChoices } from "@/hooks/notifications/useSaveNotificationChoices";
 import { PermissionCard } from "./PermissionCard";
 
 function TopicSwitches({ saved }: { saved: NotificationChoices }): ReactNode {

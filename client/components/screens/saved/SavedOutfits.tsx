@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/bases/Button";
 import { NextStep } from "@/components/bases/NextStep";
 import { Screen } from "@/components/bases/Screen";
-import { ItemGrid } from "@/components/cards/ItemGrid";
+import { ItemGrid } from "@/components/items/ItemGrid";
 import { useSavedItems } from "@/hooks/saved/useSavedItems";
 
 export function SavedOutfits({ header }: { header: ReactNode }): ReactNode {

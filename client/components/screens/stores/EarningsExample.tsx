@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { AmountLine } from "@/components/bases/AmountLine";
 import { Card } from "@/components/bases/Card";
 import { Text } from "@/components/bases/Text";
+import { formatRate } from "@/format/bookings";
 import { formatAmount } from "@/format/money";
 import { useMarket } from "@/hooks/app/useMarket";
 
@@ -30,7 +31,7 @@ export function EarningsExample({ pricePerDayMinor, friend }: Props): ReactNode 
     <Card className="gap-2">
       <Text variant="caption">For a Friday to Sunday rental</Text>
       <AmountLine
-        label={`${EXAMPLE_DAYS} days × ${amount(pricePerDayMinor)}`}
+        label={formatRate(EXAMPLE_DAYS, pricePerDayMinor, currency)}
         amount={amount(rentalMinor)}
       />
       <AmountLine

@@ -2,11 +2,10 @@ import type { PublicStore } from "@outlend/shared/contracts/stores";
 import type { PublicUser } from "@outlend/shared/contracts/users";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { CampusName } from "@/components/badges/CampusName";
 import { Rating } from "@/components/badges/Rating";
 import { Avatar } from "@/components/bases/Avatar";
-import { Icon } from "@/components/bases/Icon";
 import { Text } from "@/components/bases/Text";
-import { CAMPUS_ICONS } from "@/components/cards/campusIcons";
 
 interface Props {
   store: Pick<PublicStore, "name" | "campus">;
@@ -20,12 +19,7 @@ export function StoreHeading({ store: { name, campus }, lister, trailing }: Prop
       <Avatar name={name} size={60} />
       <View className="flex-1 gap-0.5">
         <Text variant="heading">{name}</Text>
-        <View className="flex-row items-center gap-1">
-          <Icon name={CAMPUS_ICONS[campus.kind]} size={13} colour="muted" />
-          <Text variant="caption" numberOfLines={1} className="flex-1">
-            {campus.shortName}
-          </Text>
-        </View>
+        <CampusName name={campus.shortName} kind={campus.kind} />
         <Rating user={lister} />
       </View>
       {trailing}

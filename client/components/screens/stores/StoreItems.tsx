@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { NextStep } from "@/components/bases/NextStep";
-import { ItemGrid } from "@/components/cards/ItemGrid";
+import { ItemGrid } from "@/components/items/ItemGrid";
 import { useStoreItems } from "@/hooks/stores/useStoreItems";
 
 export function StoreItems({

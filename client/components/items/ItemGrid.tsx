@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { View } from "react-native";
 import type { PagedQuery } from "@/api/paging";
 import { PagedList } from "@/components/bases/PagedList";
-import { ItemCard, type GridItem } from "./ItemCard";
+import { ItemCard, type GridItem } from "@/components/cards/ItemCard";
 import { ItemGridSkeleton } from "./ItemGridSkeleton";
 import { OutOfDateNotice } from "./OutOfDateNotice";
+import { SaveButton } from "./SaveButton";
 
 interface Props {
   ref?: Ref<FlashListRef<GridItem>>;
@@ -20,7 +21,7 @@ interface Props {
 function renderCell({ item, index }: ListRenderItemInfo<GridItem>): ReactElement {
   return (
     <View className={index % 2 === 0 ? "grow pb-3 pr-1.5" : "grow pb-3 pl-1.5"}>
-      <ItemCard item={item} />
+      <ItemCard item={item} action={<SaveButton item={item} />} />
     </View>
   );
 }
