@@ -21,12 +21,12 @@ test("erasing leaves none of a lister's words, photos or area", async () => {
   expect(await rowsOf("photos")).toEqual([]);
 });
 
-test("erasing keeps the photos of a booking", async () => {
+test("erasing keeps the photos of a booking, out of public view", async () => {
   const { lister, item } = await aBooking(server, { state: "completed" });
 
   await eraseListingsOf(server, lister.id);
 
-  expect(await rowsOf("photos")).toMatchObject([{ id: item.photoIds[0], listed: true }]);
+  expect(await rowsOf("photos")).toMatchObject([{ id: item.photoIds[0], listed: false }]);
 });
 
 test("erasing keeps an item with an open report, out of sight", async () => {

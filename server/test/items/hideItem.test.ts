@@ -1,4 +1,5 @@
 import { hideItem } from "../../src/models/items/hideItem";
+import { aBooking } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
 import { aStudent } from "../builders/students";
 import { serverForEachTest } from "../support/testServer";
@@ -19,6 +20,14 @@ test("a hidden item, its link and its photos are out of a borrower's reach", asy
   expect((await borrower.get("/items")).body.results).toEqual([]);
   await borrower.get(`/items/${item.id}`).expect(404);
   await borrower.get(`/photos/${item.photoIds[0]}/full.webp`).expect(404);
+});
+
+test("a request doesn't keep a hidden item's photos public", async () => {
+  const { item } = await aBooking(server);
+
+  await hideItem(server, item.id);
+
+  await server.visitor.get(`/photos/${item.photoIds[0]}/full.webp`).expect(404);
 });
 
 test.each([

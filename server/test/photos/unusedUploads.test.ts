@@ -57,11 +57,12 @@ test("a removed item's 30 days start when it is removed", async () => {
 });
 
 test("a booking keeps its photos when the listing changes", async () => {
-  const { lister, item } = await aBooking(server, { state: "accepted" });
+  const { id, lister, item } = await aBooking(server, { state: "accepted" });
   await updateItem(server, lister.id, item.id, { photoIds: [(await aPhoto(server, lister)).id] });
 
   expect(await keptAfter(31)).toContain(item.photoIds[0]);
-  await server.visitor.get(`/photos/${item.photoIds[0]}/grid.webp`).expect(200);
+  const { body } = await server.as(lister).get(`/bookings/${id}`);
+  await server.visitor.get(body.coverUrl).expect(200);
 });
 
 test("a chat keeps its photos", async () => {

@@ -17,10 +17,9 @@ export const ITEM_IS_REPORTED = sql<boolean>`exists (
     and reports.status = 'open'
 )`;
 
-/** On a published item, or on a booking of one. */
-export const PHOTO_IS_ON_SHOW = sql<boolean>`(
-  exists (${ITEMS_WITH_PHOTO} and items.status in ('live', 'paused') and items.hidden_at is null)
-  or ${ON_A_BOOKING}
+/** On a published item. A booking that outlasts its listing shows the photos by private links. */
+export const PHOTO_IS_ON_SHOW = sql<boolean>`exists (
+  ${ITEMS_WITH_PHOTO} and items.status in ('live', 'paused') and items.hidden_at is null
 )`;
 
 /** A removed item still uses its photos while it is evidence. */
