@@ -95,6 +95,16 @@ test("an accepted booking lifts the limits", async () => {
   expect(await sendPhoto(chat, chat.borrower)).toMatchObject({ position: 4 });
 });
 
+test("cancelling an accepted booking doesn't bring the limits back", async () => {
+  const booking = await aBooking(server, { state: "accepted" });
+  const chat = await aConversation(server, booking);
+  await sendTexts(3, chat, chat.borrower);
+
+  await server.as(chat.borrower).post(`/bookings/${booking.id}/cancel`).expect(200);
+
+  expect(await aMessage(server, chat, chat.borrower)).toMatchObject({ position: 4 });
+});
+
 test("a lister who writes first about a request has the same limits", async () => {
   const chat = await aConversation(server, await aBooking(server, { state: "requested" }));
   await sendTexts(3, chat, chat.lister);

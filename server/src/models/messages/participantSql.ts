@@ -61,8 +61,7 @@ export function firstMessagesLeft(userId: string): RawBuilder<number | null> {
   return sql`case
     when exists (select from ${theirMessages} where sender_id = ${otherId(userId)}) then null
     when exists (
-      select from bookings as pair
-      where ${SAME_TWO_PEOPLE} and state not in ('requested', 'declined', 'cancelled')
+      select from bookings as pair where ${SAME_TWO_PEOPLE} and accepted_at is not null
     ) then null
     else (select greatest(0, ${sql.lit(FIRST_CONTACT_MESSAGES)} - count(*)) from ${theirMessages})
   end`;
