@@ -6,6 +6,7 @@ import { endSignInsOf } from "../auth/signIns";
 import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
 import { issueEarningsClaim } from "../earnings/earningsClaims";
 import { eraseListingsOf } from "../items/eraseListingsOf";
+import { eraseNoticesAbout } from "../notifications/eraseNoticesAbout";
 import { erasePhotos } from "../photos/erasePhotos";
 import { eraseSavedOf } from "../saved/eraseSavedOf";
 
@@ -22,6 +23,8 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       .where("deletedAt", "is", null)
       .executeTakeFirstOrThrow(() => notFound("account"));
 
+    // First, so that the notices of the requests cancelled next are kept.
+    await eraseNoticesAbout(tx, userId);
     await closeBookingsOfDeleted(tx, userId);
     await issueEarningsClaim(tx, userId, email);
     await eraseListingsOf(tx, userId);
