@@ -51,9 +51,12 @@ export function repeatable<Value extends z.ZodType>(
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
 
+const LIMIT_MESSAGE = `Ask for 1 to ${MAX_PAGE_SIZE} results at a time.`;
+const pageSize = z.int(LIMIT_MESSAGE).min(1, LIMIT_MESSAGE).max(MAX_PAGE_SIZE, LIMIT_MESSAGE);
+
 export const pageQuery = z.object({
   cursor: z.base64url("That page link isn't valid.").max(500).optional(),
-  limit: queryNumber(z.int().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
+  limit: queryNumber(pageSize).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 

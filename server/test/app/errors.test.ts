@@ -27,3 +27,9 @@ test("each field at fault gets its own message", async () => {
 
   expect(Object.keys(body.error.fields)).toEqual(["email", "password"]);
 });
+
+test("a page of more than 50 is refused in plain words", async () => {
+  const { body } = await server.visitor.get("/campuses?limit=51").expect(400);
+
+  expect(body.error.message).toBe("Ask for 1 to 50 results at a time.");
+});
