@@ -1,5 +1,5 @@
 import path from "node:path";
-import { ALSO_DARK } from "./screens";
+import { ALSO_DARK, NOT_RESIZED } from "./screens";
 
 export const CAPTURES_FOLDER = path.join(__dirname, "../captures");
 
@@ -56,6 +56,7 @@ async function switchTo(page, view) {
 
 function viewsOf(tour, name) {
   if (tour.desktop) return ["desktop"];
+  if (NOT_RESIZED.includes(name)) return ["phone"];
   return ALSO_DARK.test(name) ? ["phone", "dark", "small"] : ["phone", "small"];
 }
 

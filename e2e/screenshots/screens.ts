@@ -18,6 +18,9 @@ import {
 export const ALSO_DARK =
   /^(welcome|browse|filters|campus-search|item|checkout|bookings|booking-accepted|messages|chat|my-store|store|earnings|profile|safety-guide|verify)$/;
 
+/** These take their size from the safe area, which a browser measures only once. */
+export const NOT_RESIZED = ["item-photo"];
+
 /**
  * Every screen. A tour is one page, signed in `as` one of the seed's logins. Each row names a
  * capture, and then the steps that lead to it from the row above.
