@@ -1,9 +1,12 @@
 import { safetyEndpoints } from "@outlend/shared/contracts/safety";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { screen } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
 import { anAccount } from "../server/accounts";
+import { aCampus } from "../server/campuses";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { findButton, pressButton } from "../support/forms";
+import { sendFrame } from "../support/socket";
 
 const server = memoryServerForEachTest();
 
@@ -98,4 +101,18 @@ test("a suspension shows as soon as the server refuses a screen for it", async (
   await pressButton("Back");
 
   expect(await screen.findByText("Your account is suspended")).toBeOnTheScreen();
+});
+
+test("the profile follows a moderator's change of campus", async () => {
+  await openProfile();
+
+  const campus = aCampus({ name: "Coogee College", shortName: "Coogee College" });
+  server.on(accountEndpoints.get, anAccount({ campus, campusId: campus.id }));
+  await sendFrame(server, "notification:new", {
+    title: "We couldn't add your campus",
+    body: "The nearest one takes its place.",
+    data: { id: randomUUID(), topic: "account", link: "/profile" },
+  });
+
+  expect(await screen.findByText(/Coogee College/)).toBeOnTheScreen();
 });
