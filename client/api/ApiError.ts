@@ -12,9 +12,10 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError(error: unknown): ApiError {
+/** `outOfTime` is for Android, which reports a time-out as it does a lost connection. */
+export function toApiError(error: unknown, { outOfTime }: { outOfTime: boolean }): ApiError {
   if (isAxiosError(error) && !error.response) {
-    return error.code === AxiosError.ECONNABORTED
+    return outOfTime || error.code === AxiosError.ECONNABORTED
       ? new ApiError("timeout", "That took too long. Check your connection and try again.")
       : new ApiError("offline", "You're offline. Check your connection and try again.");
   }

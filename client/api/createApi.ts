@@ -65,6 +65,8 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
   async function send<Result>(endpoint: Endpoint, request: AnyRequest): Promise<Result> {
     const content = request.files ? await toForm(request.files) : { data: request.body };
     const tokens = currentTokens();
+    const timeout = request.files ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
+    const deadline = Date.now() + timeout;
     try {
       const response = await http.request<Result>({
         method: endpoint.method,
@@ -76,7 +78,7 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
           ...request.headers,
           Authorization: tokens && `Bearer ${tokens.accessToken}`,
         },
-        timeout: request.files ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        timeout,
         signal: request.signal,
         onUploadProgress:
           request.onProgress && ((event) => request.onProgress?.(event.progress ?? 0)),
@@ -85,7 +87,7 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
       return response.data;
     } catch (error) {
       if (axios.isCancel(error)) throw error;
-      const failure = toApiError(error);
+      const failure = toApiError(error, { outOfTime: Date.now() >= deadline });
       if (failure.code === "offline") onlineManager.setOnline(false);
       throw failure;
     }

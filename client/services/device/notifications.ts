@@ -36,7 +36,8 @@ export const deviceNotifications: Notifications = {
   async device() {
     await openChannel();
     // Expo Go, and an Android build without the operator's Firebase settings, have no token.
-    return Expo.getDevicePushTokenAsync().then(deviceSchema.parse, () => null);
+    const token = await Expo.getDevicePushTokenAsync().catch(() => null);
+    return token && deviceSchema.parse({ platform: token.type, token: token.data });
   },
   async show({ id, title, body, link }) {
     await Expo.scheduleNotificationAsync({

@@ -1,7 +1,8 @@
 import type { PermissionResponse } from "expo";
 import type { Permission } from "../permission";
 
-export function toPermission({ granted, status }: PermissionResponse): Permission {
+/** Android's status is "denied" also once "Only this time" has run out, when it will ask again. */
+export function toPermission({ granted, canAskAgain }: PermissionResponse): Permission {
   if (granted) return "granted";
-  return status === "undetermined" ? "unasked" : "denied";
+  return canAskAgain ? "unasked" : "denied";
 }
