@@ -7,6 +7,7 @@ import { aLister, anItem } from "../builders/items";
 import { anAnsweredConversation } from "../builders/messages";
 import { aJpeg } from "../builders/photos";
 import { aStudent, PASSWORD } from "../builders/students";
+import { allRows } from "../support/rows";
 import { runDueJobs } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
 
@@ -14,8 +15,6 @@ const server = serverForEachTest();
 
 const deleteAccount = (student, password = PASSWORD) =>
   server.as(student).post("/me/deletion").send({ password });
-
-const rowsOf = (table) => server.db.selectFrom(table).selectAll().execute();
 
 test("a deleted account is signed out and can't sign in again", async () => {
   const mia = await aStudent(server);
@@ -42,7 +41,7 @@ test("the name, email, date of birth, campus and payout account are erased", asy
 
   await deleteAccount(mia);
 
-  const stored = JSON.stringify(await rowsOf("users"));
+  const stored = JSON.stringify(await allRows(server, "users"));
   for (const detail of [mia.displayName, mia.email, mia.dob, mia.campusId, "payout-1"]) {
     expect(stored).not.toContain(detail);
   }
@@ -126,7 +125,7 @@ test("saved outfits go", async () => {
 
   await deleteAccount(mia);
 
-  expect(await rowsOf("savedItems")).toEqual([]);
+  expect(await allRows(server, "savedItems")).toEqual([]);
 });
 
 test("notifications go", async () => {
@@ -135,7 +134,7 @@ test("notifications go", async () => {
 
   await deleteAccount(mia);
 
-  expect(await rowsOf("notifications")).toEqual([]);
+  expect(await allRows(server, "notifications")).toEqual([]);
 });
 
 test("the other party can still read the messages", async () => {

@@ -1,14 +1,13 @@
 import { HOUR_MS } from "@outlend/shared/rules/dates";
 import { deleteAccount } from "../../src/models/accounts/deleteAccount";
 import { aBooking } from "../builders/bookings";
+import { BANK_ACCOUNT } from "../builders/earnings";
 import { aLister } from "../builders/items";
 import { bookingCalls } from "../support/bookingCalls";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
 const { passTime } = bookingCalls(server);
-
-const BANK_ACCOUNT = { accountName: "Mia Nguyen", bankCode: "062000", accountNumber: "12345678" };
 
 const claim = (code) => server.visitor.post("/earnings-claims").send({ code, ...BANK_ACCOUNT });
 const paidOut = async () => (await server.payments.totals()).paidOutMinor;

@@ -4,6 +4,7 @@ import { mergeCampus } from "../../src/models/campuses/mergeCampus";
 import { rejectCampus } from "../../src/models/campuses/rejectCampus";
 import { aCampus } from "../builders/campuses";
 import { aLister, anItem } from "../builders/items";
+import { allRows } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -22,8 +23,6 @@ async function aSuggestionInUse() {
   return { nearest, suggestion, lister };
 }
 
-const rowsOf = (table) => server.db.selectFrom(table).selectAll().execute();
-
 test("approval gives a campus the time zone of its real point", async () => {
   const { suggestion } = await aSuggestionInUse();
 
@@ -38,7 +37,7 @@ test("items follow an approved campus to its real point", async () => {
 
   await approveCampus(server, suggestion.id, BROKEN_HILL);
 
-  expect(await rowsOf("items")).toMatchObject([BROKEN_HILL]);
+  expect(await allRows(server, "items")).toMatchObject([BROKEN_HILL]);
 });
 
 test("a point at sea is refused", async () => {
@@ -55,7 +54,7 @@ test("rejection moves users, stores and items to the nearest campus", async () =
   await rejectCampus(server, suggestion.id);
 
   for (const table of ["users", "stores", "items"]) {
-    expect(await rowsOf(table)).toMatchObject([{ campusId: nearest.id }]);
+    expect(await allRows(server, table)).toMatchObject([{ campusId: nearest.id }]);
   }
 });
 
@@ -64,7 +63,7 @@ test("a rejected campus's users are told once where they are now", async () => {
 
   await rejectCampus(server, suggestion.id);
 
-  expect(await rowsOf("notifications")).toMatchObject([
+  expect(await allRows(server, "notifications")).toMatchObject([
     { userId: lister.id, body: expect.stringContaining("Nearest High takes its place") },
   ]);
 });
@@ -81,7 +80,7 @@ test("a merge moves items to the other campus and its point", async () => {
 
   await mergeCampus(server, suggestion.id, into.id);
 
-  expect(await rowsOf("items")).toMatchObject([{ campusId: into.id, ...BROKEN_HILL }]);
+  expect(await allRows(server, "items")).toMatchObject([{ campusId: into.id, ...BROKEN_HILL }]);
 });
 
 test("a suggestion whose nearest campus was merged away falls back on its successor", async () => {
@@ -91,7 +90,7 @@ test("a suggestion whose nearest campus was merged away falls back on its succes
 
   await rejectCampus(server, suggestion.id);
 
-  expect(await rowsOf("users")).toMatchObject([{ campusId: successor.id }]);
+  expect(await allRows(server, "users")).toMatchObject([{ campusId: successor.id }]);
 });
 
 test("a campus can't be merged into itself", async () => {

@@ -3,6 +3,7 @@ import { importCampuses } from "../../src/models/campuses/lists/importCampuses";
 import { readCampusList } from "../../src/models/campuses/lists/readCampusList";
 import { mergeCampus } from "../../src/models/campuses/mergeCampus";
 import { aCampus } from "../builders/campuses";
+import { allRows } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -10,7 +11,7 @@ const server = serverForEachTest();
 const aSchool = (name, overrides = {}) => aCampus(server, { name, kind: "school", ...overrides });
 const aRow = (name, { locality = "Kensington", lat = -33.917 } = {}) =>
   `${name},school,${locality},NSW,${lat},151.231`;
-const stored = () => server.db.selectFrom("campuses").selectAll().execute();
+const stored = () => allRows(server, "campuses");
 
 function importRows(...rows) {
   const list = readCampusList(["name,kind,locality,region,lat,lng", ...rows].join("\n"));

@@ -1,5 +1,6 @@
 import { aCampus } from "../builders/campuses";
 import { aLister, anItem } from "../builders/items";
+import { allRows } from "../support/rows";
 import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
 
@@ -50,6 +51,6 @@ test("folding a campus's changes into one row keeps its count", async () => {
 
   await runScheduledTask(server, "fold_outfit_changes");
 
-  const changes = await server.db.selectFrom("campusOutfitChanges").selectAll().execute();
+  const changes = await allRows(server, "campusOutfitChanges");
   expect(changes).toEqual([{ campusId: lister.store.campusId, change: 2 }]);
 });

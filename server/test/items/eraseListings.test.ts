@@ -3,11 +3,10 @@ import { addFriend } from "../../src/models/stores/addFriend";
 import { aBooking } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
 import { aReport } from "../builders/reports";
+import { allRows } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
-
-const rowsOf = (table) => server.db.selectFrom(table).selectAll().execute();
 
 test("erasing leaves none of a lister's words, photos or area", async () => {
   const lister = await aLister(server);
@@ -18,7 +17,7 @@ test("erasing leaves none of a lister's words, photos or area", async () => {
 
   const left = await Promise.all(["stores", "friendOwners", "items"].map(rowsOf));
   expect(JSON.stringify(left)).not.toMatch(/Spare Rail|Jess|Velvet|my formal|33\.88/i);
-  expect(await rowsOf("photos")).toEqual([]);
+  expect(await allRows(server, "photos")).toEqual([]);
 });
 
 test("erasing keeps the photos of a booking, out of public view", async () => {
@@ -26,7 +25,7 @@ test("erasing keeps the photos of a booking, out of public view", async () => {
 
   await eraseListingsOf(server, lister.id);
 
-  expect(await rowsOf("photos")).toMatchObject([{ id: item.photoIds[0], listed: false }]);
+  expect(await allRows(server, "photos")).toMatchObject([{ id: item.photoIds[0], listed: false }]);
 });
 
 test("erasing keeps an item with an open report, out of sight", async () => {
@@ -36,8 +35,8 @@ test("erasing keeps an item with an open report, out of sight", async () => {
 
   await eraseListingsOf(server, lister.id);
 
-  expect(await rowsOf("items")).toMatchObject([{ title: item.title, status: "removed" }]);
-  expect(await rowsOf("photos")).toMatchObject([{ id: item.photoIds[0], listed: false }]);
+  expect(await allRows(server, "items")).toMatchObject([{ title: item.title, status: "removed" }]);
+  expect(await allRows(server, "photos")).toMatchObject([{ id: item.photoIds[0], listed: false }]);
 });
 
 test("erasing leaves other stores alone", async () => {
@@ -45,6 +44,6 @@ test("erasing leaves other stores alone", async () => {
 
   await eraseListingsOf(server, (await aLister(server)).id);
 
-  expect(await rowsOf("items")).toEqual([item]);
-  expect(await rowsOf("photos")).toHaveLength(1);
+  expect(await allRows(server, "items")).toEqual([item]);
+  expect(await allRows(server, "photos")).toHaveLength(1);
 });

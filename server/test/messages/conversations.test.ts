@@ -3,10 +3,12 @@ import { MINUTE_MS } from "@outlend/shared/rules/dates";
 import { spendAllowance } from "../../src/models/auth/allowances";
 import { hideItem } from "../../src/models/items/hideItem";
 import { NEW_CONVERSATIONS } from "../../src/models/messages/startConversation";
+import { aUserBlock } from "../builders/blocks";
 import { aBooking } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
 import { aConversation, aMessage, anAnsweredConversation } from "../builders/messages";
 import { aStudent } from "../builders/students";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -159,11 +161,7 @@ describe("closed conversations", () => {
 
   async function aBlockedConversation() {
     const chat = await anAnsweredConversation(server);
-    const block = { blockerId: chat.borrower.id, blockedId: chat.lister.id };
-    await server.db
-      .insertInto("blockedUsers")
-      .values({ ...block, createdAt: server.clock.now() })
-      .execute();
+    await aUserBlock(server, chat.borrower, chat.lister);
     return chat;
   }
 
@@ -199,7 +197,7 @@ describe("closed conversations", () => {
     ["deleted", { deletedAt: new Date("2035-06-01") }],
   ])("a conversation with a %s account says so and takes no messages", async (reason, change) => {
     const chat = await anAnsweredConversation(server);
-    await server.db.updateTable("users").set(change).where("id", "=", chat.lister.id).execute();
+    await changeRow(server, "users", chat.lister, change);
 
     expect(await closedFor(chat.borrower, chat)).toBe(reason);
     await expect(aMessage(server, chat, chat.borrower)).rejects.toThrow("can't message");

@@ -1,13 +1,14 @@
 import { markRead } from "../../src/models/messages/markRead";
 import { MESSAGE_RUN_MS } from "../../src/models/messages/messageNotices";
 import { aConversation, aMessage } from "../builders/messages";
+import { allRows } from "../support/rows";
 import { runDueJobs } from "../support/runJobs";
 import { openSocket } from "../support/sockets";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
 
-const inbox = () => server.db.selectFrom("notifications").selectAll().execute();
+const inbox = () => allRows(server, "notifications");
 
 async function pushes() {
   await runDueJobs(server);

@@ -3,6 +3,7 @@ import { aBooking } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
 import { anAnsweredConversation } from "../builders/messages";
 import { aStudent } from "../builders/students";
+import { allRows } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -12,7 +13,7 @@ const report = (reporter, kind, target, overrides = {}) =>
     .as(reporter)
     .post("/reports")
     .send({ kind, targetId: target.id, reason: "scam", ...overrides });
-const storedReports = () => server.db.selectFrom("reports").selectAll().execute();
+const storedReports = () => allRows(server, "reports");
 
 async function aReview({ revealed }) {
   const { id, borrowerId, listerId } = await aBooking(server, { state: "returned" });

@@ -4,6 +4,7 @@ import { eraseSavedOf } from "../../src/models/saved/eraseSavedOf";
 import { moveSavedSearches } from "../../src/models/saved/moveSavedSearches";
 import { aCampus } from "../builders/campuses";
 import { aMarket } from "../search/market";
+import { allRows } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -44,7 +45,7 @@ test("a saved search comes back ready to run, with its campuses", async () => {
 test("coordinates sent with a search are not stored", async () => {
   const point = { lat: -33.87654, lng: 151.12345 };
   await save({ radiusKm: 5, ...point }, point).expect(201);
-  const rows = await server.db.selectFrom("savedSearches").selectAll().execute();
+  const rows = await allRows(server, "savedSearches");
   expect(JSON.stringify(rows)).not.toMatch(/33\.87|151\.12/);
 });
 

@@ -1,6 +1,8 @@
 import { addFriend } from "../../src/models/stores/addFriend";
+import { aUserBlock } from "../builders/blocks";
 import { aLister, anItem } from "../builders/items";
 import { aStudent } from "../builders/students";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -25,13 +27,6 @@ async function aShopper() {
   return { lister, viewer, lookAround, statuses };
 }
 
-function block(blocker, blocked) {
-  return server.db
-    .insertInto("blockedUsers")
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: server.clock.now() })
-    .execute();
-}
-
 test("a store shows who runs it and how many outfits it has", async () => {
   const [store] = await (await aShopper()).lookAround();
 
@@ -50,25 +45,21 @@ test("a borrower sees no surname, friend owner or item point", async () => {
 
 test("a store and its items are hidden from someone its owner blocked", async () => {
   const { lister, viewer, statuses } = await aShopper();
-  await block(lister, viewer);
+  await aUserBlock(server, lister, viewer);
 
   expect(await statuses()).toEqual([404, 404, 404]);
 });
 
 test("a store and its items are hidden from someone who blocked its owner", async () => {
   const { lister, viewer, statuses } = await aShopper();
-  await block(viewer, lister);
+  await aUserBlock(server, viewer, lister);
 
   expect(await statuses()).toEqual([404, 404, 404]);
 });
 
 test("a suspended lister's store and items are hidden", async () => {
   const { lister, statuses } = await aShopper();
-  await server.db
-    .updateTable("users")
-    .set({ suspended: true })
-    .where("id", "=", lister.id)
-    .execute();
+  await changeRow(server, "users", lister, { suspended: true });
 
   expect(await statuses()).toEqual([404, 404, 404]);
 });

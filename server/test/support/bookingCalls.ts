@@ -2,6 +2,7 @@ import { bookingSchema } from "@outlend/shared/contracts/bookingViews";
 import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { aCheckout } from "../builders/bookings";
+import { allRows } from "../support/rows";
 import { runScheduledTask } from "./runJobs";
 
 /** The booking calls as a test reads best: `act(booking, "lister", "accept")`. */
@@ -40,6 +41,6 @@ export function bookingCalls(server) {
     pushesTo: (student) =>
       server.push.sent.filter(({ userId }) => userId === student.id).map(({ title }) => title),
 
-    rowsOf: (table) => server.db.selectFrom(table).selectAll().execute(),
+    rowsOf: (table) => allRows(server, table),
   };
 }
