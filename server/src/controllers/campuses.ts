@@ -1,5 +1,5 @@
 import type { campusEndpoints } from "@outlend/shared/contracts/campuses";
-import { ipKeyGenerator } from "express-rate-limit";
+import { callerAddress } from "../middlewares/callerAddress";
 import type { Student } from "../models/auth/identifyStudent";
 import { campusesOnMap } from "../models/campuses/campusesOnMap";
 import { searchCampuses } from "../models/campuses/searchCampuses";
@@ -10,9 +10,7 @@ export const campusControllers: Controllers<typeof campusEndpoints, Student | nu
   search: (context, { query }) => searchCampuses(context, query),
   onMap: (context, { query }) => campusesOnMap(context, query),
   suggest(context, { caller, request, body }) {
-    const suggester = caller
-      ? { userId: caller.id }
-      : { address: ipKeyGenerator(request.ip ?? "") };
+    const suggester = caller ? { userId: caller.id } : { address: callerAddress(request) };
     return suggestCampus(context, suggester, body);
   },
 };

@@ -1,5 +1,5 @@
 import type { staffEndpoints } from "@outlend/shared/contracts/moderation/staff";
-import { ipKeyGenerator } from "express-rate-limit";
+import { callerAddress } from "../middlewares/callerAddress";
 import { STAFF_COOKIE, staffCookieOptions } from "../middlewares/staffGuard";
 import { listModerators } from "../models/moderation/staff/moderators";
 import {
@@ -15,7 +15,7 @@ type Endpoints = typeof staffEndpoints;
 
 export const signInStaff: Controller<Endpoints["signIn"], null> = async (context, call) => {
   const { body, request, response } = call;
-  const address = ipKeyGenerator(request.ip ?? "");
+  const address = callerAddress(request);
   const { moderator, token } = await signInModerator(context, body, address);
   response.cookie(STAFF_COOKIE, token, {
     ...staffCookieOptions(request),

@@ -1,8 +1,8 @@
 import { HOUR_MS } from "@outlend/shared/rules/dates";
 import type { Request } from "express";
-import { ipKeyGenerator } from "express-rate-limit";
 import type { Context } from "../context";
 import { spendAllowance } from "../models/auth/allowances";
+import { callerAddress } from "./callerAddress";
 
 /** Counts a try at any way in. The limit is loose, because a whole campus shares one address. */
 export function limitSignIns(context: Context, request: Request): Promise<void> {
@@ -12,5 +12,5 @@ export function limitSignIns(context: Context, request: Request): Promise<void> 
     windowMs: HOUR_MS,
     message: "There have been too many sign-ins from this network. Try mobile data, or wait a bit.",
   };
-  return spendAllowance(context, allowance, ipKeyGenerator(request.ip ?? ""));
+  return spendAllowance(context, allowance, callerAddress(request));
 }

@@ -2,10 +2,10 @@ import { CLOSE_CODES, type ServerFrame } from "@outlend/shared/contracts/socket"
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
 import type { WebSocket } from "ws";
 import type { Context } from "../context";
-import { toRefusal } from "../middlewares/errors";
 import { readAccessToken } from "../models/auth/accessTokens";
 import { identifyStudent, requireActive } from "../models/auth/identifyStudent";
 import { Refusal } from "../refusal";
+import { toRefusal } from "../toRefusal";
 import { errorFrame, handleFrame, readFrame } from "./frames";
 
 export const FRAMES_PER_MINUTE = 240;
