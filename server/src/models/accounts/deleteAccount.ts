@@ -7,7 +7,7 @@ import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
 import { issueEarningsClaim } from "../earnings/earningsClaims";
 import { eraseListingsOf } from "../items/eraseListingsOf";
 import { eraseNoticesAbout } from "../notifications/eraseNoticesAbout";
-import { erasePhotos } from "../photos/erasePhotos";
+import { erasePhotosWhere } from "../photos/erasePhotos";
 import { eraseSavedOf } from "../saved/eraseSavedOf";
 
 /**
@@ -40,16 +40,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
 
 async function eraseVerificationsOf(tx: Context, userId: string): Promise<void> {
   await tx.db.deleteFrom("verifications").where("userId", "=", userId).execute();
-  const photos = await tx.db
-    .selectFrom("photos")
-    .select("id")
-    .where("ownerId", "=", userId)
-    .where("kind", "=", "identity")
-    .execute();
-  await erasePhotos(
-    tx,
-    photos.map((photo) => photo.id),
-  );
+  await erasePhotosWhere(tx, (eb) => eb.and({ ownerId: userId, kind: "identity" }));
 }
 
 async function anonymise({ db, clock }: Context, userId: string): Promise<void> {

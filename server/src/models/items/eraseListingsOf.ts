@@ -1,6 +1,6 @@
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
-import { erasePhotos } from "../photos/erasePhotos";
+import { erasePhotosWhere } from "../photos/erasePhotos";
 import { ITEM_IS_REPORTED, PHOTO_IS_USED } from "../photos/photoUse";
 import { reviewPhotos } from "../photos/reviewPhotos";
 
@@ -17,16 +17,8 @@ const ERASED_ITEM = {
 export function eraseListingsOf(context: Context, userId: string): Promise<void> {
   return inTransaction(context, async (tx) => {
     await closeStore(tx, userId);
-    const unused = await tx.db
-      .selectFrom("photos")
-      .select("id")
-      .where("ownerId", "=", userId)
-      .where("kind", "=", "upload")
-      .where((eb) => eb.not(PHOTO_IS_USED))
-      .execute();
-    await erasePhotos(
-      tx,
-      unused.map(({ id }) => id),
+    await erasePhotosWhere(tx, (eb) =>
+      eb.and({ ownerId: userId, kind: "upload" }).and(eb.not(PHOTO_IS_USED)),
     );
   });
 }

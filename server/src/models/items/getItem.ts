@@ -11,6 +11,7 @@ import { findOrigin } from "../search/findOrigin";
 import { SUMMARY_COLUMNS, toItemSummary } from "../search/itemSummary";
 import { listerShownTo } from "../stores/listerShownTo";
 import { blocksJson } from "./blocksJson";
+import { ITEM_IS_ON_SHOW } from "./itemIsOnShow";
 
 /** A paused item still opens, so that a chat or a booking about it can say why it isn't on offer. */
 export async function getItem(
@@ -33,8 +34,7 @@ export async function getItem(
       blocksJson(now, ["booking", "owner"]).as("blocks"),
     ])
     .where("items.id", "=", itemId)
-    .where("items.status", "in", ["live", "paused"])
-    .where("items.hiddenAt", "is", null)
+    .where(ITEM_IS_ON_SHOW)
     .where((eb) => listerShownTo(viewer.id, eb.ref("items.listerId")))
     .executeTakeFirstOrThrow(() => notFound("item"));
 

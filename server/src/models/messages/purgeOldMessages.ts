@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { DateTime } from "luxon";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
-import { erasePhotos } from "../photos/erasePhotos";
+import { erasePhotosWhere } from "../photos/erasePhotos";
 import { PHOTO_IS_USED } from "../photos/photoUse";
 
 const RETENTION = { years: 2 };
@@ -24,19 +24,6 @@ const CASE_IS_OPEN = sql<boolean>`(
     where flag.conversation_id = conversations.id and flag.flagged and flag.flag_resolved_at is null
   )
 )`;
-
-async function eraseIfUnused(tx: Context, photoIds: string[]): Promise<void> {
-  const unused = await tx.db
-    .selectFrom("photos")
-    .select("id")
-    .where("id", "=", sql<string>`any(${photoIds})`)
-    .where((eb) => eb.not(PHOTO_IS_USED))
-    .execute();
-  await erasePhotos(
-    tx,
-    unused.map(({ id }) => id),
-  );
-}
 
 /** Gives the number of messages that it deleted. */
 async function purgeBatch(tx: Context, cutoff: Date): Promise<number> {
@@ -62,9 +49,9 @@ async function purgeBatch(tx: Context, cutoff: Date): Promise<number> {
     .where("id", "in", conversationIds)
     .where("lastMessageAt", "<", cutoff)
     .execute();
-  await eraseIfUnused(
-    tx,
-    purged.flatMap(({ photoId }) => photoId ?? []),
+  const photoIds = purged.flatMap(({ photoId }) => photoId ?? []);
+  await erasePhotosWhere(tx, (eb) =>
+    eb("id", "=", sql<string>`any(${photoIds})`).and(eb.not(PHOTO_IS_USED)),
   );
   return purged.length;
 }

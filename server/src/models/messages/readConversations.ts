@@ -3,7 +3,7 @@ import type { Conversation } from "@outlend/shared/contracts/messages";
 import { sql, type InferResult } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Context } from "../../context";
-import { readCursor, timeAndId, toPage } from "../../db/paging";
+import { readNewestFirst, toPage } from "../../db/paging";
 import { notFound } from "../../refusal";
 import { publicUserJson, toPublicUser } from "../accounts/publicUser";
 import { listedPhoto, privatePhoto } from "../photos/photoLinks";
@@ -105,29 +105,19 @@ export async function getConversation(
   const row = await selectConversations(context, userId)
     .where("conversations.id", "=", id)
     .where(participant.takesPart(userId))
-    .executeTakeFirst();
-  if (!row) throw notFound("conversation");
+    .executeTakeFirstOrThrow(() => notFound("conversation"));
   return toConversation(context, userId, row);
 }
 
 export async function listConversations(
   context: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Conversation>> {
-  let query = selectConversations(context, userId)
-    .where(participant.listedFor(userId))
-    .orderBy("conversations.lastMessageAt", "desc")
-    .orderBy("conversations.id", "desc")
-    .limit(limit + 1);
-
-  const last = readCursor(cursor, timeAndId);
-  if (last) {
-    query = query.where(sql<boolean>`(last_message_at, conversations.id) < (${sql.join(last)})`);
-  }
+  const listed = selectConversations(context, userId).where(participant.listedFor(userId));
   return toPage(
-    await query.execute(),
-    limit,
+    await readNewestFirst(listed, ["conversations.lastMessageAt", "conversations.id"], page),
+    page.limit,
     (row) => [row.lastMessageAt, row.id],
     (row) => toConversation(context, userId, row),
   );

@@ -68,8 +68,7 @@ export async function openBookingConversation(
     .select(["itemId", "borrowerId", "listerId"])
     .where("id", "=", bookingId)
     .where((eb) => eb.or({ borrowerId: userId, listerId: userId }))
-    .executeTakeFirst();
-  if (!booking) throw notFound("booking");
+    .executeTakeFirstOrThrow(() => notFound("booking"));
 
   return getConversation(context, userId, await insertOrFind(context, booking));
 }

@@ -31,7 +31,6 @@ export async function markEntryRead(context: Context, userId: string, id: string
     .selectFrom("notifications")
     .select("link")
     .where((eb) => eb.and({ id, userId }))
-    .executeTakeFirst();
-  if (!entry) throw notFound("notification");
+    .executeTakeFirstOrThrow(() => notFound("notification"));
   await markInboxRead(context, userId, entry.link);
 }

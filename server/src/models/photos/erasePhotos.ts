@@ -1,5 +1,7 @@
+import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 import { z } from "zod";
 import type { Context } from "../../context";
+import type { DB } from "../../db/tables.generated";
 import { inTransaction } from "../../db/transaction";
 import { enqueue } from "../../jobs/queue";
 import { PHOTO_SIZES, photoFileName } from "./photoFiles";
@@ -16,6 +18,15 @@ export async function erasePhotos(context: Context, ids: string[]): Promise<void
     await tx.db.deleteFrom("photos").where("id", "in", ids).execute();
     await enqueue(tx, erasePhotoFilesJob, { ids });
   });
+}
+
+export async function erasePhotosWhere(
+  context: Context,
+  condition: (eb: ExpressionBuilder<DB, "photos">) => Expression<SqlBool>,
+): Promise<void> {
+  const photos = await context.db.selectFrom("photos").select("id").where(condition).execute();
+  const ids = photos.map(({ id }) => id);
+  await erasePhotos(context, ids);
 }
 
 export async function erasePhotoFiles(

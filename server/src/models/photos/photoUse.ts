@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { ITEM_IS_ON_SHOW } from "../items/itemIsOnShow";
 
 // Conditions for queries on photos. Each starts from the photo's owner, which keeps it on an index.
 
@@ -19,7 +20,7 @@ export const ITEM_IS_REPORTED = sql<boolean>`exists (
 
 /** On a published item. A booking that outlasts its listing shows the photos by private links. */
 export const PHOTO_IS_ON_SHOW = sql<boolean>`exists (
-  ${ITEMS_WITH_PHOTO} and items.status in ('live', 'paused') and items.hidden_at is null
+  ${ITEMS_WITH_PHOTO} and ${ITEM_IS_ON_SHOW}
 )`;
 
 /** A removed item still uses its photos while it is evidence. */

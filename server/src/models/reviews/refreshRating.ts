@@ -1,11 +1,12 @@
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { lockUser } from "../accounts/lockUser";
 
 /** Works a user's rating out again from the reviews that others can see. Needs a transaction. */
-export async function refreshRating({ db }: Context, userId: string): Promise<void> {
+export async function refreshRating(tx: Context, userId: string): Promise<void> {
   // Locked first, so that the count sees any review that another transaction was adding.
-  await db.selectFrom("users").select("id").where("id", "=", userId).forNoKeyUpdate().execute();
-  const rating = await db
+  await lockUser(tx, userId);
+  const rating = await tx.db
     .selectFrom("reviews")
     .select(sql<number>`coalesce(avg(stars), 0)`.as("ratingAvg"))
     .select(sql<number>`count(*)`.as("ratingCount"))
@@ -13,5 +14,5 @@ export async function refreshRating({ db }: Context, userId: string): Promise<vo
     .where("revealedAt", "is not", null)
     .where("hiddenAt", "is", null)
     .executeTakeFirstOrThrow();
-  await db.updateTable("users").set(rating).where("id", "=", userId).execute();
+  await tx.db.updateTable("users").set(rating).where("id", "=", userId).execute();
 }

@@ -26,12 +26,11 @@ export async function blockUser(
   if (blockedId === blockerId) throw invalidField("id", "You can't block yourself.");
 
   await inTransaction(context, async (tx) => {
-    const user = await tx.db
+    await tx.db
       .selectFrom("users")
       .select("id")
       .where("id", "=", blockedId)
-      .executeTakeFirst();
-    if (!user) throw notFound("user");
+      .executeTakeFirstOrThrow(() => notFound("user"));
 
     await lockItemsOf(tx, [blockerId, blockedId]);
     await tx.db

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
 import { readNewestFirst, toPage } from "../../db/paging";
 import { publicUserJson, toPublicUser } from "../accounts/publicUser";
+import { ITEM_IS_ON_SHOW } from "../items/itemIsOnShow";
 
 interface Dealing {
   otherId: string;
@@ -21,8 +22,7 @@ function latestDealings(userId: string): RawBuilder<Dealing> {
       select borrower_id, lister_id, item_title, created_at as dealt_at from bookings
       union all
       select c.borrower_id, c.lister_id,
-        case when items.status in ('live', 'paused') and items.hidden_at is null
-          then items.title else '' end,
+        case when ${ITEM_IS_ON_SHOW} then items.title else '' end,
         c.last_message_at
       from conversations c join items on items.id = c.item_id
       where c.last_message_at is not null

@@ -6,6 +6,7 @@ import type { Context } from "../../context";
 import { readNewestFirst, toPage } from "../../db/paging";
 import type { DB } from "../../db/tables.generated";
 import { notFound, Refusal } from "../../refusal";
+import { ITEM_IS_ON_SHOW } from "../items/itemIsOnShow";
 import { listerIsShownTo } from "../search/conditions";
 import { findOrigin } from "../search/findOrigin";
 import { SUMMARY_COLUMNS, toItemSummary } from "../search/itemSummary";
@@ -13,8 +14,7 @@ import type { Searcher } from "../search/resolveSearch";
 
 /** A paused outfit stays saved, as it may be back. */
 function isShownTo(userId: string): RawBuilder<boolean> {
-  return sql`items.status in ('live', 'paused') and items.hidden_at is null
-    and ${listerIsShownTo(userId)}`;
+  return sql`${ITEM_IS_ON_SHOW} and ${listerIsShownTo(userId)}`;
 }
 
 function savedBy(

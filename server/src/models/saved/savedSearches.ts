@@ -9,6 +9,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { invalidField, notFound, Refusal } from "../../refusal";
+import { lockUser } from "../accounts/lockUser";
 import { CAMPUS_COLUMNS, campusJson } from "../campuses/campusColumns";
 
 export async function listSavedSearches({ db }: Context, userId: string): Promise<SavedSearch[]> {
@@ -55,12 +56,7 @@ export function saveSearch(
 
   return inTransaction(context, async (tx) => {
     // Saves take turns, so that a double tap leaves one search.
-    await tx.db
-      .selectFrom("users")
-      .select("id")
-      .where("id", "=", userId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockUser(tx, userId);
     if (search.originCampusId) {
       await tx.db
         .selectFrom("campuses")
