@@ -1,3 +1,4 @@
+import { ID_PHOTOS_KEPT_DAYS } from "@outlend/shared/rules/verification";
 import type { IconName } from "@/components/bases/Icon";
 
 export interface GuideSection {
@@ -114,7 +115,7 @@ export const GUIDE = {
       },
       {
         lead: "Others see only your first name and last initial.",
-        text: "Never your age or email. Only moderators can see your selfie and ID, and we delete both 30 days after the decision.",
+        text: `Never your age or email. Only moderators can see your selfie and ID, and we delete both ${ID_PHOTOS_KEPT_DAYS} days after the decision.`,
       },
     ],
   },

@@ -1,3 +1,4 @@
+import { ID_PHOTOS_KEPT_DAYS } from "@outlend/shared/rules/verification";
 import type { GuideSectionId } from "./guide";
 
 export interface Tip {
@@ -27,7 +28,7 @@ const TIPS = {
   verify: [
     {
       title: "Other students never see these photos",
-      message: "Only moderators can, and we delete them 30 days after the decision.",
+      message: `Only moderators can, and we delete them ${ID_PHOTOS_KEPT_DAYS} days after the decision.`,
       section: "photos",
     },
   ],

@@ -1,3 +1,4 @@
+import { ID_PHOTOS_KEPT_DAYS } from "../rules/verification";
 import type { LegalFacts, LegalPage } from "./legalPage";
 
 export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
@@ -31,7 +32,7 @@ export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
     {
       heading: "Your selfie and ID",
       paragraphs: [
-        "Our own server compares the face in your selfie with the one on your ID, and a moderator looks when it isn't sure. Only moderators can see these photos, and we delete them 30 days after the decision. We keep the result and its score.",
+        `Our own server compares the face in your selfie with the one on your ID, and a moderator looks when it isn't sure. Only moderators can see these photos, and we delete them ${ID_PHOTOS_KEPT_DAYS} days after the decision. We keep the result and its score.`,
       ],
     },
     {

@@ -1,5 +1,7 @@
+import { HOURS_TO_ANSWER, HOURS_TO_SPEAK_UP } from "../rules/bookingDeadlines";
 import { MAX_RENTAL_DAYS } from "../rules/dates";
 import { COMMISSION_PCT } from "../rules/money";
+import { FREE_CANCELLATION_HOURS } from "../rules/settlement";
 import type { LegalFacts, LegalPage } from "./legalPage";
 
 export const terms = ({ minimumAge, supportEmail }: LegalFacts): LegalPage => ({
@@ -24,13 +26,13 @@ export const terms = ({ minimumAge, supportEmail }: LegalFacts): LegalPage => ({
       heading: "When you lend",
       paragraphs: [
         "Describe and photograph each item accurately, and clean it before every rental. List a friend's clothes only with their permission. Their share is paid to you, and it's up to you to pass it on.",
-        `Outlend keeps ${COMMISSION_PCT}% of the rental. The rest goes to your payout account once the booking is complete, usually 48 hours after you confirm the return. Until you add an account, it waits for you.`,
+        `Outlend keeps ${COMMISSION_PCT}% of the rental. The rest goes to your payout account once the booking is complete, usually ${HOURS_TO_SPEAK_UP} hours after you confirm the return. Until you add an account, it waits for you.`,
       ],
     },
     {
       heading: "When you borrow",
       paragraphs: [
-        `A rental lasts 1 to ${MAX_RENTAL_DAYS} days, and is due back at 8 pm on its last day. Your card is authorised when you send a request, and charged only if the lister accepts within 24 hours.`,
+        `A rental lasts 1 to ${MAX_RENTAL_DAYS} days, and is due back at 8 pm on its last day. Your card is authorised when you send a request, and charged only if the lister accepts within ${HOURS_TO_ANSWER} hours.`,
         "The deposit is held on your card, not charged, and is released when the booking is complete. If the item is damaged, late or not returned, a moderator may award some or all of it to the lister. An item that is seven days late goes to a moderator by itself.",
       ],
     },
@@ -39,7 +41,7 @@ export const terms = ({ minimumAge, supportEmail }: LegalFacts): LegalPage => ({
       paragraphs: ["What a borrower gets back depends on who cancels, and when."],
       points: [
         "Before the lister accepts: nothing is charged.",
-        "More than 48 hours before the first day: a full refund.",
+        `More than ${FREE_CANCELLATION_HOURS} hours before the first day: a full refund.`,
         "Later than that, or the outfit is never collected: half the rental is refunded.",
         "The lister cancels, the outfit is still out with someone else, or either account is suspended before the handover: a full refund.",
       ],
@@ -57,7 +59,7 @@ export const terms = ({ minimumAge, supportEmail }: LegalFacts): LegalPage => ({
     {
       heading: "When something goes wrong",
       paragraphs: [
-        "Report it from the booking, at the latest within 48 hours of the return. A moderator reads the booking, its photos and your messages, then decides on any refund and the deposit and tells you both why. The same happens if either of you blocks the other during a rental.",
+        `Report it from the booking, at the latest within ${HOURS_TO_SPEAK_UP} hours of the return. A moderator reads the booking, its photos and your messages, then decides on any refund and the deposit and tells you both why. The same happens if either of you blocks the other during a rental.`,
         "Nothing here takes away your rights under consumer law.",
       ],
     },

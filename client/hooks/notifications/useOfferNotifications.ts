@@ -1,3 +1,4 @@
+import { HOURS_TO_ANSWER } from "@outlend/shared/rules/bookingDeadlines";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useServices } from "@/services/services";
 import { askToConfirm } from "@/stores/confirmation";
@@ -10,7 +11,7 @@ const OFFERS = {
   },
   listing: {
     title: "Want to know when someone asks?",
-    message: "Requests run out after 24 hours, so we'll tell you as soon as one arrives.",
+    message: `Requests run out after ${HOURS_TO_ANSWER} hours, so we'll tell you as soon as one arrives.`,
   },
   message: {
     title: "Want to know when they reply?",
