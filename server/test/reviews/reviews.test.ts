@@ -110,3 +110,15 @@ test("a review that a moderator hides leaves the store page and the rating", asy
   expect((await storePage(booking)).results).toEqual([]);
   expect((await read(booking)).otherParty).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
 });
+
+test("a review by someone you blocked sends you no notice", async () => {
+  const booking = await aReturn();
+  const borrower = server.as(booking.borrower);
+  await borrower.put(`/me/blocked-users/${booking.listerId}`).expect(204);
+  const { body: inboxBefore } = await borrower.get("/notifications").expect(200);
+
+  await review(booking, "lister").expect(201);
+  await review(booking, "borrower").expect(201);
+
+  expect((await borrower.get("/notifications")).body).toEqual(inboxBefore);
+});

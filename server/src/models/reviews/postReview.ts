@@ -44,10 +44,12 @@ export function postReview(
     } else {
       const revealAt = later(now, DAYS_REVIEW_STAYS_HIDDEN * DAY_MS);
       await enqueueFor(tx, revealReviewsJob, bookingId, revealAt);
-      await tell(tx, booking, [targetRole], {
-        title: "How did it go?",
-        body: `You've been reviewed for ${booking.itemTitle}. Leave yours to see it.`,
-      });
+      if (!booking.blocked) {
+        await tell(tx, booking, [targetRole], {
+          title: "How did it go?",
+          body: `You've been reviewed for ${booking.itemTitle}. Leave yours to see it.`,
+        });
+      }
     }
     return toReview(await selectReviews(tx).where("reviews.id", "=", id).executeTakeFirstOrThrow());
   });

@@ -20,6 +20,8 @@ export async function revealReviews(tx: Context, booking: BookingRow): Promise<v
 
   for (const targetId of revealed.map((review) => review.targetId).sort()) {
     await refreshRating(tx, targetId);
+    // A block hides the review from them. It still counts, or blocking would dodge a bad one.
+    if (booking.blocked) continue;
     await tell(tx, booking, [roleIn(booking, targetId)], {
       title: "You have a new review",
       body: `See what they said about the booking for ${booking.itemTitle}.`,
