@@ -1,4 +1,3 @@
-import { createApp } from "@outlend/server/src/app";
 import { openContext } from "@outlend/server/src/openContext";
 import { runCommand } from "@outlend/server/src/scripts/runCommand";
 import { serveUntilStopped } from "@outlend/server/src/serve";
@@ -24,8 +23,7 @@ runCommand(async () => {
   }));
   await seedIfEmpty(context, process.env.SEED_PHOTOS);
 
-  // The browser preview is served from another port. A phone needs no such permission.
-  const app = express().use(cors(), createApp(context));
   console.log(`API: http://localhost:${settings.PORT}`);
-  await serveUntilStopped(context, issuer.inFrontOf(app));
+  // The browser preview is served from another port. A phone needs no such permission.
+  await serveUntilStopped(context, (app) => issuer.inFrontOf(express().use(cors(), app)));
 });

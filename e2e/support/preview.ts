@@ -1,4 +1,3 @@
-import { createApp } from "@outlend/server/src/app";
 import { listen } from "@outlend/server/src/listen";
 import cors from "cors";
 import express from "express";
@@ -9,7 +8,7 @@ const PREVIEW_BUILD = path.join(__dirname, "../../dev/phone/dist");
 
 /** Serves the built preview, and the server's API on a port that the preview may call. */
 export async function servePreview(server) {
-  const api = await listen(server, express().use(cors(), createApp(server)));
+  const api = await listen(server, (app) => express().use(cors(), app));
   const site = express()
     .use(express.static(PREVIEW_BUILD, { dotfiles: "allow" }))
     .use((_request, response) => response.sendFile("index.html", { root: PREVIEW_BUILD }))

@@ -1,9 +1,8 @@
-import type { RequestListener } from "node:http";
 import type { Logger } from "pino";
 import type { Context } from "./context";
 import { isOutage } from "./db/failures";
 import { startWorker } from "./jobs/worker";
-import { listen } from "./listen";
+import { listen, type Wrapper } from "./listen";
 import { closeContext } from "./openContext";
 
 /** Inside the 30 seconds that supervisors commonly allow. */
@@ -21,7 +20,7 @@ function surviveUnheardOutages(logger: Logger): void {
 }
 
 /** Runs the API, the jobs or both. Told to stop, it finishes what is in hand and ends the process. */
-export async function serveUntilStopped(context: Context, app?: RequestListener): Promise<never> {
+export async function serveUntilStopped(context: Context, wrap?: Wrapper): Promise<never> {
   const { logger } = context;
   const role = context.settings.PROCESS_ROLE;
   const toldToStop = new Promise((resolve) => {
@@ -31,7 +30,7 @@ export async function serveUntilStopped(context: Context, app?: RequestListener)
 
   // Built now, so that the first campus search doesn't wait for it.
   if (role !== "jobs") await context.campusDirectory.index();
-  const listener = role === "jobs" ? null : await listen(context, app);
+  const listener = role === "jobs" ? null : await listen(context, wrap);
   const worker = role === "api" ? null : await startWorker(context);
   logger.info({ role, port: listener?.port }, "Outlend has started");
 
