@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 
@@ -16,6 +16,7 @@ const VARIANTS = {
 const HEADERS = ["title", "heading", "subheading"];
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof VARIANTS;
 }
 
@@ -23,6 +24,8 @@ export function Text({ variant = "body", className, ...props }: Props): ReactNod
   return (
     <NativeText
       role={HEADERS.includes(variant) ? "heading" : undefined}
+      // React Native reads `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={props["aria-live"] === "polite" ? "polite" : undefined}
       maxFontSizeMultiplier={2}
       className={twMerge(VARIANTS[variant], className)}
       {...props}

@@ -15,7 +15,8 @@ export function Toggle({ label, on, onChange, disabled }: Props): ReactNode {
   return (
     <Switch
       accessible
-      aria-label={label}
+      // React Native's Switch ignores `aria-label`.
+      accessibilityLabel={label}
       aria-checked={on}
       value={on}
       onValueChange={onChange}

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { NotLoaded } from "@/components/bases/NotLoaded";
+import { SheetHost } from "@/components/bases/SheetHost";
 import { Wordmark } from "@/components/header/Wordmark";
 import { AccountContext, useAccountQuery } from "@/hooks/auth/useAccount";
 import { LiveUpdates } from "./LiveUpdates";
@@ -19,8 +19,8 @@ export function SignedInFrame({ children }: { children: ReactNode }): ReactNode 
   return (
     <AccountContext value={account.data}>
       <LiveUpdates>
-        {/* Sheets are drawn at their provider, so they need one inside the account's context. */}
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        {/* Sheets are drawn at their host, so they need one inside the account's context. */}
+        <SheetHost>{children}</SheetHost>
       </LiveUpdates>
     </AccountContext>
   );

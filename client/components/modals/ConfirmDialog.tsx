@@ -1,6 +1,8 @@
 import { useEffect, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/bases/Button";
+import { DialogTitle } from "@/components/bases/DialogTitle";
 import { Text } from "@/components/bases/Text";
 import { useBackButton } from "@/hooks/app/useBackButton";
 import { useConfirmationStore } from "@/stores/confirmation";
@@ -11,6 +13,7 @@ import { useConfirmationStore } from "@/stores/confirmation";
  */
 export function ConfirmDialog(): ReactNode {
   const asked = useConfirmationStore((state) => state.asked);
+  const { top, bottom } = useSafeAreaInsets();
   useBackButton(asked ? () => asked.answer(false) : undefined);
   useEffect(() => {
     if (asked) Keyboard.dismiss();
@@ -21,13 +24,17 @@ export function ConfirmDialog(): ReactNode {
   return (
     <View
       role="alertdialog"
-      aria-modal
       aria-label={title}
-      className="absolute inset-0 justify-center bg-black/50 p-6"
+      onAccessibilityEscape={() => answer(false)}
+      collapsable={false}
+      className="absolute inset-0 justify-center bg-black/50 px-6"
+      style={{ paddingTop: top + 24, paddingBottom: bottom + 24 }}
     >
-      <View className="gap-2 rounded-sheet bg-surface p-5">
-        <Text variant="heading">{title}</Text>
-        <Text className="mb-3 text-muted">{message}</Text>
+      <View className="shrink gap-2 rounded-sheet bg-surface p-5">
+        <ScrollView bounces={false} contentContainerClassName="gap-2 pb-3">
+          <DialogTitle variant="heading">{title}</DialogTitle>
+          <Text className="text-muted">{message}</Text>
+        </ScrollView>
         <Button
           label={action}
           variant={destructive ? "destructive" : "primary"}

@@ -3,4 +3,5 @@ import type { ScreenReader } from "../screenReader";
 
 export const deviceScreenReader: ScreenReader = {
   isOn: () => AccessibilityInfo.isScreenReaderEnabled(),
+  moveTo: (element) => AccessibilityInfo.sendAccessibilityEvent(element, "focus"),
 };

@@ -1,5 +1,6 @@
 import { conversationEndpoints } from "@outlend/shared/contracts/messages";
 import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { tipFor } from "@/content/tips";
 import { memoryServerForEachTest } from "../server/memoryServer";
 import { aMessage } from "../server/messages";
@@ -22,6 +23,19 @@ test("a safety reminder is above the first message", async () => {
 
   expect(upper).toHaveTextContent(title);
   expect(lower).toHaveTextContent("Hello");
+});
+
+test("VoiceOver reads the warning out while the student types", async () => {
+  await openThread(server);
+  const platform = jest.replaceProperty(Platform, "OS", "ios");
+
+  await type("call me 0400…");
+  platform.restore();
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expect.stringMatching(WARNING),
+    { queue: true },
+  );
 });
 
 test("typing a phone number warns before it is sent", async () => {

@@ -1,10 +1,11 @@
-import { useImperativeHandle, useState } from "react";
+import { Portal, PortalProvider } from "@gorhom/portal";
+import { createElement, useImperativeHandle, useState } from "react";
 
 export function BottomSheetModal({ ref, children }) {
   const [open, setOpen] = useState(false);
   useImperativeHandle(ref, () => ({ present: () => setOpen(true), dismiss: () => setOpen(false) }));
-  return open ? children : null;
+  return open ? createElement(Portal, null, children) : null;
 }
 
-export const BottomSheetModalProvider = ({ children }) => children;
+export const BottomSheetModalProvider = PortalProvider;
 export const BottomSheetView = ({ children }) => children;

@@ -17,7 +17,7 @@ export const browserServices: Services = {
   MapView: DrawnMap,
   notifications: browserNotifications,
   // A browser can't tell, and react-native-web always answers yes.
-  screenReader: { isOn: async () => false },
+  screenReader: { isOn: async () => false, moveTo: () => {} },
   secureStorage: browserStorage,
   socialSignIn: browserSocialSignIn,
 };

@@ -14,7 +14,6 @@ export function AllFiltersSheet({ editor }: { editor: FilterEditor }): ReactNode
       tall
       title="Filters"
       open={editor.allOpen}
-      covered={editor.one.open}
       onClose={editor.closeAll}
       headerAction={<Button variant="link" label="Clear all" onPress={clearAll} />}
       footer={<ShowOutfitsButton draft={draft} onPress={editor.apply} />}

@@ -6,6 +6,7 @@ import { Notice } from "@/components/bases/Notice";
 import { Text } from "@/components/bases/Text";
 import { formatCount } from "@/format/counts";
 import { useMarket } from "@/hooks/app/useMarket";
+import { useReadAloud } from "@/hooks/app/useReadAloud";
 
 interface Props {
   conversation: Conversation;
@@ -19,6 +20,11 @@ function statusLine({ conversation, connected }: Props): string | null {
   if (firstMessagesLeft === null) return null;
   if (firstMessagesLeft === 0) return `You can send more once ${other.name} replies.`;
   return `${formatCount(firstMessagesLeft, "message")} left, and no photos, until ${other.name} replies.`;
+}
+
+function SpokenWarning({ message }: { message: string }): ReactNode {
+  useReadAloud(message);
+  return <Notice tone="warning" message={message} />;
 }
 
 /** What the writer should know before they send. */
@@ -36,7 +42,7 @@ export const ComposerHint = memo(function ComposerHint(props: Props): ReactNode 
   const status = statusLine(props);
   return (
     <>
-      {warning ? <Notice tone="warning" message={warning} /> : null}
+      {warning ? <SpokenWarning message={warning} /> : null}
       {status ? (
         <Text variant="caption" aria-live="polite" className="text-center">
           {status}
