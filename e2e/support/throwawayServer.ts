@@ -1,26 +1,19 @@
 import { migrate } from "@outlend/server/src/db/migrate";
 import { createLogger } from "@outlend/server/src/services/logger";
-import { createDatabase, dropDatabase } from "@outlend/server/test/support/databases";
 import { startServer } from "@outlend/server/test/support/testServer";
-import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
+import { throwawayStorage } from "@outlend/server/test/support/throwawayStorage";
 
 /** The real server on a new database, or a copy of a migrated one. Stopping it leaves nothing. */
 export async function startThrowawayServer(template, environment = {}) {
-  const database = `outlend_test_${randomUUID().replaceAll("-", "")}`;
-  const PHOTO_FOLDER = mkdtempSync(path.join(tmpdir(), "outlend-photos-"));
-  const DATABASE_URL = await createDatabase(database, template);
-  if (!template) await migrate(DATABASE_URL, createLogger("error"));
-  const server = await startServer({ DATABASE_URL, PHOTO_FOLDER, ...environment });
+  const storage = await throwawayStorage(template);
+  if (!template) await migrate(storage.environment.DATABASE_URL, createLogger("error"));
+  const server = await startServer({ ...storage.environment, ...environment });
 
   return {
     ...server,
     async stop() {
       await server.stop();
-      await dropDatabase(database);
-      rmSync(PHOTO_FOLDER, { recursive: true });
+      await storage.remove();
     },
   };
 }

@@ -15,7 +15,8 @@ test("erasing leaves none of a lister's words, photos or area", async () => {
 
   await eraseListingsOf(server, lister.id);
 
-  const left = await Promise.all(["stores", "friendOwners", "items"].map(rowsOf));
+  const tables = ["stores", "friendOwners", "items"];
+  const left = await Promise.all(tables.map((table) => allRows(server, table)));
   expect(JSON.stringify(left)).not.toMatch(/Spare Rail|Jess|Velvet|my formal|33\.88/i);
   expect(await allRows(server, "photos")).toEqual([]);
 });

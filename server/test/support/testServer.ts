@@ -1,9 +1,5 @@
 import jwt from "jsonwebtoken";
 import { sql } from "kysely";
-import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import supertest from "supertest";
 import { listen } from "../../src/listen";
 import { signAccessToken } from "../../src/models/auth/accessTokens";
@@ -12,7 +8,7 @@ import { createLogger } from "../../src/services/logger";
 import { readSettings, settingsSchema } from "../../src/settings";
 import { FakeClock } from "../fakes/fakeClock";
 import { fakeServices } from "../fakes/fakeServices";
-import { createDatabase, dropDatabase } from "./databases";
+import { throwawayStorage } from "./throwawayStorage";
 
 export const TEST_ENVIRONMENT = {
   TOKEN_SECRET: "a-secret-that-only-the-tests-ever-use",
@@ -78,25 +74,18 @@ async function emptyTables(db) {
 }
 
 function serverBetween(before, after, environment) {
-  const database = `outlend_test_${randomUUID().replaceAll("-", "")}`;
   const server = {} as Awaited<ReturnType<typeof startServer>>;
-  let places;
+  let storage;
 
   beforeAll(async () => {
-    places = {
-      DATABASE_URL: await createDatabase(database, process.env.TEST_TEMPLATE),
-      PHOTO_FOLDER: mkdtempSync(path.join(tmpdir(), "outlend-photos-")),
-    };
+    storage = await throwawayStorage(process.env.TEST_TEMPLATE);
   });
   before(async () => {
-    Object.assign(server, await startServer({ ...places, ...environment }));
+    Object.assign(server, await startServer({ ...storage.environment, ...environment }));
     await emptyTables(server.db);
   });
   after(() => server.stop());
-  afterAll(async () => {
-    await dropDatabase(database);
-    rmSync(places.PHOTO_FOLDER, { recursive: true });
-  });
+  afterAll(() => storage.remove());
   return server;
 }
 
