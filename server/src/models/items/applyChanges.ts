@@ -4,8 +4,8 @@ import { snapToGrid, type Point } from "@outlend/shared/rules/distance";
 import { labelKey } from "@outlend/shared/rules/spelling";
 import type { Context } from "../../context";
 import { invalidField } from "../../refusal";
+import { refreshPhotoAccess } from "../photos/refreshPhotoAccess";
 import { requireOwnPhotos } from "../photos/requireOwnPhotos";
-import { reviewPhotos } from "../photos/reviewPhotos";
 import type { LockedStore } from "../stores/lockOwnStore";
 import { checkChanges } from "./checkChanges";
 import type { ItemRow } from "./lockOwnItem";
@@ -46,8 +46,8 @@ export async function applyChanges(
     .where("id", "=", item.id)
     .execute();
 
-  // Reviewing locks the photos, so that none can be erased as unused once it has been checked.
-  await reviewPhotos(tx, store.ownerUserId, [...item.photoIds, ...changed.photoIds]);
+  // Refreshing locks the photos, so that none can be erased as unused once it has been checked.
+  await refreshPhotoAccess(tx, store.ownerUserId, [...item.photoIds, ...changed.photoIds]);
   await requireOwnPhotos(tx, store.ownerUserId, changed.photoIds, "photoIds");
   if (ownerBlocks) await replaceOwnerBlocks(tx, item.id, ownerBlocks, dateAt(now, store.timeZone));
 

@@ -2,7 +2,7 @@ import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { erasePhotosWhere } from "../photos/erasePhotos";
 import { ITEM_IS_REPORTED, PHOTO_IS_USED } from "../photos/photoUse";
-import { reviewPhotos } from "../photos/reviewPhotos";
+import { refreshPhotoAccess } from "../photos/refreshPhotoAccess";
 
 const ERASED_ITEM = {
   title: "Removed item",
@@ -50,7 +50,7 @@ async function closeStore(tx: Context, userId: string): Promise<void> {
     .where("storeId", "=", store.id)
     .where((eb) => eb.not(ITEM_IS_REPORTED))
     .execute();
-  await reviewPhotos(
+  await refreshPhotoAccess(
     tx,
     userId,
     items.flatMap((item) => item.photoIds),

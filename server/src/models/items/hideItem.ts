@@ -3,7 +3,7 @@ import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../refusal";
 import { declineRequestsFor } from "../bookings/declineRequestsFor";
 import { notify } from "../notifications/notify";
-import { reviewPhotos } from "../photos/reviewPhotos";
+import { refreshPhotoAccess } from "../photos/refreshPhotoAccess";
 
 /** For moderators. The lister can't undo it, and the item's words and photos stay as evidence. */
 export function hideItem(context: Context, itemId: string): Promise<void> {
@@ -21,7 +21,7 @@ export function hideItem(context: Context, itemId: string): Promise<void> {
       .set({ hiddenAt: tx.clock.now(), status: item.status === "live" ? "paused" : item.status })
       .where("id", "=", itemId)
       .execute();
-    await reviewPhotos(tx, item.listerId, item.photoIds);
+    await refreshPhotoAccess(tx, item.listerId, item.photoIds);
     await declineRequestsFor(tx, itemId);
     await notify(tx, item.listerId, {
       topic: "account",
@@ -45,7 +45,7 @@ export function unhideItem(context: Context, itemId: string): Promise<void> {
       .executeTakeFirst();
     if (item?.status !== "paused") return;
 
-    await reviewPhotos(tx, item.listerId, item.photoIds);
+    await refreshPhotoAccess(tx, item.listerId, item.photoIds);
     await notify(tx, item.listerId, {
       topic: "account",
       title: "Your item is no longer hidden",

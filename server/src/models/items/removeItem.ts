@@ -1,6 +1,6 @@
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
-import { reviewPhotos } from "../photos/reviewPhotos";
+import { refreshPhotoAccess } from "../photos/refreshPhotoAccess";
 import { lockOwnItem } from "./lockOwnItem";
 
 /** The row stays for the bookings, chats and reports that name it. */
@@ -12,6 +12,6 @@ export function removeItem(context: Context, userId: string, itemId: string): Pr
       .set({ status: "removed", ownArea: false, clientId: null })
       .where("id", "=", itemId)
       .execute();
-    await reviewPhotos(tx, userId, item.photoIds);
+    await refreshPhotoAccess(tx, userId, item.photoIds);
   });
 }

@@ -6,7 +6,7 @@ import { PHOTO_IS_ON_SHOW } from "./photoUse";
  * Call it after changing an item, with the photos that it had and has. Those on show become public,
  * the rest go private, and the wait before an unused one is erased starts again.
  */
-export async function reviewPhotos(
+export async function refreshPhotoAccess(
   { db, clock }: Context,
   ownerId: string,
   photoIds: string[],
