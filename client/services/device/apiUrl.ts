@@ -1,5 +1,6 @@
+/** With no slash at its end, since paths are joined on. */
 export function readApiUrl(): string {
   const url = process.env.EXPO_PUBLIC_API_URL;
   if (!url) throw new Error("Set EXPO_PUBLIC_API_URL to the address of the Outlend server.");
-  return url;
+  return new URL(url).href.replace(/\/$/, "");
 }

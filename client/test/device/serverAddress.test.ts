@@ -1,0 +1,26 @@
+import withOperatorSettings from "@/app.config";
+import { readApiUrl } from "@/services/device/apiUrl";
+
+afterEach(() => jest.restoreAllMocks());
+
+function buildRelease(address) {
+  jest.replaceProperty(process, "env", { NODE_ENV: "production", EXPO_PUBLIC_API_URL: address });
+  return withOperatorSettings({ config: { name: "Outlend" } });
+}
+
+test.each([undefined, "", "api.example.com", "https://", "http://api.example.com"])(
+  "a release isn't built with %j as the server's address",
+  (address) => {
+    expect(() => buildRelease(address)).toThrow("Set EXPO_PUBLIC_API_URL");
+  },
+);
+
+test("a release is built with an https address", () => {
+  expect(buildRelease("https://api.example.com")).toMatchObject({ name: "Outlend" });
+});
+
+test("a slash at the end of the address is dropped", () => {
+  Object.assign(process.env, { EXPO_PUBLIC_API_URL: "https://api.example.com/" });
+
+  expect(readApiUrl()).toBe("https://api.example.com");
+});
