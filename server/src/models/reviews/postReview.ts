@@ -21,8 +21,9 @@ export function postReview(
     const now = tx.clock.now();
     const targetRole = otherRole(roleIn(booking, authorId));
     const target = booking[targetRole];
-    if (!isReviewable(booking))
+    if (!isReviewable(booking)) {
       throw new Refusal("conflict", "You can review once the outfit is back.");
+    }
     if (target.deleted) throw new Refusal("conflict", "That account has been deleted.");
     refuseContactDetails(tx, { text });
 
