@@ -1,16 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { pickDates } from "@/test/bookings/openItem";
 import { endApp } from "@/test/support/endApp";
 import { findButton, pressButton } from "@/test/support/forms";
+import { untilCached } from "@/test/support/phoneStorage";
 import { realServerForEachTest } from "../support/realServer";
 
 const server = realServerForEachTest();
 
 const DESCRIPTION = "Worn once, to a winter formal.";
-
-const untilCached = (text) =>
-  waitFor(async () => expect(await AsyncStorage.getItem("outlend.cache")).toContain(text));
 
 async function browseOnline() {
   await server.run("anItem", await server.run("aLister"), { description: DESCRIPTION });

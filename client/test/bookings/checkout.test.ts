@@ -8,6 +8,7 @@ import { anItem } from "../server/items";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { fillInCard, fillInCheckout } from "../support/checkoutSteps";
 import { findButton, pressButton } from "../support/forms";
+import { everythingStored } from "../support/phoneStorage";
 import { pickDates } from "./openItem";
 
 const server = memoryServerForEachTest();
@@ -75,13 +76,12 @@ test("a request is followed by the offer of notifications", async () => {
 });
 
 test("the card number is never written to the phone", async () => {
-  const stored = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
   const booking = aBooking();
 
   await checkOut(booking);
 
-  await waitFor(async () => expect(await stored()).toContain(booking.id));
-  expect(await stored()).not.toMatch(/4242 ?4242/);
+  await waitFor(async () => expect(await everythingStored()).toContain(booking.id));
+  expect(await everythingStored()).not.toMatch(/4242 ?4242/);
 });
 
 test("a slow payment shows Processing, which can't be tapped", async () => {

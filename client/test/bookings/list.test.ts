@@ -1,12 +1,13 @@
 import { bookingEndpoints } from "@outlend/shared/contracts/bookings";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { anAccount } from "../server/accounts";
 import { aBooking } from "../server/bookings";
 import { memoryServerForEachTest } from "../server/memoryServer";
 import { endApp } from "../support/endApp";
 import { findButton } from "../support/forms";
+import { untilCached } from "../support/phoneStorage";
 import { listBookings } from "./openBooking";
 
 const server = memoryServerForEachTest();
@@ -62,9 +63,7 @@ test("after a restart offline, a booking that was never opened still shows its c
   listBookings(server, booking);
   server.on(bookingEndpoints.get, booking);
   await server.open("/");
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("outlend.cache")).toContain("handoverCode"),
-  );
+  await untilCached("handoverCode");
   await endApp();
   server.stop();
 

@@ -2,7 +2,7 @@ import { deploymentEndpoints } from "@outlend/shared/contracts/deployment";
 import { listingEndpoints } from "@outlend/shared/contracts/listings";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { fakeCamera } from "../fakes/camera";
 import { anAccount } from "../server/accounts";
@@ -11,14 +11,13 @@ import { aListing } from "../server/stores";
 import { endApp } from "../support/endApp";
 import { fillIn, pressButton } from "../support/forms";
 import { confirmAndPublish, reachDetails, reachPreview } from "../support/listingSteps";
+import { untilCached } from "../support/phoneStorage";
 import { listingServerForEachTest } from "./listingServer";
 
 const server = listingServerForEachTest();
 
 async function restartOffline(link) {
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("outlend.cache")).toContain("my-store"),
-  );
+  await untilCached("my-store");
   await endApp();
   server.on(deploymentEndpoints.health, never);
   return server.open(link, { connected: false });

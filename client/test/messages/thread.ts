@@ -30,7 +30,7 @@ export const bubbles = () =>
     .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 
 /** Collects what the app sends. Gives a function from a frame's type to the data sent with it. */
-export function recordFrames(server) {
+function recordFrames(server) {
   const frames = [];
   server.sockets.on("connection", (socket) => {
     socket.on("message", (bytes) => frames.push(clientFrameSchema.parse(JSON.parse(bytes))));

@@ -1,8 +1,9 @@
 import { notificationEndpoints } from "@outlend/shared/contracts/notifications";
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { fakeNotifications } from "../fakes/notifications";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
+import { pressButton } from "../support/forms";
 
 const server = memoryServerForEachTest();
 
@@ -35,7 +36,7 @@ test("turning notifications on registers the phone's token", async () => {
   const device = { platform: "ios", token: "abc123" };
   server.on(notificationEndpoints.registerDevice, { pushes: true });
   await openChoices({ permission: "unasked", device });
-  await userEvent.press(await screen.findByRole("button", { name: "Turn on notifications" }));
+  await pressButton("Turn on notifications");
   await waitFor(() =>
     expect(server.callsTo(notificationEndpoints.registerDevice)).toMatchObject([{ body: device }]),
   );
@@ -43,6 +44,6 @@ test("turning notifications on registers the phone's token", async () => {
 
 test("after a refusal, the screen offers the phone's Settings", async () => {
   await openChoices({ permission: "denied" });
-  await userEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+  await pressButton("Open Settings");
   expect(Linking.openSettings).toHaveBeenCalled();
 });

@@ -1,14 +1,15 @@
 import { notificationEndpoints } from "@outlend/shared/contracts/notifications";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { anInboxEntry } from "../server/notifications";
 import { aPage } from "../server/stores";
 import { endApp } from "../support/endApp";
+import { pressButton } from "../support/forms";
+import { untilCached } from "../support/phoneStorage";
 import { sendFrame } from "../support/socket";
 
 const server = memoryServerForEachTest();
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 function inboxHolds(...entries) {
   server.on(notificationEndpoints.list, aPage(...entries));
@@ -20,14 +21,14 @@ function inboxHolds(...entries) {
 test("the bell counts what is unread, and opens the inbox", async () => {
   inboxHolds(anInboxEntry());
   await server.open("/");
-  await press("Notifications, 1 unread");
+  await pressButton("Notifications, 1 unread");
   expect(await screen.findByText("Request accepted")).toBeOnTheScreen();
 });
 
 test("an entry opens what it is about", async () => {
   inboxHolds(anInboxEntry({ link: "/profile" }));
   const app = await server.open("/notifications");
-  await press(/Request accepted/);
+  await pressButton(/Request accepted/);
   expect(app.pathname()).toBe("/profile");
 });
 
@@ -35,7 +36,7 @@ test("opening an entry marks it as read", async () => {
   const entry = anInboxEntry();
   inboxHolds(entry);
   await server.open("/notifications");
-  await press(/Unread\. Request accepted/);
+  await pressButton(/Unread\. Request accepted/);
   await waitFor(() =>
     expect(server.callsTo(notificationEndpoints.read)).toMatchObject([
       { params: { id: entry.id } },
@@ -47,7 +48,7 @@ test("Mark all as read clears the unread marks", async () => {
   inboxHolds(anInboxEntry());
   server.on(notificationEndpoints.readAll, () => inboxHolds(anInboxEntry({ read: true })));
   await server.open("/notifications");
-  await press("Mark all as read");
+  await pressButton("Mark all as read");
   expect(await screen.findByLabelText(/^Request accepted/)).toBeOnTheScreen();
 });
 
@@ -68,9 +69,7 @@ test("a new notification appears without a refresh", async () => {
 test("the inbox can be read after starting offline", async () => {
   inboxHolds(anInboxEntry());
   await server.open("/notifications");
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("outlend.cache")).toContain("Request accepted"),
-  );
+  await untilCached("Request accepted");
   await endApp();
 
   await server.open("/notifications", { connected: false });

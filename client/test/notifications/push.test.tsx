@@ -6,6 +6,7 @@ import { randomUUID } from "node:crypto";
 import { useSignInStore } from "@/stores/signIn";
 import { fakeNotifications } from "../fakes/notifications";
 import { memoryServerForEachTest } from "../server/memoryServer";
+import { untilCached } from "../support/phoneStorage";
 import { sendFrame } from "../support/socket";
 
 const server = memoryServerForEachTest();
@@ -24,9 +25,7 @@ async function openInbox(phone) {
 async function openWithServerPush() {
   server.on(notificationEndpoints.registerDevice, { pushes: true });
   const opened = await openInbox({ device: DEVICE });
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("outlend.cache")).toContain('"pushes":true'),
-  );
+  await untilCached('"pushes":true');
   return opened;
 }
 

@@ -6,15 +6,13 @@ import { TOKENS_KEY } from "@/hooks/auth/useStoredTokens";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { endApp } from "../support/endApp";
 import { findButton, pressButton } from "../support/forms";
+import { everythingStored } from "../support/phoneStorage";
 
 const server = memoryServerForEachTest();
 
-const keptOnPhone = async () =>
-  String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-
 async function openUntilCached() {
   await server.open("/profile");
-  await waitFor(async () => expect(await keptOnPhone()).toContain("mia@example.com"));
+  await waitFor(async () => expect(await everythingStored()).toContain("mia@example.com"));
 }
 
 async function signOut(answer?) {
@@ -41,7 +39,7 @@ test("signing out clears the cache", async () => {
 
   await signOut();
 
-  await waitFor(async () => expect(await keptOnPhone()).not.toContain("mia@example.com"));
+  await waitFor(async () => expect(await everythingStored()).not.toContain("mia@example.com"));
 });
 
 test("signing out while offline still erases the tokens", async () => {

@@ -7,6 +7,7 @@ import { browseTips } from "@/content/tips";
 import { fakeScreenReader } from "../fakes/screenReader";
 import { anAccount } from "../server/accounts";
 import { memoryServerForEachTest } from "../server/memoryServer";
+import { pressButton } from "../support/forms";
 
 // Nothing slides in Jest, so these tests look at what the carousel is told to do.
 jest.mock("react-native-reanimated-carousel", () => ({ Carousel: () => null }));
@@ -14,7 +15,6 @@ jest.mock("react-native-reanimated-carousel", () => ({ Carousel: () => null }));
 const server = memoryServerForEachTest();
 
 const carousel = () => screen.UNSAFE_queryByType(Carousel);
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 function openBrowse({ reduceMotion = false, screenReader = false } = {}) {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(reduceMotion);
@@ -34,14 +34,14 @@ test("the banner rotates through the tips by itself", async () => {
 
 test("Pause stops the rotation", async () => {
   await openRotatingBanner();
-  await press("Pause safety tips");
+  await pressButton("Pause safety tips");
   expect(carousel().props.autoplay).toBe(false);
 });
 
 test("Play starts it again", async () => {
   await openRotatingBanner();
-  await press("Pause safety tips");
-  await press("Play safety tips");
+  await pressButton("Pause safety tips");
+  await pressButton("Play safety tips");
   expect(carousel().props.autoplay).toBe(true);
 });
 
@@ -50,7 +50,7 @@ test.each([
   ["a screen reader", { screenReader: true }],
 ])("the banner holds still under %s", async (_, settings) => {
   await openBrowse(settings);
-  await press("Next safety tip");
+  await pressButton("Next safety tip");
   expect(screen.queryByTestId("rotating-tips")).not.toBeOnTheScreen();
 });
 
@@ -58,7 +58,7 @@ test("every tip can be reached under Reduce Motion", async () => {
   await openBrowse({ reduceMotion: true });
   for (const { title } of browseTips({})) {
     expect(await screen.findByText(title)).toBeOnTheScreen();
-    await press("Next safety tip");
+    await pressButton("Next safety tip");
   }
 });
 
@@ -74,7 +74,7 @@ test("switching Reduce Motion on stops a banner that is already rotating", async
 
 test("a tip opens its part of the guide", async () => {
   await openBrowse({ reduceMotion: true });
-  await press("Next safety tip");
+  await pressButton("Next safety tip");
   await userEvent.press(screen.getByRole("link", { name: /Pay only at checkout/ }));
   expect(await screen.findByText(GUIDE.paying.points[0].text)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { aBlockedUser } from "../server/safety";
 import { aPage } from "../server/stores";
+import { pressButton } from "../support/forms";
 
 const server = memoryServerForEachTest();
 
@@ -31,7 +32,7 @@ test("unblocking takes a person off the list", async () => {
   await openWith(aPage(aBlockedUser()));
   server.on(safetyEndpoints.unblock, () => server.on(safetyEndpoints.listBlocked, aPage()));
 
-  await userEvent.press(await screen.findByRole("button", { name: "Unblock Zoe K." }));
+  await pressButton("Unblock Zoe K.");
   await userEvent.press(screen.getAllByRole("button", { name: "Unblock" }).at(-1));
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();

@@ -1,14 +1,14 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { GUIDE } from "@/content/guide";
 import { memoryServerForEachTest } from "../server/memoryServer";
+import { pressButton } from "../support/forms";
 
 const server = memoryServerForEachTest();
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 test("the guide can be read signed out and offline", async () => {
   await server.open("/safety", { tokens: null, connected: false });
-  await press(/For parents and carers/);
+  await pressButton(/For parents and carers/);
   expect(screen.getByText(GUIDE.parents.points[0].text)).toBeOnTheScreen();
 });
 
@@ -28,13 +28,13 @@ test.each([
 ])("tapping %s dials %s", async (name, url) => {
   Linking.openURL.mockResolvedValueOnce(true);
   await server.open("/safety");
-  await press(name);
+  await pressButton(name);
   expect(Linking.openURL).toHaveBeenLastCalledWith(url);
 });
 
 test("a device that can't call is given the number to dial", async () => {
   Linking.openURL.mockRejectedValueOnce(new Error("No dialler"));
   await server.open("/safety");
-  await press(/Emergency/);
+  await pressButton(/Emergency/);
   expect(await screen.findByText(/Dial 000 on any phone/)).toBeOnTheScreen();
 });

@@ -6,8 +6,7 @@ import { ShareMeetingButton } from "@/components/safety/ShareMeetingButton";
 import { AccountContext } from "@/hooks/auth/useAccount";
 import { anAccount } from "../server/accounts";
 import { aCampus } from "../server/campuses";
-
-const press = (name) => userEvent.press(screen.getByRole("button", { name }));
+import { pressButton } from "../support/forms";
 
 describe("the meeting place picker", () => {
   async function showPicker() {
@@ -17,13 +16,13 @@ describe("the meeting place picker", () => {
   }
 
   async function typePlace(place) {
-    await press("Somewhere else");
+    await pressButton("Somewhere else");
     await userEvent.paste(screen.getByLabelText("Meeting place"), place);
   }
 
   test("gives a suggestion with its campus", async () => {
     const onChange = await showPicker();
-    await press("Campus library");
+    await pressButton("Campus library");
     expect(onChange).toHaveBeenLastCalledWith("Campus library, UNSW Kensington");
   });
 
@@ -36,8 +35,8 @@ describe("the meeting place picker", () => {
   test("keeps a typed place while a suggestion is tried", async () => {
     const onChange = await showPicker();
     await typePlace("Town Hall steps");
-    await press("Main entrance");
-    await press("Somewhere else");
+    await pressButton("Main entrance");
+    await pressButton("Somewhere else");
     expect(onChange).toHaveBeenLastCalledWith("Town Hall steps");
   });
 });
@@ -81,7 +80,7 @@ test("sharing a meeting hands who, where and when to the share sheet", async () 
     when: "Fri 11 June",
   };
   await renderAsync(<ShareMeetingButton meeting={meeting} />);
-  await press("Share meeting details");
+  await pressButton("Share meeting details");
   expect(share).toHaveBeenCalledWith({
     message: expect.stringContaining("Who: Zoe K.\nWhere: The quad\nWhen: Fri 11 June"),
   });

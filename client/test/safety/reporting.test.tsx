@@ -3,9 +3,9 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { aContact, aReportReceipt } from "../server/safety";
 import { aPage } from "../server/stores";
+import { pressButton } from "../support/forms";
 
 const server = memoryServerForEachTest();
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const choose = (name) => userEvent.press(screen.getByRole("radio", { name }));
 const details = () => screen.getByLabelText("What happened?");
 
@@ -13,14 +13,14 @@ async function openSheet() {
   const zoe = aContact();
   server.on(safetyEndpoints.listContacts, aPage(zoe));
   await server.open("/report-user");
-  await press(/Zoe K\./);
+  await pressButton(/Zoe K\./);
   return zoe;
 }
 
 async function startReport(answer = aReportReceipt()) {
   server.on(safetyEndpoints.report, answer);
   const zoe = await openSheet();
-  await press(/Report Zoe K\./);
+  await pressButton(/Report Zoe K\./);
   return zoe;
 }
 
@@ -35,7 +35,7 @@ describe("a report", () => {
     const zoe = await startReport();
     await choose("Made me feel unsafe");
     await userEvent.paste(details(), "Asked where I live");
-    await press("Send report");
+    await pressButton("Send report");
 
     await screen.findByText("Report sent");
     expect(server.callsTo(safetyEndpoints.report)).toMatchObject([
@@ -46,20 +46,20 @@ describe("a report", () => {
   test("ends with word of what happens next", async () => {
     await startReport();
     await choose("Looks like a scam");
-    await press("Send report");
+    await pressButton("Send report");
     expect(await screen.findByText(/A moderator will look into it/)).toBeOnTheScreen();
   });
 
   test("needs a reason", async () => {
     await startReport();
-    await press("Send report");
+    await pressButton("Send report");
     expect(await screen.findByText("Choose a reason.")).toBeOnTheScreen();
   });
 
   test("about something else needs a few words", async () => {
     await startReport();
     await choose("Something else");
-    await press("Send report");
+    await pressButton("Send report");
     expect(await screen.findByText("Tell us a little about what happened.")).toBeOnTheScreen();
   });
 
@@ -67,7 +67,7 @@ describe("a report", () => {
     await startReport(refuse("unavailable", "Try again shortly."));
     await choose("Looks like a scam");
     await userEvent.paste(details(), "Wanted a gift card");
-    await press("Send report");
+    await pressButton("Send report");
 
     await screen.findByText("Try again shortly.");
     expect(details()).toHaveDisplayValue("Wanted a gift card");
@@ -76,9 +76,9 @@ describe("a report", () => {
   test("that is half written survives closing the sheet", async () => {
     await startReport();
     await userEvent.paste(details(), "It started when");
-    await press("Close");
-    await press(/Zoe K\./);
-    await press(/Report Zoe K\./);
+    await pressButton("Close");
+    await pressButton(/Zoe K\./);
+    await pressButton(/Report Zoe K\./);
     expect(details()).toHaveDisplayValue("It started when");
   });
 });
@@ -87,8 +87,8 @@ describe("a block", () => {
   test("is sent once confirmed", async () => {
     server.on(safetyEndpoints.block, undefined);
     const zoe = await openSheet();
-    await press(/Block Zoe K\./);
-    await press("Block");
+    await pressButton(/Block Zoe K\./);
+    await pressButton("Block");
 
     await screen.findByText("Zoe K. is blocked");
     expect(server.callsTo(safetyEndpoints.block)).toMatchObject([{ params: { id: zoe.id } }]);
@@ -96,15 +96,15 @@ describe("a block", () => {
 
   test("first says what it does to bookings", async () => {
     await openSheet();
-    await press(/Block Zoe K\./);
+    await pressButton(/Block Zoe K\./);
     expect(screen.getByText(/Open requests between you are cancelled/)).toBeOnTheScreen();
   });
 
   test("that fails says so", async () => {
     server.on(safetyEndpoints.block, refuse("unavailable", "Try again shortly."));
     await openSheet();
-    await press(/Block Zoe K\./);
-    await press("Block");
+    await pressButton(/Block Zoe K\./);
+    await pressButton("Block");
     expect(await screen.findByText("Try again shortly.")).toBeOnTheScreen();
   });
 });

@@ -25,7 +25,7 @@ export async function filterBy(chip, optionName) {
 
 export const showResults = () => pressButton(/^(Show .*outfits?|No matches.*)$/);
 
-export const lastSearch = (server) => server.callsTo(searchEndpoints.items).at(-1)?.query;
+const lastSearch = (server) => server.callsTo(searchEndpoints.items).at(-1)?.query;
 
 /** Waits for the latest search to have these values. `undefined` stands for one left out. */
 export const expectSearch = (server, values) =>

@@ -13,6 +13,7 @@ import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { aPage } from "../server/stores";
 import { endApp } from "../support/endApp";
 import { findButton, pressButton } from "../support/forms";
+import { everythingStored } from "../support/phoneStorage";
 import { filterBy, openBrowse } from "./browse";
 
 const server = memoryServerForEachTest();
@@ -22,8 +23,6 @@ const atBondi = () => ({
   services: { locator: fakeLocator({ permission: "granted", position: BONDI }) },
 });
 
-const everythingStored = async () =>
-  (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
 const resultsAreStored = () =>
   waitFor(async () => expect(await everythingStored()).toContain("Velvet mini"));
 const setTokens = (tokens) => act(async () => useSignInStore.getState().setTokens(tokens));

@@ -4,7 +4,7 @@ import { fillIn } from "./forms";
 export const fillInCard = (number = "4242424242424242") =>
   fillIn({ "Card number": number, Expiry: "1245", "Security code": "123" });
 
-export async function tickChecklist() {
+async function tickChecklist() {
   for (const check of await screen.findAllByRole("checkbox")) await userEvent.press(check);
 }
 
