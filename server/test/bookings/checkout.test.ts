@@ -1,3 +1,4 @@
+import { aUserBlock } from "../builders/blocks";
 import { aBooking, aCheckout, GOOD_CARD, REFUSED_CARD } from "../builders/bookings";
 import { aLister, anItem } from "../builders/items";
 import { aStudent } from "../builders/students";
@@ -89,8 +90,7 @@ test("a paused outfit can't be requested", async () => {
 });
 
 test("a blocked borrower can't request", async () => {
-  const block = { blockerId: lister.id, blockedId: borrower.id, createdAt: server.clock.now() };
-  await server.db.insertInto("blockedUsers").values(block).execute();
+  await aUserBlock(server, lister, borrower);
 
   await checkOut(borrower, item).expect(404);
 });

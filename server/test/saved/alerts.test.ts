@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@outlend/shared/rules/dates";
+import { aUserBlock } from "../builders/blocks";
 import { aCampus } from "../builders/campuses";
-import { aMarket, blockUser, kmNorth } from "../search/market";
+import { aMarket, kmNorth } from "../search/market";
 import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
 
@@ -85,7 +86,7 @@ test("listers aren't told of their own outfits", async () => {
 
 test("a blocked lister's outfits are not announced", async () => {
   await save();
-  await blockUser(server, market.borrower, market.lister);
+  await aUserBlock(server, market.borrower, market.lister);
   await market.list();
   expect(await alerts()).toEqual([]);
 });

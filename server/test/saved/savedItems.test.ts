@@ -1,5 +1,7 @@
 import { MAX_SAVED_ITEMS } from "@outlend/shared/contracts/saved";
-import { aMarket, blockUser, change } from "../search/market";
+import { aUserBlock } from "../builders/blocks";
+import { aMarket } from "../search/market";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
@@ -48,17 +50,17 @@ test("what one student saves is not saved for another", async () => {
 });
 
 test("a paused outfit stays saved, marked as unavailable", async () => {
-  await change(server, "items", await aSavedItem(), { status: "paused" });
+  await changeRow(server, "items", await aSavedItem(), { status: "paused" });
   expect((await market.get("/me/saved-items")).results).toMatchObject([{ available: false }]);
 });
 
 test.each([
-  ["it is removed", (item) => change(server, "items", item, { status: "removed" })],
+  ["it is removed", (item) => changeRow(server, "items", item, { status: "removed" })],
   [
     "a moderator hides it",
-    (item) => change(server, "items", item, { status: "paused", hiddenAt: server.clock.now() }),
+    (item) => changeRow(server, "items", item, { status: "paused", hiddenAt: server.clock.now() }),
   ],
-  ["its lister blocks the student", () => blockUser(server, market.lister, market.borrower)],
+  ["its lister blocks the student", () => aUserBlock(server, market.lister, market.borrower)],
 ])("a saved outfit disappears when %s", async (_, hide) => {
   await hide(await aSavedItem());
   expect((await market.get("/me/saved-items")).results).toEqual([]);

@@ -2,11 +2,13 @@ import { labelKey } from "@outlend/shared/rules/spelling";
 import fc from "fast-check";
 import { sql } from "kysely";
 import { SHORTEST_WALK } from "../../src/models/search/searchItems";
+import { aUserBlock } from "../builders/blocks";
 import { aCampus } from "../builders/campuses";
 import { aLister, anItem } from "../builders/items";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
 import { anyListing, anyQuery } from "./arbitraries";
-import { aMarket, blockUser, change, kmNorth, ORIGIN } from "./market";
+import { aMarket, kmNorth, ORIGIN } from "./market";
 import { plainCounts, plainResults } from "./plainSearch";
 
 const server = serverForEachTest({ REQUESTS_PER_MINUTE_BY_ACCOUNT: "30000" });
@@ -46,8 +48,8 @@ test("any mix of filters, sort and paging gives what a plain filter does, counts
   // More than one walk covers, so that both ways of filling a page are used.
   const stores = [];
   for (const km of [0, 3.5, 12.5]) stores.push(await aFullStore(km, SHORTEST_WALK));
-  await blockUser(server, (await aFullStore(1.5, 100)).lister, market.borrower);
-  await change(server, "users", (await aFullStore(2.5, 100)).lister, { suspended: true });
+  await aUserBlock(server, (await aFullStore(1.5, 100)).lister, market.borrower);
+  await changeRow(server, "users", (await aFullStore(2.5, 100)).lister, { suspended: true });
   await sql`analyze`.execute(server.db);
   const shown = stores.flatMap((store) => store.items).filter((item) => item.status === "live");
 

@@ -1,6 +1,8 @@
+import { aUserBlock } from "../builders/blocks";
 import { aLister, anItem } from "../builders/items";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
-import { aMarket, blockDates, blockUser, change } from "./market";
+import { aMarket, blockDates } from "./market";
 
 const server = serverForEachTest();
 let market;
@@ -72,26 +74,26 @@ test("only live items are listed", async () => {
 });
 
 test("an edit is searchable at once", async () => {
-  await change(server, "items", await market.list(), { title: "Tulle gown", size: "14" });
+  await changeRow(server, "items", await market.list(), { title: "Tulle gown", size: "14" });
   expect(await market.titles({ q: "tulle", size: "14" })).toEqual(["Tulle gown"]);
 });
 
 test("a paused item leaves the results at once", async () => {
-  await change(server, "items", await market.list(), { status: "paused" });
+  await changeRow(server, "items", await market.list(), { status: "paused" });
   expect(await market.titles()).toEqual([]);
 });
 
 test("items follow their store to another campus", async () => {
   await market.list();
   const { campusId } = await aLister(server);
-  await change(server, "stores", market.lister.store, { campusId });
+  await changeRow(server, "stores", market.lister.store, { campusId });
   expect(await market.titles({ campusId })).toHaveLength(1);
 });
 
 test.each([
-  ["is suspended", () => change(server, "users", market.lister, { suspended: true })],
-  ["has blocked the searcher", () => blockUser(server, market.lister, market.borrower)],
-  ["is blocked by the searcher", () => blockUser(server, market.borrower, market.lister)],
+  ["is suspended", () => changeRow(server, "users", market.lister, { suspended: true })],
+  ["has blocked the searcher", () => aUserBlock(server, market.lister, market.borrower)],
+  ["is blocked by the searcher", () => aUserBlock(server, market.borrower, market.lister)],
 ])("a lister who %s is neither listed nor counted", async (_, hide) => {
   await market.list();
   await hide();

@@ -1,6 +1,7 @@
+import { changeRow } from "../support/rows";
 import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
-import { aMarket, change } from "./market";
+import { aMarket } from "./market";
 
 const server = serverForEachTest();
 let market;
@@ -32,7 +33,9 @@ test("a well-known label is suggested once, in its own spelling", async () => {
 });
 
 test("a label leaves the suggestions with its last live item", async () => {
-  await change(server, "items", await market.list({ label: "Rude word" }), { status: "removed" });
+  await changeRow(server, "items", await market.list({ label: "Rude word" }), {
+    status: "removed",
+  });
   expect(await suggested("rude")).toEqual([]);
 });
 

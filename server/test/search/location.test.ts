@@ -1,6 +1,7 @@
 import { aStudent } from "../builders/students";
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
-import { aMarket, change, kmNorth, ORIGIN } from "./market";
+import { aMarket, kmNorth, ORIGIN } from "./market";
 
 const server = serverForEachTest();
 let market;
@@ -45,7 +46,7 @@ test("with nowhere to measure from there is no distance or radius, and the newes
 
 test("items move when a moderator corrects their campus's point", async () => {
   await market.list();
-  await change(server, "campuses", market.campus, kmNorth(20));
+  await changeRow(server, "campuses", market.campus, kmNorth(20));
   expect(await distances({ ...kmNorth(20), radiusKm: 1 })).toEqual([0]);
 });
 

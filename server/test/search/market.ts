@@ -44,14 +44,3 @@ export function blockDates({ db }, item, startDate, endDate) {
     .values({ itemId: item.id, startDate, endDate, reason: "owner" })
     .execute();
 }
-
-export function blockUser({ db, clock }, blocker, blocked) {
-  return db
-    .insertInto("blockedUsers")
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: clock.now() })
-    .execute();
-}
-
-export function change({ db }, table, row, values) {
-  return db.updateTable(table).set(values).where("id", "=", row.id).execute();
-}

@@ -1,5 +1,6 @@
+import { changeRow } from "../support/rows";
 import { serverForEachTest } from "../support/testServer";
-import { aMarket, change } from "./market";
+import { aMarket } from "./market";
 
 const server = serverForEachTest();
 let market;
@@ -26,7 +27,7 @@ describe.each(["nearest", "newest", "price"])("sorted by %s", (sort) => {
   test("paging goes on after the last item shown is removed", async () => {
     const listed = [await market.listAway(1), await market.listAway(2), await market.listAway(3)];
     const first = await market.get("/items", { sort, limit: 1 });
-    await change(server, "items", first.results[0], { status: "removed" });
+    await changeRow(server, "items", first.results[0], { status: "removed" });
     const rest = await market.allPages({ sort, cursor: first.nextCursor });
     expect(idsOf([...first.results, ...rest])).toEqual(idsOf(listed));
   });

@@ -1,6 +1,7 @@
+import { changeRow } from "../support/rows";
 import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
-import { aMarket, change } from "./market";
+import { aMarket } from "./market";
 
 const server = serverForEachTest();
 let market;
@@ -108,7 +109,7 @@ test("one lister's typo doesn't hide the common word from those who make it too"
 });
 
 test("a word that is no longer listed is forgotten overnight", async () => {
-  await change(server, "items", await market.list({ title: "Slik" }), { title: "Silk" });
+  await changeRow(server, "items", await market.list({ title: "Slik" }), { title: "Silk" });
   await runScheduledTask(server, "recount_search_vocabulary");
   expect(await market.titles({ q: "slik" })).toEqual(["Silk"]);
 });

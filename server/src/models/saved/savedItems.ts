@@ -7,14 +7,14 @@ import { readNewestFirst, toPage } from "../../db/paging";
 import type { DB } from "../../db/tables.generated";
 import { notFound, Refusal } from "../../refusal";
 import { ITEM_IS_ON_SHOW } from "../items/itemIsOnShow";
-import { listerIsShownTo } from "../search/conditions";
+import { listerNotHiddenFrom } from "../search/conditions";
 import { findOrigin } from "../search/findOrigin";
 import { SUMMARY_COLUMNS, toItemSummary } from "../search/itemSummary";
 import type { Searcher } from "../search/resolveSearch";
 
 /** A paused outfit stays saved, as it may be back. */
 function isShownTo(userId: string): RawBuilder<boolean> {
-  return sql`${ITEM_IS_ON_SHOW} and ${listerIsShownTo(userId)}`;
+  return sql`${ITEM_IS_ON_SHOW} and ${listerNotHiddenFrom(userId)}`;
 }
 
 function savedBy(

@@ -32,7 +32,7 @@ export function listersHiddenFrom(viewerId: string): RawBuilder<string> {
   )`;
 }
 
-export function listerIsShownTo(viewerId: string): RawBuilder<boolean> {
+export function listerNotHiddenFrom(viewerId: string): RawBuilder<boolean> {
   return usuallyTrue(sql`lister_id not in ${listersHiddenFrom(viewerId)}`);
 }
 

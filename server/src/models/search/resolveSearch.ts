@@ -6,7 +6,7 @@ import type { Student } from "../auth/identifyStudent";
 import { campusJson } from "../campuses/campusColumns";
 import {
   filterConditions,
-  listerIsShownTo,
+  listerNotHiddenFrom,
   radiusCondition,
   textCondition,
   type Conditions,
@@ -50,7 +50,7 @@ export async function resolveSearch(
       radiusKm: radiusCondition(query, origin),
       ...filterConditions(query),
       q: textCondition(phrases, words),
-      lister: listerIsShownTo(searcher.id),
+      lister: listerNotHiddenFrom(searcher.id),
     },
   };
 }
