@@ -2,7 +2,7 @@ import type { BookingSummary } from "@outlend/shared/contracts/bookingViews";
 import type { DeadlineKind } from "@outlend/shared/rules/bookingDeadlines";
 import { DAY_MS, DUE_HOUR, HOUR_MS, MINUTE_MS } from "@outlend/shared/rules/dates";
 import { formatCount } from "./counts";
-import { formatDayAs, formatTime } from "./dates";
+import { formatDayAs } from "./dates";
 import { phoneLocale } from "./locale";
 import { formatAmount } from "./money";
 
@@ -18,15 +18,6 @@ export function formatDue(endDate: string): string {
 /** "3 days × $18.00" */
 export function formatRate(days: number, pricePerDayMinor: number, currency: string): string {
   return `${formatCount(days, "day")} × ${formatAmount(pricePerDayMinor, currency)}`;
-}
-
-/** "11 June, 4:05 pm" */
-export function formatMoment(timestamp: string): string {
-  const day = new Date(timestamp).toLocaleDateString(phoneLocale(), {
-    day: "numeric",
-    month: "short",
-  });
-  return `${day}, ${formatTime(timestamp)}`;
 }
 
 /** Rounds down, so that nobody is promised more time than they have. */

@@ -30,11 +30,20 @@ export function formatTime(timestamp: string): string {
   });
 }
 
+function formatDayOf(timestamp: string): string {
+  return new Date(timestamp).toLocaleDateString(phoneLocale(), { day: "numeric", month: "short" });
+}
+
+/** "11 June, 4:05 pm" */
+export function formatMoment(timestamp: string): string {
+  return `${formatDayOf(timestamp)}, ${formatTime(timestamp)}`;
+}
+
 /** "Just now", "5 min ago", "3 h ago", and then "11 June". */
 export function formatAgo(timestamp: string): string {
   const elapsed = Date.now() - Date.parse(timestamp);
   if (elapsed < MINUTE_MS) return "Just now";
   if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)} min ago`;
   if (elapsed < DAY_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
-  return new Date(timestamp).toLocaleDateString(phoneLocale(), { day: "numeric", month: "short" });
+  return formatDayOf(timestamp);
 }

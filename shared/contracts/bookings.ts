@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { HANDOVER_CODE_DIGITS } from "../rules/bookingActions";
 import { BOOKING_ISSUES } from "../rules/bookingIssues";
 import { BOOKING_ROLES } from "../rules/bookingStates";
 import { bookingSchema, bookingSummarySchema } from "./bookingViews";
@@ -46,7 +47,9 @@ export const rulingSchema = z.object({
 });
 export type Ruling = z.output<typeof rulingSchema>;
 
-export const handoverSchema = z.object({ code: digitsSchema(4, 4, "Enter the four digits.") });
+const handoverSchema = z.object({
+  code: digitsSchema(HANDOVER_CODE_DIGITS, HANDOVER_CODE_DIGITS, "Enter the four digits."),
+});
 
 export const bookingsQuery = pageQuery.extend({ role: z.enum(BOOKING_ROLES).default("borrower") });
 export type BookingsQuery = z.output<typeof bookingsQuery>;

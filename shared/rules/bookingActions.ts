@@ -3,6 +3,7 @@ import { BOOKING_ACTIONS, stateAfter, type BookingAction, type BookingRole } fro
 import { DAY_MS, later } from "./dates";
 
 export const MAX_CODE_MISSES = 5;
+export const HANDOVER_CODE_DIGITS = 4;
 
 export const CARD_PROBLEMS = ["rental_refused", "deposit_not_held"] as const;
 export type CardProblem = (typeof CARD_PROBLEMS)[number];

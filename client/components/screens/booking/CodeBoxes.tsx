@@ -1,9 +1,8 @@
+import { HANDOVER_CODE_DIGITS } from "@outlend/shared/rules/bookingActions";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 import { Text } from "@/components/bases/Text";
-
-export const CODE_LENGTH = 4;
 
 interface Props {
   code: string;
@@ -16,7 +15,7 @@ interface Props {
 export function CodeBoxes({ code, typing, invalid }: Props): ReactNode {
   return (
     <View aria-hidden className="flex-row justify-center gap-2">
-      {Array.from({ length: CODE_LENGTH }, (_, box) => (
+      {Array.from({ length: HANDOVER_CODE_DIGITS }, (_, box) => (
         <View
           key={box}
           className={twMerge(

@@ -1,4 +1,5 @@
 import type { Booking } from "@outlend/shared/contracts/bookingViews";
+import { HANDOVER_CODE_DIGITS } from "@outlend/shared/rules/bookingActions";
 import { digitsOf } from "@outlend/shared/rules/cardEntry";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -8,7 +9,7 @@ import { SubmitButton } from "@/components/bases/SubmitButton";
 import { Text } from "@/components/bases/Text";
 import { useHandOver } from "@/hooks/bookings/useHandOver";
 import { labelFor } from "./actionWording";
-import { CODE_LENGTH, CodeBoxes } from "./CodeBoxes";
+import { CodeBoxes } from "./CodeBoxes";
 
 /** iOS sends no taps to a view that is wholly transparent. */
 const UNSEEN = { opacity: 0.02, color: "transparent" };
@@ -34,7 +35,7 @@ export function HandoverEntry({ booking }: { booking: Booking }): ReactNode {
         <TextInput
           aria-label="Handover code"
           value={code}
-          onChangeText={(typed) => setCode(digitsOf(typed).slice(0, CODE_LENGTH))}
+          onChangeText={(typed) => setCode(digitsOf(typed).slice(0, HANDOVER_CODE_DIGITS))}
           onFocus={() => setTyping(true)}
           onBlur={() => setTyping(false)}
           inputMode="numeric"
@@ -47,7 +48,7 @@ export function HandoverEntry({ booking }: { booking: Booking }): ReactNode {
       <SubmitButton
         label={labelFor("handover", booking)}
         mutation={handOver}
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < HANDOVER_CODE_DIGITS}
         onPress={() => handOver.mutate(code, { onError: clearIfWrong })}
       />
     </>

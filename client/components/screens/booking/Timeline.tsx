@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/bases/Card";
 import { Text } from "@/components/bases/Text";
-import { formatMoment } from "@/format/bookings";
+import { formatMoment } from "@/format/dates";
 
 function Step({ event, latest }: { event: BookingEvent; latest: boolean }): ReactNode {
   return (

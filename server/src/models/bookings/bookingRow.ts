@@ -48,10 +48,10 @@ export function hasParty(userId: string): Expression<boolean> {
   return sql<boolean>`(bookings.borrower_id = ${userId} or bookings.lister_id = ${userId})`;
 }
 
-export async function findBooking(context: Context, id: string): Promise<BookingRow> {
-  const booking = await selectBookings(context).where("id", "=", id).executeTakeFirst();
-  if (!booking) throw notFound("booking");
-  return booking;
+export function findBooking(context: Context, id: string): Promise<BookingRow> {
+  return selectBookings(context)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("booking"));
 }
 
 /** Every change to a booking locks its item, so that the bookings of one item change in turn. */

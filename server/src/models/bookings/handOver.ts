@@ -1,4 +1,4 @@
-import { MAX_CODE_MISSES } from "@outlend/shared/rules/bookingActions";
+import { HANDOVER_CODE_DIGITS, MAX_CODE_MISSES } from "@outlend/shared/rules/bookingActions";
 import { randomInt } from "node:crypto";
 import type { Context } from "../../context";
 import { invalidField } from "../../refusal";
@@ -8,7 +8,7 @@ import { saveBooking } from "./saveBooking";
 import { takeStep } from "./takeStep";
 
 export function newHandoverCode(previous?: string): string {
-  const code = String(randomInt(10_000)).padStart(4, "0");
+  const code = String(randomInt(10 ** HANDOVER_CODE_DIGITS)).padStart(HANDOVER_CODE_DIGITS, "0");
   return code === previous ? newHandoverCode(previous) : code;
 }
 
