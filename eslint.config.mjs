@@ -6,10 +6,11 @@ import typescript from "typescript-eslint";
 
 const tests = ["**/test/**", "e2e/**"];
 const apps = ["client", "server", "admin"];
+const apiCalls = { regex: "/useApi$", message: "Call the server through a hook." };
 
 /** A product folder imports neither stand-ins nor another app. */
 function importRules(folder, morePatterns = []) {
-  const others = apps.filter((app) => app !== folder).join("|");
+  const others = apps.filter((app) => !folder.startsWith(app)).join("|");
   const patterns = [
     { regex: "(^|/)(dev|test|e2e|bench)(/|$)", message: "Stand-ins arrive as arguments." },
     { regex: `^(@outlend/|(\\.\\./)+)(${others})(/|$)`, message: "Share it through shared/." },
@@ -37,6 +38,7 @@ export default defineConfig(
   {
     languageOptions: { globals: globals.node },
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       // TypeScript checks these, and knows about CommonJS packages.
@@ -77,7 +79,15 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   importRules("client"),
+  importRules("client/components", [apiCalls]),
+  importRules("client/components/cards", [
+    apiCalls,
+    { regex: "^@/(hooks/(?!app/)|stores/)", message: "Cards take props." },
+  ]),
   importRules("admin"),
   importRules("server"),
+  importRules("server/src/models", [
+    { regex: "^express|/(routes|controllers|middlewares)/", message: "Models never see Express." },
+  ]),
   importRules("shared", [{ regex: "^node:", message: "shared/ does no I/O." }]),
 );

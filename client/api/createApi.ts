@@ -37,8 +37,6 @@ export interface Api {
     endpoint: E,
     request: RequestOf<E> & FilesOf<E, string> & CallOptions,
   ): Promise<ResponseOf<E>>;
-  /** Replaces tokens that the server turned down, or signs out. Callers share one refresh. */
-  renewTokens(stale: Tokens): Promise<void>;
 }
 
 const currentTokens = (): Tokens | null => useSignInStore.getState().tokens;
@@ -103,6 +101,7 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
     if (currentTokens() === stale) useSignInStore.getState().setTokens(tokens);
   }
 
+  /** Replaces tokens that the server turned down, or signs out. Callers share one refresh. */
   async function renewTokens(stale: Tokens): Promise<void> {
     if (currentTokens() !== stale) return;
     refreshing ??= withRetryKey(secureStorage, (retryKey) => refresh(stale, retryKey)).finally(
@@ -136,5 +135,5 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
     }
   }
 
-  return { call: (endpoint, request) => call(endpoint, request as AnyRequest), renewTokens };
+  return { call: (endpoint, request) => call(endpoint, request as AnyRequest) };
 }

@@ -21,7 +21,7 @@ const SIMILAR_GARMENTS: [titleEnding: RegExp, garments: Garment[]][] = [
 ];
 
 /** "07-red-velvet-dress.webp" is a "Red velvet dress", in red. */
-export function describePhoto(fileName: string): { title: string; colour: Colour } {
+function describePhoto(fileName: string): { title: string; colour: Colour } {
   const words: string[] = path
     .parse(fileName)
     .name.toLowerCase()

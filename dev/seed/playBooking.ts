@@ -108,12 +108,14 @@ export async function playBooking(
     const { day, take }: Step = STEPS[name];
     const then = on(day);
     await take(then, booking, turn);
-    for (const transfer of await pendingTransfers(then, id))
+    for (const transfer of await pendingTransfers(then, id)) {
       await performTransfer(then, transfer.id);
+    }
   }
 
   // Only an unanswered request is still news.
   if (steps.length === 0) return;
-  for (const userId of [borrowerId, booking.listerId])
+  for (const userId of [borrowerId, booking.listerId]) {
     await markInboxRead(context, userId, `/booking/${id}`);
+  }
 }

@@ -59,8 +59,9 @@ runCommand(async () => {
   try {
     const { idOf, links } = await seed(server);
     const waiting = tours(links).filter(({ rows }) => rows.some(([name]) => isWanted(name)));
-    if (waiting.length === 0)
+    if (waiting.length === 0) {
       throw new Error("No screen has that name. See e2e/screenshots/screens.ts.");
+    }
 
     preview = await servePreview(server);
     browser = await chromium.launch(chromiumOptions());

@@ -25,7 +25,6 @@ export const agreedDetailsSchema = z.object({
   size: sizeSchema,
   colour: colourSchema,
 });
-export type AgreedDetails = z.infer<typeof agreedDetailsSchema>;
 
 /** `describeStep` words it. */
 export const bookingEventSchema = z.object({

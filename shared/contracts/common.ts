@@ -48,7 +48,7 @@ export function repeatable<Value extends z.ZodType>(
   return z.preprocess((given: z.input<Value>[]) => [given].flat(), z.array(value).max(50));
 }
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
 
 const LIMIT_MESSAGE = `Ask for 1 to ${MAX_PAGE_SIZE} results at a time.`;

@@ -79,8 +79,7 @@ export type FacetsQuery = z.output<typeof facetsQuery>;
 export const labelSchema = z.object({ value: z.string(), name: z.string() });
 export type Label = z.infer<typeof labelSchema>;
 
-export const labelCountSchema = labelSchema.extend({ count: z.int() });
-export type LabelCount = z.infer<typeof labelCountSchema>;
+const labelCountSchema = labelSchema.extend({ count: z.int() });
 
 /** Each option's count given the other filters, commonest first. One left out has none. */
 export const facetsSchema = z.object({

@@ -10,8 +10,9 @@ export function ageOn(dob: string, date: string): number {
 /** Why someone born on `dob` can't join yet, in words fit to show, or null if they can. */
 export function ageProblem(dob: string, today: string, minimumAge: number): string | null {
   if (dob > today) return "That date is in the future. Check the year.";
-  if (ageOn(dob, today) < minimumAge)
+  if (ageOn(dob, today) < minimumAge) {
     return `You need to be at least ${minimumAge} to use Outlend.`;
+  }
   return null;
 }
 

@@ -23,8 +23,9 @@ function remindersOf(booking: BookingSummary): ScheduledNotification[] {
       ? "Return it somewhere public, then mark it as returned."
       : "Confirm the return once it's back.";
   const reminders = [reminder(0, "Due back now", advice)];
-  if (role === "borrower")
+  if (role === "borrower") {
     reminders.push(reminder(-1, "Due back tomorrow", `${formatDue(endDate)}.`));
+  }
   for (let daysLate = 1; daysLate < DAYS_LATE_BEFORE_DISPUTE; daysLate++) {
     reminders.push(reminder(daysLate, "Still overdue", advice));
   }

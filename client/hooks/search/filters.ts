@@ -30,7 +30,7 @@ export const FILTER_NAMES = [
 ] as const satisfies (keyof Filters)[];
 export type FilterName = (typeof FILTER_NAMES)[number];
 
-export const NO_FILTERS: Filters = {
+const NO_FILTERS: Filters = {
   q: "",
   eventType: [],
   size: [],

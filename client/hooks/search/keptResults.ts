@@ -5,7 +5,7 @@ import { KEPT_OFFLINE } from "@/api/queryCache";
 import { useSearchStore } from "@/stores/search";
 import { toQuery, type Filters } from "./filters";
 
-export const KEPT_SEARCHES = 5;
+const KEPT_SEARCHES = 5;
 export const KEPT_RESULTS = 60;
 /** The saved outfits are kept as if they were one more search. */
 export const KEPT_SAVED_KEY = "saved";

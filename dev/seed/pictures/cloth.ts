@@ -12,7 +12,7 @@ export interface Drawing {
   closeUp: [x: number, y: number];
 }
 
-export type Stroke = [x1: number, y1: number, x2: number, y2: number, bend: number, width: number];
+type Stroke = [x1: number, y1: number, x2: number, y2: number, bend: number, width: number];
 
 /** Faint layers, each narrower than the last, look like a blur and cost far less. */
 export const LAYERS = [1, 0.86, 0.72, 0.58, 0.45, 0.32, 0.2];

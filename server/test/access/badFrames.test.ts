@@ -54,8 +54,9 @@ test.each(FRAME_TYPES)("a %s frame with any input leaves the socket working", as
 test("frames of random bytes leave the socket working", async () => {
   const chat = await anOpenChat();
 
-  for (const bytes of fc.sample(fc.uint8Array(), { seed: SEED, numRuns: 50 }))
+  for (const bytes of fc.sample(fc.uint8Array(), { seed: SEED, numRuns: 50 })) {
     await chat.deliver(bytes);
+  }
 
   expect(server.loggedErrors()).toEqual([]);
 });

@@ -50,8 +50,9 @@ export function stageForAllTests() {
       const request = server.visitor[method](fillPath(path, call.params))
         .query(stringify(call.query))
         .set({ ...credentials, ...call.headers });
-      for (const [name, bytes] of Object.entries(call.files))
+      for (const [name, bytes] of Object.entries(call.files)) {
         request.attach(name, bytes, "photo.jpg");
+      }
       return call.body === undefined
         ? request
         : request.type("json").send(JSON.stringify(call.body));

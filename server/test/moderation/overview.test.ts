@@ -10,8 +10,9 @@ const server = serverForEachTest();
 
 test("each queue gives its size and its oldest case", async () => {
   const oldestAt = server.clock.now().toISOString();
-  for (const aCase of [aVerification, aReport, aFlaggedMessage, aCampusSuggestion])
+  for (const aCase of [aVerification, aReport, aFlaggedMessage, aCampusSuggestion]) {
     await aCase(server);
+  }
   await aBooking(server, { state: "disputed" });
   server.clock.advance(1000);
   await aReport(server);

@@ -10,8 +10,9 @@ const server = serverForEachTest();
 let adapter, gateway, sandbox;
 
 beforeAll(async () => {
-  if (process.env.CONTRACT_ADAPTER)
+  if (process.env.CONTRACT_ADAPTER) {
     adapter = await loadPaymentGateway(process.env.CONTRACT_ADAPTER);
+  }
 });
 beforeEach(() => {
   gateway = adapter ?? server.payments;

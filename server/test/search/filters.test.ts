@@ -12,15 +12,17 @@ beforeEach(async () => {
 
 test("different filters must all hold", async () => {
   for (const size of ["8", "10"]) {
-    for (const colour of ["red", "blue"])
+    for (const colour of ["red", "blue"]) {
       await market.list({ title: `${colour} ${size}`, size, colour });
+    }
   }
   expect(await market.titles({ size: "10", colour: "red" })).toEqual(["red 10"]);
 });
 
 test("several values of one filter mean any of them", async () => {
-  for (const event of ["formal", "party", "races"])
+  for (const event of ["formal", "party", "races"]) {
     await market.list({ title: event, eventTypes: [event] });
+  }
   expect((await market.titles({ eventType: ["party", "races"] })).sort()).toEqual([
     "party",
     "races",
@@ -68,8 +70,9 @@ test.each([
 });
 
 test("only live items are listed", async () => {
-  for (const status of ["draft", "live", "paused", "removed"])
+  for (const status of ["draft", "live", "paused", "removed"]) {
     await market.list({ title: status, status });
+  }
   expect(await market.titles()).toEqual(["live"]);
 });
 

@@ -34,8 +34,9 @@ test("a range of sizes takes in those between its ends", async () => {
 });
 
 test("either side of an or will do", async () => {
-  for (const colour of ["red", "green", "blue"])
+  for (const colour of ["red", "green", "blue"]) {
     await market.list({ title: `${colour} dress`, colour });
+  }
   expect((await market.titles({ q: "red or green dress" })).sort()).toEqual([
     "green dress",
     "red dress",
@@ -58,8 +59,9 @@ test.each(["under $20", "under 20 dollars", "$20 or less", "max $20/day"])(
 );
 
 test("a dress is found when its title calls it a gown, a midi or a slip", async () => {
-  for (const title of ["Gown", "Midi", "Satin slip", "Midi skirt", "Slip-on loafers"])
+  for (const title of ["Gown", "Midi", "Satin slip", "Midi skirt", "Slip-on loafers"]) {
     await market.list({ title });
+  }
   expect((await market.titles({ q: "dresses" })).sort()).toEqual(["Gown", "Midi", "Satin slip"]);
 });
 

@@ -45,8 +45,9 @@ describe("a red silk dress", () => {
     ],
     ["another name for its event", ["prom dress"]],
   ])("is found whatever the %s", async (_, queries) => {
-    for (const q of queries)
+    for (const q of queries) {
       expect([q, await market.titles({ q })]).toEqual([q, ["Red silk dress"]]);
+    }
   });
 
   test("is not found when one word fits only another item", async () => {

@@ -71,8 +71,9 @@ test("items follow their store to a new campus", async () => {
 
 test("a lister's items are counted and listed by group", async () => {
   const lister = await aLister(server);
-  for (const status of ["live", "live", "draft", "removed"])
+  for (const status of ["live", "live", "draft", "removed"]) {
     await anItem(server, lister, { status });
+  }
   const paused = await anItem(server, lister, { status: "paused" });
 
   const store = await server.as(lister).get("/me/store");

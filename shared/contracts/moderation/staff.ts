@@ -9,7 +9,7 @@ export const MIN_STAFF_PASSWORD_LENGTH = 12;
 export const moderatorSchema = z.object({ id: idSchema, email: z.string() });
 export type Moderator = z.infer<typeof moderatorSchema>;
 
-export const staffPasswordSchema = z
+const staffPasswordSchema = z
   .string("Choose a password.")
   .min(MIN_STAFF_PASSWORD_LENGTH, `Use at least ${MIN_STAFF_PASSWORD_LENGTH} characters.`)
   .pipe(newPasswordSchema);

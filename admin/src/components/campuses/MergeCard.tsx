@@ -24,8 +24,9 @@ export function MergeCard({ campus }: { campus: CampusFile }): ReactNode {
       <Loaded query={found}>
         {(listed) => {
           const others = listed.filter(({ id }) => id !== campus.id);
-          if (others.length === 0)
+          if (others.length === 0) {
             return <p className="text-sm text-muted">No other campus has a name like that.</p>;
+          }
           return others.map((into) => <MergeRow key={into.id} campus={campus} into={into} />);
         }}
       </Loaded>

@@ -1,5 +1,5 @@
 /** One piece of a drawing: a filled shape, or a line `width` wide. */
-export interface Piece {
+interface Piece {
   d: string;
   fill?: string;
   stroke?: string;

@@ -9,8 +9,9 @@ import { BookingPage } from "./BookingPage";
 export function BookingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const booking = useBooking(id);
-  if (booking.data)
+  if (booking.data) {
     return <BookingPage key={id} booking={booking.data} onRefresh={booking.refetch} />;
+  }
   return (
     <ScrollScreen header={<BackHeader title="Booking" />}>
       <NotLoaded query={booking} />

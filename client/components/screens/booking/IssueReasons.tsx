@@ -14,8 +14,9 @@ import { EMERGENCY, KIDS_HELPLINE } from "@/content/helplines";
 function couldApply(issue: BookingIssue, { role, state }: Booking): boolean {
   if (issue === "not_as_described") return role === "borrower";
   if (issue === "no_show") return state !== "returned";
-  if (issue === "not_returned")
+  if (issue === "not_returned") {
     return role === "lister" && state !== "accepted" && state !== "returned";
+  }
   return true;
 }
 

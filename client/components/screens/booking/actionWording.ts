@@ -30,8 +30,9 @@ export function labelFor(action: PageAction, { state, role, timeline }: Booking)
 
 function refundPreview(booking: Booking): string {
   const { role, otherParty, cancelRefundMinor, rentalMinor, depositMinor, currency } = booking;
-  if (cancelRefundMinor === null)
+  if (cancelRefundMinor === null) {
     return "You haven't been charged, and the hold on your card is released.";
+  }
 
   const who = role === "borrower" ? "You get" : `${otherParty.name} gets`;
   const rental = formatAmount(rentalMinor, currency);

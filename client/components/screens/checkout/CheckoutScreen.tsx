@@ -24,8 +24,9 @@ export function CheckoutScreen(): ReactNode {
 
   if (bookingId) return <Redirect href={`/booking/${bookingId}`} />;
   if (!dates) return <Redirect href={`/item/${params.itemId}`} />;
-  if (item.data)
+  if (item.data) {
     return <CheckoutForm item={item.data} firstDates={dates} onRequested={onRequested} />;
+  }
   return (
     <ScrollScreen header={<BackHeader title={CHECKOUT_TITLE} />}>
       <NotLoaded query={item} />

@@ -23,8 +23,9 @@ export async function afterRentalCaptured(tx: Context, booking: BookingRow): Pro
     .where(overlaps(booking))
     .execute();
   const note = "Those days went to another booking.";
-  for (const rival of rivals)
+  for (const rival of rivals) {
     await takeStep(tx, rival, { step: "decline", actor: "outlend", note });
+  }
 }
 
 /** The request ended while the gateway was silent, and the charge turns out to have gone through. */

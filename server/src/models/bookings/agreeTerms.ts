@@ -48,10 +48,12 @@ export async function agreeTerms(
     .where((eb) => eb.not(blockedBetween(borrowerId, eb.ref("items.listerId"))))
     .executeTakeFirstOrThrow(() => notFound("outfit"));
 
-  if (item.listerId === borrowerId)
+  if (item.listerId === borrowerId) {
     throw new Refusal("forbidden", "You can't borrow your own outfit.");
-  if (item.status !== "live")
+  }
+  if (item.status !== "live") {
     throw new Refusal("conflict", "This outfit isn't for hire right now.");
+  }
 
   const { listerId, timeZone, currency, friendOwnerId } = item;
   const datesProblem = rentalDatesProblem(checkout, now, timeZone);

@@ -40,10 +40,12 @@ function beforeHandover(booking: BookingRow, role: BookingRole, they: string, no
       `Message ${they} to agree on a time, then collect it at the meeting place.`
     );
   }
-  if (booking.cardProblem)
+  if (booking.cardProblem) {
     return "The deposit needs another card. Keep the outfit until it's there.";
-  if (isCodeLocked(booking))
+  }
+  if (isCodeLocked(booking)) {
     return "The code is locked after too many wrong tries. Issue a new one.";
+  }
   return `Message ${they} to agree on a time. Show them your code as you hand it over.`;
 }
 

@@ -49,8 +49,9 @@ export async function claimEarnings(
     .executeTakeFirstOrThrow(() => invalidField("code", "That isn't the code from the email."));
 
   const { pendingMinor, currency } = await getEarnings(context, userId);
-  if (pendingMinor === 0)
+  if (pendingMinor === 0) {
     throw new Refusal("conflict", "There's nothing left to pay on that code.");
+  }
 
   const payoutAccountId = await saveBankAccount(context, account);
   await inTransaction(context, async (tx) => {

@@ -44,8 +44,9 @@ function requireWelcome(conversation: LockedConversation, { photoUrl }: NewMessa
 
 async function ownPhotoAt(context: Context, senderId: string, photoUrl: string): Promise<string> {
   const id = idSchema.safeParse(photoUrl.match(/^\/photos\/([^/]+)\//)?.[1]).data;
-  if (!id)
+  if (!id) {
     throw invalidField("photoUrl", "Upload the photo first, and send the link that it gets.");
+  }
   await requireOwnPhotos(context, senderId, [id], "photoUrl");
   return id;
 }

@@ -4,7 +4,7 @@ import type { PaymentGateway } from "../../services/payments/paymentGateway";
 import { withTimeLimit } from "../../timeLimit";
 
 /** The gateway failed or ran out of time, so the call may or may not have worked. */
-export class NoAnswer extends Refusal {
+class NoAnswer extends Refusal {
   constructor(message = "The payment service didn't answer. It's safe to try again.") {
     super("unavailable", message);
   }

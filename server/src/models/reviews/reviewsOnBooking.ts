@@ -14,8 +14,9 @@ export async function reviewsOnBooking(
   booking: BookingRow,
   role: BookingRole,
 ): Promise<Booking["reviews"]> {
-  if (!isReviewable(booking))
+  if (!isReviewable(booking)) {
     return { canPost: false, mine: null, theirs: null, theirsWaiting: false };
+  }
 
   const reviews = await selectReviews(context)
     .where("reviews.bookingId", "=", booking.id)

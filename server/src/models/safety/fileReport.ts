@@ -26,8 +26,9 @@ export async function fileReport(
 
   const subject = await findReportSubject(context, reporterId, kind, targetId);
   if (!subject) throw notFound(kind);
-  if (subject.targetUserId === reporterId)
+  if (subject.targetUserId === reporterId) {
     throw invalidField("targetId", "You can't report yourself.");
+  }
 
   // The same report, sent again after a time-out, is stored once.
   const report = { ...subject, reporterId, reason, details, status: "open" as const };

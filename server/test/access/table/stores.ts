@@ -6,7 +6,7 @@ import { anOwnItem, POINT } from "./browsing";
 
 const FRIEND = { label: "Priya", payoutSharePct: 70 };
 
-export const theStore = ({ owner }) => owner.store;
+const theStore = ({ owner }) => owner.store;
 export const aFriend = ({ server, owner }) => addFriend(server, owner.id, FRIEND);
 
 const aListing = async (scene) => ({

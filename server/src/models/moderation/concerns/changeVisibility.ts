@@ -37,10 +37,12 @@ export function changeVisibility(
     if (about === "user" || !aboutId) throw invalidField("hide", "There is nothing to hide.");
 
     const hidden = (await findEvidence(tx, concern))?.hidden;
-    if (change === "hide" && hidden)
+    if (change === "hide" && hidden) {
       throw new Refusal("conflict", `That ${about} is already hidden.`);
-    if (change === "unhide" && !hidden)
+    }
+    if (change === "unhide" && !hidden) {
       throw new Refusal("conflict", `That ${about} isn't hidden.`);
+    }
 
     await CHANGES[change][about](tx, aboutId);
     if (change === "unhide" && about === "item") await releaseClearedPhotos(tx, ref.id);

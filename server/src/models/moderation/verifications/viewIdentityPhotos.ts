@@ -20,8 +20,9 @@ export async function viewIdentityPhotos(
     .select(["userId", "selfiePhotoId", "idPhotoId"])
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("verification"));
-  if (!selfiePhotoId || !idPhotoId)
+  if (!selfiePhotoId || !idPhotoId) {
     throw new Refusal("not_found", "Those photos have been erased.");
+  }
 
   const [selfie, idPhoto] = await Promise.all([
     readAsDataUrl(context, selfiePhotoId),
