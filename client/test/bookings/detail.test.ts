@@ -2,7 +2,7 @@ import { accountEndpoints } from "@outlend/shared/contracts/users";
 import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { Share } from "react-native";
-import { mainActionOf } from "@/components/screens/booking/pageActions";
+import { mainActionOf } from "@/components/screens/bookings/detail/pageActions";
 import { tipFor } from "@/content/tips";
 import { anAccount, aPublicUser } from "../server/accounts";
 import { aBooking, aStep, NOW } from "../server/bookings";

@@ -1,1 +1,1 @@
-export { BrowseScreen as default } from "@/components/screens/browse/BrowseScreen";
+export { BrowseScreen as default } from "@/components/screens/search/browse/BrowseScreen";

@@ -1,1 +1,1 @@
-export { BookingScreen as default } from "@/components/screens/booking/BookingScreen";
+export { BookingScreen as default } from "@/components/screens/bookings/detail/BookingScreen";

@@ -1,1 +1,1 @@
-export { ItemScreen as default } from "@/components/screens/item/ItemScreen";
+export { ItemScreen as default } from "@/components/screens/items/detail/ItemScreen";

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { IconButton } from "@/components/bases/IconButton";
 import { Text } from "@/components/bases/Text";
-import { STEP_ORDER } from "@/components/screens/listing/steps";
+import { STEP_ORDER } from "@/components/screens/items/listing/steps";
 import { useDiscardDraft } from "@/hooks/drafts/useDiscardDraft";
 import { askToConfirm } from "@/stores/confirmation";
 import type { Draft } from "@/stores/listingDrafts";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/bases/Card";
 import { Text } from "@/components/bases/Text";
-import { DraftPicture, type ShownPhoto } from "@/components/screens/listing/DraftPicture";
+import { DraftPicture, type ShownPhoto } from "@/components/screens/items/listing/DraftPicture";
 
 interface Props {
   cover: ShownPhoto | undefined;

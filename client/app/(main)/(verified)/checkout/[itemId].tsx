@@ -1,1 +1,1 @@
-export { CheckoutScreen as default } from "@/components/screens/checkout/CheckoutScreen";
+export { CheckoutScreen as default } from "@/components/screens/bookings/checkout/CheckoutScreen";

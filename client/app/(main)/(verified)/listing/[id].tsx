@@ -1,1 +1,1 @@
-export { EditListingScreen as default } from "@/components/screens/listing/EditListingScreen";
+export { EditListingScreen as default } from "@/components/screens/items/listing/EditListingScreen";

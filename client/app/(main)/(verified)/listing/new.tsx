@@ -1,1 +1,1 @@
-export { NewListingScreen as default } from "@/components/screens/listing/NewListingScreen";
+export { NewListingScreen as default } from "@/components/screens/items/listing/NewListingScreen";
