@@ -10,15 +10,23 @@ import { deviceScreenReader } from "./screenReader";
 import { deviceSecureStorage } from "./secureStorage";
 import { deviceSocialSignIn } from "./socialSignIn";
 
-export const deviceServices: Services = {
-  apiUrl: readApiUrl(),
-  camera: deviceCamera,
-  crashReports: startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
-  draftPhotos: deviceDraftPhotos,
-  locator: deviceLocator,
-  MapView: deviceMap,
-  notifications: deviceNotifications,
-  screenReader: deviceScreenReader,
-  secureStorage: deviceSecureStorage,
-  socialSignIn: deviceSocialSignIn,
-};
+interface Settings {
+  apiUrl?: string;
+  sentryDsn?: string;
+  androidMapsKey?: string;
+}
+
+export function deviceServices(settings: Settings): Services {
+  return {
+    apiUrl: readApiUrl(settings.apiUrl),
+    camera: deviceCamera,
+    crashReports: startCrashReports(settings.sentryDsn),
+    draftPhotos: deviceDraftPhotos,
+    locator: deviceLocator,
+    MapView: deviceMap(settings.androidMapsKey),
+    notifications: deviceNotifications,
+    screenReader: deviceScreenReader,
+    secureStorage: deviceSecureStorage,
+    socialSignIn: deviceSocialSignIn,
+  };
+}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ComponentType, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 import type { MapPin, MapProps } from "../map";
@@ -66,5 +66,6 @@ function DeviceMap({ initialRegion, pins, onRegionChange }: MapProps): ReactNode
 }
 
 /** Android's map crashes without the operator's key. */
-export const deviceMap =
-  Platform.OS === "android" && !process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY ? null : DeviceMap;
+export function deviceMap(androidMapsKey: string | undefined): ComponentType<MapProps> | null {
+  return Platform.OS === "android" && !androidMapsKey ? null : DeviceMap;
+}

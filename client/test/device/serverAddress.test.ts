@@ -20,7 +20,5 @@ test("a release is built with an https address", () => {
 });
 
 test("a slash at the end of the address is dropped", () => {
-  Object.assign(process.env, { EXPO_PUBLIC_API_URL: "https://api.example.com/" });
-
-  expect(readApiUrl()).toBe("https://api.example.com");
+  expect(readApiUrl("https://api.example.com/")).toBe("https://api.example.com");
 });
