@@ -9,11 +9,6 @@ import { SUMMARY_COLUMNS, toItemSummary } from "./itemSummary";
 import { resolveSearch, type Searcher } from "./resolveSearch";
 import { sortOrder, type SortOrder } from "./sortOrders";
 
-export const SHORTEST_WALK = 750;
-
-/** A longer walk leaves fewer matches to sort if it fails. The two costs meet near the square root. */
-const WALK_LENGTH = sql`greatest(${sql.lit(SHORTEST_WALK)}, 5 * sqrt(estimated_entries()))`;
-
 interface PageEntry {
   itemId: string;
   ageRank: number;
@@ -39,7 +34,7 @@ function pageEntries(
 
   return sql`(
     with walked as (
-      select ${columns} from (${inOrder} limit ${WALK_LENGTH}) as search_entries
+      select ${columns} from (${inOrder}) as search_entries
       where ${allOf(Object.values({ ...conditions, dates }))} limit ${rows}
     ), sifted as (
       select * from (

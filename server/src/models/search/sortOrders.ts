@@ -8,6 +8,12 @@ import { distanceFrom, withinRadius } from "./area";
 import { allOf, type Condition } from "./conditions";
 
 const PLACES_WALKED = 500;
+export const SHORTEST_WALK = 750;
+
+/** A longer walk leaves fewer matches to sort if it fails. The best length grows as the square root. */
+function walkLength(factor: number): RawBuilder<number> {
+  return sql`greatest(${sql.lit(SHORTEST_WALK)}, ${sql.lit(factor)} * sqrt(estimated_entries()))`;
+}
 
 export interface SortedRow {
   id: string;
@@ -20,7 +26,7 @@ export interface SortOrder {
   /** What entries are sorted by. It ends in the item's id, so that no two tie. */
   keys: RawBuilder<unknown>;
   afterCursor: Condition;
-  /** A subquery that reads the entries after the cursor from an index, already in order. */
+  /** A subquery that reads the first entries after the cursor from an index, already in order. */
   inOrder: RawBuilder<unknown>;
   positionOf(row: SortedRow): unknown;
 }
@@ -30,7 +36,8 @@ function indexedOrder(
   position: unknown[] | undefined,
 ): Omit<SortOrder, "positionOf"> {
   const afterCursor = position && sql`(${keys}) > (${sql.join(position)})`;
-  const inOrder = sql`select * from search_entries where ${allOf([afterCursor])} order by ${keys}`;
+  const inOrder = sql`select * from search_entries where ${allOf([afterCursor])}
+    order by ${keys} limit ${walkLength(8)}`;
   return { keys, afterCursor, inOrder };
 }
 
@@ -69,7 +76,8 @@ function nearestFirst({ cursor, radiusKm }: ResultsQuery, origin: Point): SortOr
   const notPassed = position && sql`${distance} >= (select ${distance} ${lastPlace})`;
   const inRadius = radiusKm ? withinRadius(origin, radiusKm) : undefined;
 
-  // The index can sort by distance alone, so a second step breaks the ties between places.
+  // The index can sort by distance alone, so a second step breaks the ties between places. The walk
+  // can be shorter than the others, since it never strays outside the radius.
   const inOrder = sql`
     select entries.* from (
       select lat, lng from (
@@ -80,7 +88,7 @@ function nearestFirst({ cursor, radiusKm }: ResultsQuery, origin: Point): SortOr
       select * from search_entries
       where ${allOf([sql`lat = place.lat and lng = place.lng`, afterCursor])}
       order by age_rank, item_id
-    ) as entries`;
+    ) as entries limit ${walkLength(2.5)}`;
   return { keys, afterCursor, inOrder, positionOf: (row) => [row.placeId, row.ageRank, row.id] };
 }
 
