@@ -7,6 +7,11 @@ import { ServicesContext } from "@/services/services";
 import { fakeServices } from "../fakes";
 import { fakeNotifications } from "../fakes/notifications";
 
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
 function SendRequest() {
   const offer = useOfferNotifications();
   return <Button label="Send request" onPress={() => offer("request")} />;
