@@ -37,10 +37,11 @@ export default defineConfig(
   { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.recommended] },
   {
     languageOptions: { globals: globals.node },
+    settings: { "import/cache": { lifetime: Infinity } },
     rules: {
       curly: ["error", "multi-line"],
       eqeqeq: "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       // TypeScript checks these, and knows about CommonJS packages.
       "import/default": "off",
       "import/namespace": "off",
