@@ -6,20 +6,18 @@ const releaseApiUrlSchema = z.url().regex(/^https:\/\/[^?#]+$/i);
 
 /** Adds the operator's own settings to app.json, and stops a release that would have no server. */
 export default function withOperatorSettings({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { NODE_ENV, EXPO_PUBLIC_API_URL, EXPO_PUBLIC_ANDROID_MAPS_KEY, GOOGLE_SERVICES_FILE } =
-    process.env;
-
-  if (NODE_ENV === "production" && !releaseApiUrlSchema.safeParse(EXPO_PUBLIC_API_URL).success) {
+  const apiUrl = releaseApiUrlSchema.safeParse(process.env.EXPO_PUBLIC_API_URL);
+  if (process.env.NODE_ENV === "production" && !apiUrl.success) {
     throw new Error(
       "Set EXPO_PUBLIC_API_URL to the Outlend server's https address, such as https://api.example.com.",
     );
   }
   return {
     ...config,
-    android: { ...config.android, googleServicesFile: GOOGLE_SERVICES_FILE },
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
     plugins: [
       ...(config.plugins ?? []),
-      ["react-native-maps", { androidGoogleMapsApiKey: EXPO_PUBLIC_ANDROID_MAPS_KEY }],
+      ["react-native-maps", { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY }],
     ],
   };
 }

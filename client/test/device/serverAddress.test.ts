@@ -1,10 +1,12 @@
 import withOperatorSettings from "@/app.config";
 import { readApiUrl } from "@/services/device/apiUrl";
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  process.env.NODE_ENV = "test";
+});
 
 function buildRelease(address) {
-  jest.replaceProperty(process, "env", { NODE_ENV: "production", EXPO_PUBLIC_API_URL: address });
+  Object.assign(process.env, { NODE_ENV: "production", EXPO_PUBLIC_API_URL: address });
   return withOperatorSettings({ config: { name: "Outlend" } });
 }
 
