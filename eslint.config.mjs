@@ -6,7 +6,11 @@ import typescript from "typescript-eslint";
 
 const tests = ["**/test/**", "e2e/**"];
 const apps = ["client", "server", "admin"];
-const apiCalls = { regex: "/useApi$", message: "Call the server through a hook." };
+const apiCalls = {
+  regex: "/useApi$",
+  importNames: ["useApi"],
+  message: "Call the server through a hook.",
+};
 
 /** A product folder imports neither stand-ins nor another app. */
 function importRules(folder, morePatterns = []) {
