@@ -1,6 +1,5 @@
 import { bookingEndpoints } from "@outlend/shared/contracts/bookings";
 import { itemEndpoints } from "@outlend/shared/contracts/items";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { fakeNotifications } from "../fakes/notifications";
 import { aBooking, NOW } from "../server/bookings";

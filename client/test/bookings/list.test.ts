@@ -1,6 +1,5 @@
 import { bookingEndpoints } from "@outlend/shared/contracts/bookings";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, userEvent } from "@testing-library/react-native";
 import { anAccount } from "../server/accounts";
 import { aBooking } from "../server/bookings";

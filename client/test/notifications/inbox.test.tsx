@@ -1,5 +1,4 @@
 import { notificationEndpoints } from "@outlend/shared/contracts/notifications";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { anInboxEntry } from "../server/notifications";

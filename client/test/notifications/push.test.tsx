@@ -1,5 +1,4 @@
 import { notificationEndpoints } from "@outlend/shared/contracts/notifications";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";

@@ -1,6 +1,5 @@
 import { authEndpoints } from "@outlend/shared/contracts/auth";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 import { TOKENS_KEY } from "@/hooks/auth/useStoredTokens";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
