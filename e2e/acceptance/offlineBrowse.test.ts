@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { pickDates } from "@/test/bookings/openItem";
 import { endApp } from "@/test/support/endApp";
