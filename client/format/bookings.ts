@@ -7,12 +7,13 @@ import { phoneLocale } from "./locale";
 import { formatAmount } from "./money";
 
 /** "Due back Sunday, 8 pm", by the clock at the outfit's campus. */
-export function formatDue(endDate: string): string {
+export function formatDue(endDate: string, { late = false } = {}): string {
   const hour = new Date(DUE_HOUR * HOUR_MS).toLocaleTimeString(phoneLocale(), {
     hour: "numeric",
     timeZone: "UTC",
   });
-  return `Due back ${formatDayAs(endDate, { weekday: "long" })}, ${hour.replace(" ", "\u00a0")}`;
+  const weekday = formatDayAs(endDate, { weekday: "long" });
+  return `${late ? "Was due" : "Due back"} ${weekday}, ${hour.replace(" ", "\u00a0")}`;
 }
 
 /** "3 days × $18.00" */

@@ -39,7 +39,7 @@ export function ReviewCard({ review, onReport }: { review: Review; onReport?(): 
       </View>
       {text ? <Text>{text}</Text> : null}
       <Text variant="caption">
-        {`${itemTitle ? `Borrowed ${itemTitle}` : "Lent them an outfit"} · ${formatAgo(createdAt)}`}
+        {`${itemTitle ? `Borrowed ${itemTitle}` : "Lent an outfit"} · ${formatAgo(createdAt)}`}
       </Text>
     </Card>
   );

@@ -151,3 +151,9 @@ test("a suspended student can only go back, or read what was agreed", async () =
   const readingButtons = screen.getAllByRole("button", { name: /^Back$|Velvet mini/ });
   expect(screen.getAllByRole("button")).toHaveLength(readingButtons.length);
 });
+
+test("a late booking gives its due time in the past tense", async () => {
+  await openBooking(server, { state: "late" });
+
+  expect(screen.getByText(/^Was due Sunday/)).toBeOnTheScreen();
+});

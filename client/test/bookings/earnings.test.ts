@@ -58,6 +58,15 @@ test("money that waits for a payout account asks for one", async () => {
   expect(await screen.findByText(/\$20.25 is ready. Add a payout account/)).toBeOnTheScreen();
 });
 
+test("a friend's statement adds up, and keeps what is pending apart", async () => {
+  haveEarnings({ friends: [{ ...JESS, pendingMinor: 3780, settledMinor: 500, owedMinor: 1418 }] });
+
+  await server.open(`/friend-statement/${JESS.friendOwnerId}`);
+
+  expect(await screen.findByLabelText("From finished rentals: $19.18")).toBeOnTheScreen();
+  expect(screen.getByText("Another $37.80 is still pending.")).toBeOnTheScreen();
+});
+
 test("a friend's statement is settled for the amount shown", async () => {
   haveEarnings({ friends: [JESS] });
   server.on(earningsEndpoints.settleFriend, ({ body }) => {

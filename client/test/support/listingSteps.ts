@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { fillIn, pressButton } from "./forms";
+import { fillIn, findButton, pressButton } from "./forms";
 
 /** Chooses a value, by its key, in the size or colour picker. */
 export async function pick(label, value) {
@@ -10,7 +10,7 @@ export async function pick(label, value) {
 }
 
 export async function reachDetails() {
-  await pressButton("Choose photos");
+  fireEvent.press(await findButton("Choose photos"));
   await screen.findByLabelText("Cover photo");
   await pressButton("Next");
 }

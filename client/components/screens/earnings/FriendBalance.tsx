@@ -34,9 +34,15 @@ export function FriendBalance({ friend, currency }: Props): ReactNode {
     <Card className="gap-2">
       <Text variant="heading">{label}</Text>
       <Text variant="detail">{`Their ${payoutSharePct}% is paid to you, and you pass it on.`}</Text>
-      <AmountLine label="From rentals under way" amount={formatAmount(pendingMinor, currency)} />
+      <AmountLine
+        label="From finished rentals"
+        amount={formatAmount(settledMinor + owedMinor, currency)}
+      />
       <AmountLine label="Already settled" amount={formatAmount(settledMinor, currency)} />
       <AmountLine total label="You owe" amount={owed} />
+      {pendingMinor > 0 && (
+        <Text variant="caption">{`Another ${formatAmount(pendingMinor, currency)} is still pending.`}</Text>
+      )}
       {owedMinor > 0 && (
         <Button
           label="Mark as settled"

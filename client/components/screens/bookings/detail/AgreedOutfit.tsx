@@ -17,6 +17,7 @@ export function AgreedOutfit({ booking }: { booking: Booking }): ReactNode {
   const { item, state } = booking;
   const [open, setOpen] = useState(false);
   const [enlarged, setEnlarged] = useState<number | null>(null);
+  const due = formatDue(booking.endDate, { late: state === "late" });
   const noLongerDue = isFinished(state) || state === "returned" || state === "disputed";
   return (
     <>
@@ -29,7 +30,7 @@ export function AgreedOutfit({ booking }: { booking: Booking }): ReactNode {
           title={item.title}
           coverUrl={booking.coverUrl}
           dates={booking}
-          detail={noLongerDue ? formatFacts(item) : formatDue(booking.endDate)}
+          detail={noLongerDue ? formatFacts(item) : due}
           trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
         />
       </Pressable>
