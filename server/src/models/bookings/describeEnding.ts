@@ -1,12 +1,7 @@
 import type { BookingEvent } from "@outlend/shared/contracts/bookingViews";
 import type { BookingRole } from "@outlend/shared/rules/bookingStates";
-import { priceAsShown } from "@outlend/shared/rules/prices";
+import { writtenAmount } from "../payments/writtenAmount";
 import type { BookingRow } from "./bookingRow";
-
-/** An amount for a sentence. The server writes all of those in Australian English. */
-export function writtenAmount(amountMinor: number, { currency }: BookingRow): string {
-  return priceAsShown(amountMinor, currency, "en-AU");
-}
 
 function describeRental(booking: BookingRow): string {
   const { rentalMinor, refundMinor } = booking;

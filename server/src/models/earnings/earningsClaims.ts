@@ -1,5 +1,4 @@
 import type { ClaimedEarnings, EarningsClaim } from "@outlend/shared/contracts/earnings";
-import { priceAsTyped } from "@outlend/shared/rules/prices";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { enqueue } from "../../jobs/queue";
@@ -8,6 +7,7 @@ import { invalidField, Refusal } from "../../refusal";
 import { fingerprint, newSecret } from "../auth/secrets";
 import { sendMailJob } from "../notifications/jobs";
 import { payOutListerJob } from "../payments/jobs";
+import { writtenAmount } from "../payments/writtenAmount";
 import { directPartingPayouts } from "./directPartingPayouts";
 import { getEarnings } from "./getEarnings";
 import { saveBankAccount } from "./saveBankAccount";
@@ -33,7 +33,7 @@ export async function issueEarningsClaim(
   await enqueue(tx, sendMailJob, {
     to: email,
     subject: "Outlend still owes you money",
-    text: `Your account is deleted, but ${currency} ${priceAsTyped(pendingMinor)} of earnings is still yours. ${whenToClaim}, open Outlend, choose Sign in and then Claim earnings, and paste this code:\n\n${code}\n\nKeep it to yourself: whoever has it can claim the money.`,
+    text: `Your account is deleted, but ${writtenAmount(pendingMinor, { currency })} of earnings is still yours. ${whenToClaim}, open Outlend, choose Sign in and then Claim earnings, and paste this code:\n\n${code}\n\nKeep it to yourself: whoever has it can claim the money.`,
   });
 }
 

@@ -1,10 +1,10 @@
 import type { Ruling } from "@outlend/shared/contracts/bookings";
-import { priceAsTyped } from "@outlend/shared/rules/prices";
 import type { Context } from "../../../context";
 import { findBooking } from "../../bookings/bookingRow";
 import { confirmReturnAsModerator } from "../../bookings/returnItem";
 import { ruleOnDispute } from "../../bookings/ruleOnDispute";
 import { audited } from "../audit";
+import { writtenAmount } from "../../payments/writtenAmount";
 
 /** Moves the money, tells both parties, and closes what each of them reported. */
 export function giveRuling(
@@ -28,8 +28,8 @@ export function giveRuling(
       .execute();
 
     const { borrowerId, listerId, currency } = await findBooking(tx, id);
-    const refund = `${currency} ${priceAsTyped(ruling.refundMinor)}`;
-    const award = `${currency} ${priceAsTyped(ruling.awardMinor)}`;
+    const refund = writtenAmount(ruling.refundMinor, { currency });
+    const award = writtenAmount(ruling.awardMinor, { currency });
     const note = `Refund ${refund}, award ${award}. ${ruling.reason}`;
     return { action: "rule_on_dispute", subjectId: id, userIds: [borrowerId, listerId], note };
   });
