@@ -94,7 +94,7 @@ test("a matcher failure uses no retry", async () => {
 test("photos with no face are limited to twelve an hour", async () => {
   const student = await aNewcomer(server);
   server.faces.answer = { outcome: "no_face", photo: "selfie" };
-  await Promise.all(Array.from({ length: 12 }, () => submit(server, student)));
+  for (let tries = 0; tries < 12; tries += 1) await submit(server, student);
 
   expect((await submit(server, student)).status).toBe(429);
 });
