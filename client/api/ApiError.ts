@@ -1,5 +1,5 @@
 import { errorBodySchema, type ErrorCode } from "@outlend/shared/contracts/errors";
-import { AxiosError, isAxiosError } from "axios";
+import { isAxiosError, isCancel } from "axios";
 
 /** A failed call, with a message fit to show. */
 export class ApiError extends Error {
@@ -12,10 +12,9 @@ export class ApiError extends Error {
   }
 }
 
-/** `outOfTime` is for Android, which reports a time-out as it does a lost connection. */
-export function toApiError(error: unknown, { outOfTime }: { outOfTime: boolean }): ApiError {
+export function toApiError(error: unknown): ApiError {
   if (isAxiosError(error) && !error.response) {
-    return outOfTime || error.code === AxiosError.ECONNABORTED
+    return isCancel(error)
       ? new ApiError("timeout", "That took too long. Check your connection and try again.")
       : new ApiError("offline", "You're offline. Check your connection and try again.");
   }

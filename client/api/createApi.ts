@@ -7,15 +7,12 @@ import {
   type ResponseOf,
 } from "@outlend/shared/contracts/endpoint";
 import { onlineManager } from "@tanstack/react-query";
-import axios, { type AxiosRequestConfig } from "axios";
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from "axios";
 import type { Services } from "@/services/services";
 import { useSignInStore } from "@/stores/signIn";
 import { ApiError, toApiError } from "./ApiError";
 import { withRetryKey } from "./retryKey";
-
-const TIMEOUT_MS = 15_000;
-/** Android counts the time spent sending, so on a weak signal a photo could never get through. */
-const UPLOAD_TIMEOUT_MS = 60_000;
+import { startTimeLimit } from "./timeLimit";
 
 interface CallOptions {
   signal?: AbortSignal;
@@ -63,8 +60,12 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
   async function send<Result>(endpoint: Endpoint, request: AnyRequest): Promise<Result> {
     const content = request.files ? await toForm(request.files) : { data: request.body };
     const tokens = currentTokens();
-    const timeout = request.files ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
-    const deadline = Date.now() + timeout;
+    const timeLimit = startTimeLimit(request.signal);
+    function onUploadProgress({ progress = 0 }: AxiosProgressEvent): void {
+      timeLimit.restart();
+      request.onProgress?.(progress);
+    }
+
     try {
       const response = await http.request<Result>({
         method: endpoint.method,
@@ -76,18 +77,18 @@ export function createApi({ apiUrl, camera, secureStorage }: Services): Api {
           ...request.headers,
           Authorization: tokens && `Bearer ${tokens.accessToken}`,
         },
-        timeout,
-        signal: request.signal,
-        onUploadProgress:
-          request.onProgress && ((event) => request.onProgress?.(event.progress ?? 0)),
+        signal: timeLimit.signal,
+        onUploadProgress: request.files && onUploadProgress,
       });
       onlineManager.setOnline(true);
       return response.data;
     } catch (error) {
-      if (axios.isCancel(error)) throw error;
-      const failure = toApiError(error, { outOfTime: Date.now() >= deadline });
+      if (request.signal?.aborted) throw error;
+      const failure = toApiError(error);
       if (failure.code === "offline") onlineManager.setOnline(false);
       throw failure;
+    } finally {
+      timeLimit.stop();
     }
   }
 

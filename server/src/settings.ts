@@ -29,8 +29,8 @@ export const settingsSchema = databaseSettingsSchema.extend({
   PASSWORD_COST: wholeNumber.min(4).max(15).default(12),
   // Checkout makes two calls in a row, and the app gives up at 15 s.
   PAYMENT_TIMEOUT_MS: wholeNumber.min(1).max(7000).default(5000),
-  // The app gives a call with photos 60 s, and that includes sending them.
-  FACE_MATCH_TIMEOUT_MS: wholeNumber.min(1).max(40_000).default(20_000),
+  // The app waits 15 s once the photos are sent.
+  FACE_MATCH_TIMEOUT_MS: wholeNumber.min(1).max(14_000).default(12_000),
   FACE_MATCH_THREADS: wholeNumber.min(1).max(32).default(1),
   CURRENCY: z.string().toUpperCase().length(3).default(DEFAULT_MARKET.currency),
   PHONE_REGION: z.string().toUpperCase().length(2).default(DEFAULT_MARKET.phoneRegion),
