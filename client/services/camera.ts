@@ -11,4 +11,6 @@ export interface Camera {
   /** What was taken or chosen just before Android ended the app to free memory. */
   recoverPhotos(): Promise<string[]>;
   toFormPart(photo: string): Promise<Blob>;
+  /** Erases the app's copy of a photo. One in the user's library stays there. */
+  erase(photo: string): void;
 }

@@ -6,6 +6,7 @@ import {
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import type { ApiError } from "@/api/ApiError";
 import { useApi } from "@/hooks/app/useApi";
+import { useServices } from "@/services/services";
 import { copyStatusToAccount, VERIFICATION_KEY } from "./useVerification";
 
 export type IdentityPhotos = Record<IdentityPhoto, string>;
@@ -14,13 +15,15 @@ export function useSubmitVerification(
   onSent: () => void,
 ): UseMutationResult<Verification, ApiError, IdentityPhotos> {
   const api = useApi();
+  const { camera } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (files) => api.call(verificationEndpoints.submit, { files }),
-    onSuccess(verification) {
+    onSuccess(verification, photos) {
       queryClient.setQueryData(VERIFICATION_KEY, verification);
       copyStatusToAccount(queryClient, verification);
       onSent();
+      for (const photo of Object.values(photos)) camera.erase(photo);
     },
     onError() {
       // The photos may have been scored even though the answer never arrived.

@@ -1,8 +1,15 @@
 import { FULL_PHOTO_PIXELS } from "@outlend/shared/contracts/photos";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import type { Camera } from "../camera";
 import { toPermission } from "./toPermission";
+
+function erase(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
 
 async function shrinkToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<string> {
   const image = ImageManipulator.manipulate(uri);
@@ -13,6 +20,7 @@ async function shrinkToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset
   const saved = await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
   image.release();
   rendered.release();
+  erase(uri);
   return saved.uri;
 }
 
@@ -47,4 +55,5 @@ export const deviceCamera: Camera = {
   },
   // React Native's FormData takes a description of a file where the standard takes a Blob.
   toFormPart: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
+  erase,
 };

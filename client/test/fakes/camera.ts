@@ -15,6 +15,7 @@ export function fakeCamera({ permission = "granted", answer = "granted" } = {}) 
     takePhoto: jest.fn(async () => aPhotoOnThePhone()),
     pickFromLibrary: jest.fn(async () => [aPhotoOnThePhone()]),
     recoverPhotos: jest.fn(async () => []),
+    erase: jest.fn(),
     toFormPart: async () => new Blob([ONE_PIXEL_PNG], { type: "image/png" }),
   };
 }

@@ -64,3 +64,11 @@ test("a status that didn't load can be asked for again", async () => {
 
   expect(await findButton("Take selfie")).toBeOnTheScreen();
 });
+
+test("the selfie and the ID photo are erased from the phone once sent", async () => {
+  const app = await server.open("/verify");
+
+  await submitPhotos();
+
+  await waitFor(() => expect(app.services.camera.erase).toHaveBeenCalledTimes(2));
+});

@@ -31,4 +31,6 @@ export const browserCamera: Camera = {
   pickFromLibrary: chooseFiles,
   recoverPhotos: async () => [],
   toFormPart: async (photo) => (await fetch(photo)).blob(),
+  // Here a photo is a data address, and leaves no file.
+  erase: () => {},
 };
