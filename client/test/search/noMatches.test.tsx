@@ -24,6 +24,14 @@ test("one tap widens the radius", async () => {
   await expectSearch(server, { radiusKm: 25 });
 });
 
+test("widening is suggested even when nothing is further out yet", async () => {
+  await server.open("/");
+
+  await pressButton("Widen to 50 km · none yet");
+
+  await expectSearch(server, { radiusKm: 50 });
+});
+
 test("one tap removes the filter that is most in the way, and no other", async () => {
   await server.open("/");
   await filterBy("Event", "Formal");

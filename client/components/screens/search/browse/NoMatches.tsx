@@ -1,4 +1,4 @@
-import type { RemovableFilter } from "@outlend/shared/contracts/search";
+import { MAX_RADIUS_KM, type RemovableFilter } from "@outlend/shared/contracts/search";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
@@ -42,27 +42,37 @@ function RemoveFilterButton({
   );
 }
 
+/** Even with nothing there yet, a wider radius is worth having in a saved search. */
+function WidenButton({ radiusKm, count }: { radiusKm: number; count: number }): ReactNode {
+  return (
+    <Button
+      variant={count > 0 ? "primary" : "link"}
+      label={`Widen to ${radiusKm} km · ${count > 0 ? formatCount(count, "outfit") : "none yet"}`}
+      onPress={() => changeFilters({ radiusKm })}
+    />
+  );
+}
+
+function FreshStartButton({ search }: Props): ReactNode {
+  return isNarrowed(search.filters) ? (
+    <Button label="Start again" onPress={() => changeFilters(OPENING_FILTERS)} />
+  ) : (
+    <Button label="List one of yours" onPress={() => router.navigate("/my-store")} />
+  );
+}
+
 function WaysOut({ search }: Props): ReactNode {
   const { data, isLoading } = useAlternatives(search);
   if (isLoading) return <Skeleton className="h-12" />;
 
   const { widerRadius, withoutFilter } = data ?? {};
-  if (!widerRadius && !withoutFilter) {
-    return isNarrowed(search.filters) ? (
-      <Button label="Start again" onPress={() => changeFilters(OPENING_FILTERS)} />
-    ) : (
-      <Button label="List one of yours" onPress={() => router.navigate("/my-store")} />
-    );
-  }
+  const canWiden = (search.filters.radiusKm ?? MAX_RADIUS_KM) < MAX_RADIUS_KM;
   return (
     <>
-      {widerRadius && (
-        <Button
-          label={`Widen to ${widerRadius.radiusKm} km · ${formatCount(widerRadius.count, "outfit")}`}
-          onPress={() => changeFilters({ radiusKm: widerRadius.radiusKm })}
-        />
-      )}
+      {widerRadius && <WidenButton {...widerRadius} />}
       {withoutFilter && <RemoveFilterButton search={search} {...withoutFilter} />}
+      {!widerRadius && !withoutFilter && <FreshStartButton search={search} />}
+      {widerRadius === null && canWiden && <WidenButton radiusKm={MAX_RADIUS_KM} count={0} />}
     </>
   );
 }
