@@ -83,7 +83,7 @@ create table bookings (
   -- The last reminder in the present state.
   reminded_at timestamptz,
 
-  -- Worked out afresh at every save. Urgency is 2 (needs this party), 1 (under way) or 0 (finished).
+  -- Worked out afresh at every save. The most urgent bookings are listed first.
   next_check_at timestamptz,
   borrower_urgency smallint not null default 0,
   lister_urgency smallint not null default 0,

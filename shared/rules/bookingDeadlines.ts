@@ -1,4 +1,4 @@
-import type { BookingState } from "./bookingStates";
+import { isOut, type BookingState } from "./bookingStates";
 import { DAY_MS, HOUR_MS, later } from "./dates";
 
 export const HOURS_TO_ANSWER = 24;
@@ -53,7 +53,7 @@ export function deadlinesOf(booking: BookingTimes): Deadline<FinalDeadlineKind>[
   if (state === "accepted") add("report_missed_handover", endOfSpeakingUp(dueAt));
   if (state === "handed_over") add("return", dueAt);
   if (state === "late") add("return_late", later(dueAt, DAYS_LATE_BEFORE_DISPUTE * DAY_MS));
-  if ((state === "handed_over" || state === "late") && returnClaimedAt) {
+  if (isOut(state) && returnClaimedAt) {
     add("confirm_return", endOfSpeakingUp(returnClaimedAt));
   }
   if (state === "returned" && returnedAt) add("report_after_return", endOfSpeakingUp(returnedAt));

@@ -106,6 +106,11 @@ export function stateAfter(
   return transition?.by.includes(actor) ? transition.to : null;
 }
 
+/** The borrower has the outfit. */
+export function isOut(state: BookingState): boolean {
+  return state === "handed_over" || state === "late";
+}
+
 export function isFinished(state: BookingState): boolean {
   return Object.keys(TRANSITIONS[state]).length === 0;
 }

@@ -1,3 +1,4 @@
+import { isOut } from "@outlend/shared/rules/bookingStates";
 import type { BookingSummary } from "@outlend/shared/contracts/bookingViews";
 import { DAYS_LATE_BEFORE_DISPUTE } from "@outlend/shared/rules/bookingDeadlines";
 import { DAY_MS, later } from "@outlend/shared/rules/dates";
@@ -35,7 +36,7 @@ function remindersOf(booking: BookingSummary): ScheduledNotification[] {
 /** The reminders yet to come for outfits that are out, soonest first. */
 function upcomingReminders(bookings: BookingSummary[], now: Date): ScheduledNotification[] {
   return bookings
-    .filter(({ state }) => state === "handed_over" || state === "late")
+    .filter(({ state }) => isOut(state))
     .filter(({ returnClaimedAt }) => returnClaimedAt === null)
     .flatMap(remindersOf)
     .filter(({ at }) => at > now)

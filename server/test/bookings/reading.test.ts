@@ -120,6 +120,14 @@ test("bookings that need you come first, then those under way, across pages", as
   ]);
 });
 
+test("an outfit that is out comes before a newer booking that hasn't started", async () => {
+  const lister = await aListerWith(["handed_over", "accepted"]);
+
+  const { results } = await lending(lister, {});
+
+  expect(results.map(({ state }) => state)).toEqual(["handed_over", "accepted"]);
+});
+
 test("what a student lends isn't listed under borrowing", async () => {
   const lister = await aListerWith(["requested"]);
 

@@ -1,3 +1,4 @@
+import { isOut } from "@outlend/shared/rules/bookingStates";
 import type { Context } from "../../context";
 import { otherRole, roleIn } from "./bookingRow";
 import { forEachOpenBooking } from "./forEachOpenBooking";
@@ -15,7 +16,7 @@ export function closeBookingsOfSuspended(context: Context, userId: string): Prom
     if (state === "requested" || state === "accepted") {
       const refundMinor = state === "accepted" ? booking.rentalMinor : 0;
       await takeStep(tx, booking, { step: "cancel", actor: "outlend", note }, { refundMinor });
-    } else if (state === "handed_over" || state === "late") {
+    } else if (isOut(state)) {
       await saveBooking(tx, booking, { caseOpenedAt: booking.caseOpenedAt ?? tx.clock.now() });
       await tell(tx, booking, [otherRole(role)], {
         title: "A moderator will help with the return",

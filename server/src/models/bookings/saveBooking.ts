@@ -1,6 +1,6 @@
 import { needsAttention } from "@outlend/shared/rules/bookingActions";
 import { deadlinesOf } from "@outlend/shared/rules/bookingDeadlines";
-import { isFinished, type BookingRole } from "@outlend/shared/rules/bookingStates";
+import { isFinished, isOut, type BookingRole } from "@outlend/shared/rules/bookingStates";
 import { settle } from "@outlend/shared/rules/settlement";
 import type { Context } from "../../context";
 import { enqueueFor, rowJob } from "../../jobs/rowJob";
@@ -12,11 +12,12 @@ import { nextReminder } from "./nextReminder";
 
 export const checkBookingJob = rowJob("check_booking");
 
-export const URGENCY = { finished: 0, underWay: 1, needsYou: 2 } as const;
+export const URGENCY = { finished: 0, underWay: 1, out: 2, needsYou: 3 } as const;
 
 function urgency(booking: BookingRow, role: BookingRole, now: Date): number {
   if (isFinished(booking.state)) return URGENCY.finished;
-  return needsAttention(booking, role, now) ? URGENCY.needsYou : URGENCY.underWay;
+  if (needsAttention(booking, role, now)) return URGENCY.needsYou;
+  return isOut(booking.state) ? URGENCY.out : URGENCY.underWay;
 }
 
 function nextCheckAt(booking: BookingRow): Date | null {
