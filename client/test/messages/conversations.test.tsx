@@ -6,7 +6,6 @@ import { anAccount } from "../server/accounts";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { aConversation, aMessage } from "../server/messages";
 import { aPage } from "../server/stores";
-import { cancelCallsInFlight } from "../support/callsInFlight";
 import { findButton, pressButton } from "../support/forms";
 import { sendFrame } from "../support/socket";
 import { composer, THREAD_LINK, type } from "./thread";
@@ -49,7 +48,6 @@ test("offline, the list stays under a banner", async () => {
   const app = await server.open("/messages");
   await screen.findByText("The Spare Rail");
 
-  cancelCallsInFlight();
   await app.setConnected(false);
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();

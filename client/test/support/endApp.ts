@@ -4,7 +4,7 @@ import { cleanupAsync } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { endCacheTimers } from "./cacheTimers";
-import { cancelCallsInFlight } from "./callsInFlight";
+import { resetNetwork } from "./network";
 
 const STORES_FOLDER = path.join(__dirname, "../../stores");
 
@@ -17,7 +17,7 @@ export function everyStore() {
 /** Ends the app as the phone would: memory is lost, and what was written to storage stays. */
 export async function endApp() {
   await cleanupAsync();
-  cancelCallsInFlight();
+  resetNetwork();
   endCacheTimers();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of everyStore()) store.setState(store.getInitialState(), true);

@@ -6,6 +6,7 @@ import { ServicesContext } from "@/services/services";
 import { fakeServices } from "../fakes";
 import { everyStore } from "./endApp";
 import { loadApp, ROUTES_FOLDER } from "./loadApp";
+import { setNetwork } from "./network";
 import { setPhoneClock } from "./setPhoneClock";
 
 // On import, where no test's time limit is running.
@@ -20,6 +21,7 @@ export async function openApp(link, { apiUrl, tokens, now, connected = true, ser
   if (tokens) await services.secureStorage.write(TOKENS_KEY, JSON.stringify(tokens));
   for (const store of everyStore()) await store.persist?.rehydrate();
 
+  setNetwork(connected);
   let tellConnection;
   NetInfo.addEventListener.mockImplementation((listener) => {
     tellConnection = listener;
@@ -41,6 +43,9 @@ export async function openApp(link, { apiUrl, tokens, now, connected = true, ser
     pathname: () => view.getPathname(),
     params: () => view.getSearchParams(),
     link: () => view.getPathnameWithParams(),
-    setConnected: (isConnected) => act(async () => tellConnection({ isConnected })),
+    setConnected(isConnected) {
+      setNetwork(isConnected);
+      return act(async () => tellConnection({ isConnected }));
+    },
   };
 }
