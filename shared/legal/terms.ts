@@ -1,5 +1,5 @@
 import { HOURS_TO_ANSWER, HOURS_TO_SPEAK_UP } from "../rules/bookingDeadlines";
-import { MAX_RENTAL_DAYS } from "../rules/dates";
+import { DUE_TIME, MAX_RENTAL_DAYS } from "../rules/dates";
 import { COMMISSION_PCT } from "../rules/money";
 import { FREE_CANCELLATION_HOURS } from "../rules/settlement";
 import type { LegalFacts, LegalPage } from "./legalPage";
@@ -32,7 +32,7 @@ export const terms = ({ minimumAge, supportEmail }: LegalFacts): LegalPage => ({
     {
       heading: "When you borrow",
       paragraphs: [
-        `A rental lasts 1 to ${MAX_RENTAL_DAYS} days, and is due back at 8 pm on its last day. Your card is authorised when you send a request, and charged only if the lister accepts within ${HOURS_TO_ANSWER} hours.`,
+        `A rental lasts 1 to ${MAX_RENTAL_DAYS} days, and is due back at ${DUE_TIME} on its last day. Your card is authorised when you send a request, and charged only if the lister accepts within ${HOURS_TO_ANSWER} hours.`,
         "The deposit is held on your card, not charged, and is released when the booking is complete. If the item is damaged, late or not returned, a moderator may award some or all of it to the lister. An item that is seven days late goes to a moderator by itself.",
       ],
     },

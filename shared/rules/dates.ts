@@ -8,8 +8,9 @@ export interface DateRange {
 
 export const MAX_RENTAL_DAYS = 14;
 export const MAX_DAYS_AHEAD = 180;
-/** Outfits are due back at 8 pm, so that nobody is sent to meet at midnight. */
+/** Outfits are due back in the evening, so that nobody is sent to meet at midnight. */
 export const DUE_HOUR = 20;
+export const DUE_TIME = `${DUE_HOUR % 12 || 12} ${DUE_HOUR < 12 ? "am" : "pm"}`;
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -59,7 +60,7 @@ export function rentalDatesProblem(range: DateRange, now: Date, timeZone: string
     return `You can book up to ${MAX_DAYS_AHEAD} days ahead.`;
   }
   if (rentalDueAt(range.endDate, timeZone) <= now) {
-    return "Outfits are due back at 8 pm, so it's too late for today.";
+    return `Outfits are due back at ${DUE_TIME}, so it's too late for today.`;
   }
   return null;
 }

@@ -1,4 +1,5 @@
 import { HOURS_TO_SPEAK_UP } from "@outlend/shared/rules/bookingDeadlines";
+import { DUE_TIME } from "@outlend/shared/rules/dates";
 import type { Context } from "../../context";
 import type { BookingRow } from "./bookingRow";
 import type { Reminder } from "./nextReminder";
@@ -27,7 +28,7 @@ const REMINDERS: Record<Reminder["kind"], (tx: Context, booking: BookingRow) => 
     await tell(tx, booking, ["borrower"], {
       topic: "reminders",
       title: "Due back soon",
-      body: `${booking.itemTitle} is due back within 24 hours, at 8 pm. Arrange to meet somewhere public.`,
+      body: `${booking.itemTitle} is due back within 24 hours, at ${DUE_TIME}. Arrange to meet somewhere public.`,
     });
   },
 
