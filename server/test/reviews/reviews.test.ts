@@ -1,5 +1,6 @@
 import { DAY_MS } from "@outlend/shared/rules/dates";
 import { hideReview } from "../../src/models/reviews/hideReview";
+import { aUserBlock } from "../builders/blocks";
 import { aBooking } from "../builders/bookings";
 import { aStudent } from "../builders/students";
 import { bookingCalls } from "../support/bookingCalls";
@@ -111,14 +112,63 @@ test("a review that a moderator hides leaves the store page and the rating", asy
   expect((await read(booking)).otherParty).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
 });
 
-test("a review by someone you blocked sends you no notice", async () => {
-  const booking = await aReturn();
-  const borrower = server.as(booking.borrower);
-  await borrower.put(`/me/blocked-users/${booking.listerId}`).expect(204);
-  const { body: inboxBefore } = await borrower.get("/notifications").expect(200);
+describe.each([
+  ["the lister blocks the borrower", "lister", "borrower"],
+  ["the borrower blocks the lister", "borrower", "lister"],
+])("after %s", (_, blocker, blocked) => {
+  async function aReviewAcrossABlock() {
+    const booking = await aReturn();
+    await aUserBlock(server, booking[blocker], booking[blocked]);
+    const { body } = await review(booking, "borrower", 1).expect(201);
+    await passTime(7 * DAY_MS);
+    return { ...booking, reviewId: body.id };
+  }
 
-  await review(booking, "lister").expect(201);
-  await review(booking, "borrower").expect(201);
+  test("the borrower's review is published and counts", async () => {
+    const booking = await aReviewAcrossABlock();
 
-  expect((await borrower.get("/notifications")).body).toEqual(inboxBefore);
+    expect((await storePage(booking)).results).toMatchObject([{ stars: 1 }]);
+    expect((await read(booking)).otherParty).toMatchObject({ ratingAvg: 1, ratingCount: 1 });
+  });
+
+  test("the lister reads it on the booking", async () => {
+    const booking = await aReviewAcrossABlock();
+
+    expect((await read(booking, "lister")).reviews.theirs).toMatchObject({ stars: 1 });
+  });
+
+  test("the lister reads it on their own store page", async () => {
+    const { lister } = await aReviewAcrossABlock();
+
+    const { body } = await server.as(lister).get(`/stores/${lister.store.id}/reviews`);
+
+    expect(body.results).toMatchObject([{ stars: 1 }]);
+  });
+
+  test("the lister can report it", async () => {
+    const { lister, reviewId } = await aReviewAcrossABlock();
+    const report = { kind: "review", targetId: reviewId, reason: "harassment" };
+
+    await server.as(lister).post("/reports").send(report).expect(201);
+  });
+
+  test("the lister is told when it shows, and isn't asked for a review in return", async () => {
+    const { lister } = await aReviewAcrossABlock();
+
+    const { body } = await server.as(lister).get("/notifications");
+
+    const titles = body.results.map(({ title }) => title);
+    expect(titles).toContain("You have a new review");
+    expect(titles).not.toContain("How did it go?");
+  });
+});
+
+test("a store's visitor isn't shown a review by someone they blocked", async () => {
+  const { lister, borrower } = await aRevealedReview(5);
+  const visitor = await aStudent(server);
+  await aUserBlock(server, visitor, borrower);
+
+  const { body } = await server.as(visitor).get(`/stores/${lister.store.id}/reviews`);
+
+  expect(body.results).toEqual([]);
 });

@@ -24,7 +24,10 @@ export async function listStoreReviews(
     .where("reviews.targetId", "=", ownerUserId)
     .where("reviews.revealedAt", "is not", null)
     .where("reviews.hiddenAt", "is", null)
-    .where((eb) => eb.not(blockedBetween(viewerId, eb.ref("reviews.authorId"))));
+    // The owner sees all that is published about them, so that they can report it.
+    .$if(viewerId !== ownerUserId, (query) =>
+      query.where((eb) => eb.not(blockedBetween(viewerId, eb.ref("reviews.authorId")))),
+    );
 
   const rows = await readNewestFirst(reviews, ["reviews.createdAt", "reviews.id"], page);
   return toPage(rows, page.limit, (review) => [review.createdAt, review.id], toReview);

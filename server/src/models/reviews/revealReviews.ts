@@ -20,8 +20,7 @@ export async function revealReviews(tx: Context, booking: BookingRow): Promise<v
 
   for (const targetId of revealed.map((review) => review.targetId).sort()) {
     await refreshRating(tx, targetId);
-    // A block hides the review from them. It still counts, or blocking would dodge a bad one.
-    if (booking.blocked) continue;
+    // Even after a block: the review is public now, and they may want to report it.
     await tell(tx, booking, [roleIn(booking, targetId)], {
       title: "You have a new review",
       body: `See what they said about the booking for ${booking.itemTitle}.`,

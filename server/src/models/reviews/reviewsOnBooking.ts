@@ -22,7 +22,7 @@ export async function reviewsOnBooking(
     .where("reviews.bookingId", "=", booking.id)
     .execute();
   const mine = reviews.find((review) => review.authorId === booking[role].id);
-  const theirs = reviews.find((review) => review !== mine && !review.hiddenAt && !booking.blocked);
+  const theirs = reviews.find((review) => review !== mine && !review.hiddenAt);
   return {
     canPost: !mine && !booking[role].suspended && !booking[otherRole(role)].deleted,
     mine: mine ? toReview(mine) : null,
