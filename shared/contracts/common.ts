@@ -1,4 +1,8 @@
 import { z } from "zod";
+import { plainMessage } from "./plainMessage";
+
+// The server, the phone and the admin all load this file, so none shows zod's own wording.
+z.config({ customError: plainMessage });
 
 export const idSchema = z.uuid("That isn't a valid id.").toLowerCase();
 export const idParams = z.object({ id: idSchema });

@@ -34,6 +34,13 @@ function asSent({ params, query, headers, ...rest }) {
   };
 }
 
+const ZODS_OWN_WORDING = /"(Invalid|Too big|Too small|Unrecognized)\b/;
+
+const isClearRefusal = (status, body) =>
+  status < 500 &&
+  errorBodySchema.safeParse(body).success &&
+  !ZODS_OWN_WORDING.test(JSON.stringify(body));
+
 test.each(ROUTES.filter(({ endpoint }) => partsOf(endpoint).length > 0))(
   "$name takes or clearly refuses any input",
   async (route) => {
@@ -49,8 +56,8 @@ test.each(ROUTES.filter(({ endpoint }) => partsOf(endpoint).length > 0))(
 
     for (const changes of mutationsOf(validCall, fieldsOf(endpoint, validCall), passesContract)) {
       const { ok, status, body } = await send({ change: (call) => asSent(mutate(call, changes)) });
-      const refusedClearly = status < 500 && errorBodySchema.safeParse(body).success;
-      if (!ok && !refusedClearly) faults.push(`${status} for ${JSON.stringify(changes)}`);
+      if (!ok && !isClearRefusal(status, body))
+        faults.push(`${status} for ${JSON.stringify(changes)}`);
     }
     await runDueJobs(server);
 
