@@ -1,7 +1,6 @@
-import type { Provider } from "@outlend/shared/contracts/socialSignIn";
+import type { Provider, SocialLogin } from "@outlend/shared/contracts/socialSignIn";
 
-export interface Identity {
-  idToken: string;
+export interface Identity extends SocialLogin {
   /** Apple gives the name beside its token, and only the first time. */
   name?: string;
 }

@@ -1,6 +1,7 @@
 import type { Services } from "@outlend/server/src/context";
 import type { Database } from "@outlend/server/src/db/connection";
 import { systemClock } from "@outlend/server/src/services/clock";
+import { createAppleTokens } from "@outlend/server/src/services/issuers/appleTokens";
 import { createIssuerKeys } from "@outlend/server/src/services/issuers/issuerKeys";
 import { createFolderStorage } from "@outlend/server/src/services/photoStorage/folderStorage";
 import { createSocketPushSender } from "@outlend/server/src/services/push/socketPushSender";
@@ -16,6 +17,7 @@ export async function standIns(settings: Settings, db: Database): Promise<Servic
     faces: new FakeFaceMatcher(),
     push: printedPush(createSocketPushSender(db)),
     issuerKeys: createIssuerKeys(),
+    appleTokens: createAppleTokens(settings),
     mail: printedMailer,
     photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
   };

@@ -36,6 +36,8 @@ create table social_identities (
   issuer text not null,
   subject text not null,
   user_id uuid not null references users,
+  -- Apple's refresh token, kept only to revoke it when the account is deleted.
+  apple_token text,
   primary key (issuer, subject)
 );
 create index on social_identities (user_id);

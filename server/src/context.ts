@@ -4,6 +4,7 @@ import type { CampusDirectory } from "./models/campuses/campusDirectory";
 import type { Broadcasts } from "./realtime/broadcasts";
 import type { Clock } from "./services/clock";
 import type { FaceMatcher } from "./services/faces/faceMatcher";
+import type { AppleTokens } from "./services/issuers/appleTokens";
 import type { IssuerKeys } from "./services/issuers/issuerKeys";
 import type { Mailer } from "./services/mail/mailer";
 import type { PaymentGateway } from "./services/payments/paymentGateway";
@@ -19,6 +20,7 @@ export interface Services {
   push: PushSender;
   mail: Mailer;
   issuerKeys: IssuerKeys;
+  appleTokens: AppleTokens;
   photoStorage: PhotoStorage;
 }
 

@@ -4,6 +4,7 @@ import type { Services } from "./context";
 import type { Database } from "./db/connection";
 import { systemClock } from "./services/clock";
 import { createThreadedFaceMatcher } from "./services/faces/threadedFaceMatcher";
+import { createAppleTokens } from "./services/issuers/appleTokens";
 import { createIssuerKeys } from "./services/issuers/issuerKeys";
 import { createSmtpMailer } from "./services/mail/smtpMailer";
 import type { PhotoStorage } from "./services/photoStorage/photoStorage";
@@ -42,6 +43,7 @@ export async function productionServices(
         : createThreadedFaceMatcher(settings.FACE_MATCH_THREADS, logger),
     push: await loadPushSender(db, settings.PUSH_ADAPTER),
     issuerKeys: createIssuerKeys(),
+    appleTokens: createAppleTokens(settings),
     mail: createSmtpMailer(settings.SMTP_URL, `Outlend <${settings.SUPPORT_EMAIL}>`),
     photoStorage,
   };

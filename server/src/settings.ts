@@ -1,4 +1,5 @@
 import { DEFAULT_MARKET } from "@outlend/shared/contracts/deployment";
+import { APPLE_ISSUER } from "@outlend/shared/contracts/socialSignIn";
 import { z } from "zod";
 import { providersSetting } from "./services/issuers/providersSetting";
 
@@ -26,6 +27,10 @@ export const settingsSchema = databaseSettingsSchema.extend({
   REQUESTS_PER_MINUTE_BY_ADDRESS: wholeNumber.min(1).default(30_000),
   SIGN_INS_PER_HOUR_BY_ADDRESS: wholeNumber.min(1).default(5000),
   OIDC_PROVIDERS: providersSetting,
+  APPLE_ISSUER: z.url().default(APPLE_ISSUER),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().optional(),
   PASSWORD_COST: wholeNumber.min(4).max(15).default(12),
   // Checkout makes two calls in a row, and the app gives up at 15 s.
   PAYMENT_TIMEOUT_MS: wholeNumber.min(1).max(7000).default(5000),

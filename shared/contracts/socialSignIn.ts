@@ -26,6 +26,13 @@ export type Newcomer = z.infer<typeof newcomerSchema>;
 
 const signedTokenSchema = z.string().min(1).max(10_000);
 
+const socialLoginSchema = z.object({
+  idToken: signedTokenSchema,
+  /** Required with Apple's ID token, and ignored with any other. */
+  authorizationCode: signedTokenSchema.optional(),
+});
+export type SocialLogin = z.output<typeof socialLoginSchema>;
+
 const socialSignUpSchema = newStudentSchema.extend({ signUpToken: signedTokenSchema });
 export type SocialSignUp = z.output<typeof socialSignUpSchema>;
 
@@ -47,7 +54,7 @@ export const socialEndpoints = {
     method: "post",
     path: "/auth/social/login",
     summary: "Sign in with an ID token; a new identity gets a token to sign up with",
-    body: z.object({ idToken: signedTokenSchema }),
+    body: socialLoginSchema,
     response: z.union([signedInSchema, newcomerSchema]),
   },
   signUp: {

@@ -10,7 +10,7 @@ export const privacy = ({ supportEmail }: LegalFacts): LegalPage => ({
       heading: "What we keep",
       paragraphs: ["All of it comes from you, or from what you do in the app."],
       points: [
-        "Your email, name, date of birth and campus, and a one-way hash of your password or the id that your sign-in provider gives us.",
+        "Your email, name, date of birth and campus, and a one-way hash of your password or the id that your sign-in provider gives us. If that is Apple, also a token that lets us end the link when you delete your account.",
         "Your store, listings, photos and friend owners, and your saved outfits and searches.",
         "Your bookings, payments, payout account and reviews.",
         "Your messages, notifications, reports and the people you block.",

@@ -28,9 +28,10 @@ export function useSocialLogIn(): UseMutationResult<Outcome, ApiError, Provider>
     });
     if (!identity) return null;
 
-    const answer = await api.call(socialEndpoints.logIn, { body: { idToken: identity.idToken } });
+    const { name, ...body } = identity;
+    const answer = await api.call(socialEndpoints.logIn, { body });
     if ("user" in answer) return answer;
-    return { ...answer, suggestedName: identity.name || answer.suggestedName };
+    return { ...answer, suggestedName: name || answer.suggestedName };
   }
 
   return useMutation({

@@ -6,13 +6,13 @@ import { promptInBrowser } from "./promptInBrowser";
 
 async function promptWithApple(nonce: string): Promise<Identity | null> {
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
     });
-    if (!identityToken) throw new Error("Apple sent no ID token");
+    if (!identityToken || !authorizationCode) throw new Error("Apple sent no token or no code");
     const name = [fullName?.givenName, fullName?.familyName].join(" ").trim();
-    return { idToken: identityToken, name };
+    return { idToken: identityToken, authorizationCode, name };
   } catch (error) {
     if ((error as { code?: string }).code === "ERR_REQUEST_CANCELED") return null;
     throw error;

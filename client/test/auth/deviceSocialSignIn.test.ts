@@ -23,16 +23,17 @@ test("a registration for Android is offered only there", () => {
   expect(offered).toBe(Platform.OS === "android");
 });
 
-test("Apple is given the nonce, and gives back its token and the name", async () => {
+test("Apple is given the nonce, and gives back its token, its code and the name", async () => {
   const fullName = { givenName: "Riley", familyName: "Chen" };
   signInAsync.mockImplementation(async ({ nonce }) => ({
     identityToken: `for-${nonce}`,
+    authorizationCode: "code",
     fullName,
   }));
 
   const identity = await deviceSocialSignIn.prompt(APPLE, "nonce");
 
-  expect(identity).toEqual({ idToken: "for-nonce", name: "Riley Chen" });
+  expect(identity).toEqual({ idToken: "for-nonce", authorizationCode: "code", name: "Riley Chen" });
 });
 
 test("closing Apple's sheet is no error", async () => {

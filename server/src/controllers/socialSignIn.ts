@@ -11,6 +11,6 @@ export const socialControllers: Controllers<typeof socialEndpoints, null> = {
     await limitSignIns(context, request);
     return { nonce: await issueNonce(context) };
   },
-  logIn: (context, { body }) => socialLogIn(context, body.idToken),
+  logIn: (context, { body }) => socialLogIn(context, body),
   signUp: (context, { body }) => socialSignUp(context, body),
 };

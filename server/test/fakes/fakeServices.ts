@@ -1,3 +1,4 @@
+import { createAppleTokens } from "../../src/services/issuers/appleTokens";
 import { createIssuerKeys } from "../../src/services/issuers/issuerKeys";
 import { createFolderStorage } from "../../src/services/photoStorage/folderStorage";
 import { FakeFaceMatcher } from "./fakeFaceMatcher";
@@ -12,6 +13,7 @@ export function fakeServices(settings, clock) {
     faces: new FakeFaceMatcher(),
     push: new FakePushSender(),
     issuerKeys: createIssuerKeys(),
+    appleTokens: createAppleTokens(settings),
     mail: new FakeMailer(),
     photoStorage: createFolderStorage(settings.PHOTO_FOLDER),
   };

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Context } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../refusal";
+import { queueAppleRevocation } from "../auth/appleRevocation";
 import { endSignInsOf } from "../auth/signIns";
 import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
 import { issueEarningsClaim } from "../earnings/earningsClaims";
@@ -30,6 +31,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     await eraseListingsOf(tx, userId);
     await eraseSavedOf(tx, userId);
     await eraseVerificationsOf(tx, userId);
+    await queueAppleRevocation(tx, userId);
     for (const table of ["socialIdentities", "passwordResets", "notifications"] as const) {
       await tx.db.deleteFrom(table).where("userId", "=", userId).execute();
     }

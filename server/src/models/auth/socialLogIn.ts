@@ -1,25 +1,37 @@
 import type { SignedIn } from "@outlend/shared/contracts/auth";
 import { emailSchema } from "@outlend/shared/contracts/common";
-import type { Newcomer } from "@outlend/shared/contracts/socialSignIn";
+import type { Newcomer, SocialLogin } from "@outlend/shared/contracts/socialSignIn";
 import { displayNameSchema } from "@outlend/shared/contracts/users";
 import type { Context } from "../../context";
 import { Refusal } from "../../refusal";
+import { fetchAppleToken } from "./appleRevocation";
 import { checkIdToken, type IdClaims } from "./checkIdToken";
 import { startSignIn } from "./signIns";
 import { signSignUpToken } from "./socialSignUp";
 
-export async function socialLogIn(context: Context, idToken: string): Promise<SignedIn | Newcomer> {
+export async function socialLogIn(
+  context: Context,
+  { idToken, authorizationCode }: SocialLogin,
+): Promise<SignedIn | Newcomer> {
   const claims = await checkIdToken(context, idToken);
+  const isApple = claims.iss === context.settings.APPLE_ISSUER;
+  const appleToken = isApple ? await fetchAppleToken(context, authorizationCode) : null;
+
   const identity = await context.db
-    .selectFrom("socialIdentities")
-    .select("userId")
+    .updateTable("socialIdentities")
+    .set({ appleToken })
     .where("issuer", "=", claims.iss)
     .where("subject", "=", claims.sub)
+    .returning("userId")
     .executeTakeFirst();
-  return identity ? startSignIn(context, identity.userId) : toNewcomer(context, claims);
+  return identity ? startSignIn(context, identity.userId) : toNewcomer(context, claims, appleToken);
 }
 
-async function toNewcomer(context: Context, claims: IdClaims): Promise<Newcomer> {
+async function toNewcomer(
+  context: Context,
+  claims: IdClaims,
+  appleToken: string | null,
+): Promise<Newcomer> {
   const email = emailSchema.safeParse(claims.email).data;
   // Apple sends this flag as a string, and some issuers leave it out.
   if (!email || String(claims.email_verified) === "false") {
@@ -41,8 +53,9 @@ async function toNewcomer(context: Context, claims: IdClaims): Promise<Newcomer>
     );
   }
 
+  const identity = { issuer: claims.iss, subject: claims.sub, email, appleToken };
   return {
-    signUpToken: signSignUpToken(context, { issuer: claims.iss, subject: claims.sub, email }),
+    signUpToken: signSignUpToken(context, identity),
     email,
     suggestedName: displayNameSchema.safeParse(claims.name).data ?? "",
   };

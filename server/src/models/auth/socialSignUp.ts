@@ -14,6 +14,7 @@ interface Identity {
   issuer: string;
   subject: string;
   email: string;
+  appleToken: string | null;
 }
 
 /** Carries a checked identity through the sign-up steps, so that nothing is stored before them. */
@@ -27,13 +28,13 @@ export async function socialSignUp(
 ): Promise<SignedIn> {
   const claims = readToken(context, PURPOSE, signUpToken);
   if (!claims) throw new Refusal("expired", "That sign-in has expired. Go back and start again.");
-  const { issuer, subject, email }: Identity = claims.identity;
+  const { issuer, subject, email, appleToken }: Identity = claims.identity;
 
   return inTransaction(context, async (tx) => {
     const userId = await createAccount(tx, { ...student, email, passwordHash: null });
     await tx.db
       .insertInto("socialIdentities")
-      .values({ issuer, subject, userId })
+      .values({ issuer, subject, userId, appleToken })
       .onConflict((conflict) => conflict.doNothing())
       .returning("userId")
       .executeTakeFirstOrThrow(
