@@ -21,5 +21,6 @@ export function refreshBooking(queryClient: QueryClient, id: string): void {
     predicate: ({ queryKey: [, kind, shownId] }) => kind !== "detail" || shownId === id,
   });
   queryClient.invalidateQueries({ queryKey: ["item"] });
+  queryClient.invalidateQueries({ queryKey: ["my-store", "items"] });
   queryClient.invalidateQueries({ queryKey: ["earnings"] });
 }

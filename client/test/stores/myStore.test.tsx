@@ -1,9 +1,12 @@
+import { bookingEndpoints } from "@outlend/shared/contracts/bookings";
 import { listingEndpoints } from "@outlend/shared/contracts/listings";
 import { storeEndpoints } from "@outlend/shared/contracts/stores";
 import { screen } from "@testing-library/react-native";
+import { aBooking } from "../server/bookings";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { aListing, anOwnStore, aPage } from "../server/stores";
 import { pressButton } from "../support/forms";
+import { sendFrame } from "../support/socket";
 
 const server = memoryServerForEachTest();
 
@@ -87,4 +90,29 @@ test("an item hidden by a moderator explains itself, and can't be made live", as
 
   expect(await screen.findByText("A moderator hid this item")).toBeOnTheScreen();
   expect(screen.queryByText("Make it live")).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["late", "Overdue"],
+  ["handed_over", /^Out until Sun 10 Jun/],
+])("an item whose booking is %s says so", async (state, words) => {
+  const listing = aListing();
+  stock(listing);
+  server.on(bookingEndpoints.list, aPage(aBooking({ role: "lister", itemId: listing.id, state })));
+
+  await server.open("/my-store");
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test("an item shows as booked as soon as a request for it is accepted", async () => {
+  const listing = aListing();
+  stock(listing);
+  await server.open("/my-store");
+  await screen.findByText("Velvet mini");
+
+  stock({ ...listing, bookingBlocks: [{ startDate: "2035-06-08", endDate: "2035-06-10" }] });
+  await sendFrame(server, "booking:update", { id: aBooking().id, state: "accepted" });
+
+  expect(await screen.findByText(/^Booked Fri 8 Jun/)).toBeOnTheScreen();
 });

@@ -8,8 +8,8 @@ import { PricePerDay } from "@/components/badges/PricePerDay";
 import { Badge } from "@/components/bases/Badge";
 import { IconButton } from "@/components/bases/IconButton";
 import { Text } from "@/components/bases/Text";
-import { formatDay } from "@/format/dates";
 import { titleOf, WardrobeRow } from "./WardrobeRow";
+import { WhereaboutsBadge } from "./WhereaboutsBadge";
 
 interface Props {
   listing: Listing;
@@ -21,7 +21,6 @@ interface Props {
 
 export function ListingRow({ listing, friend, edited, onMore }: Props): ReactNode {
   const { id, coverUrl, size, label, hidden, pricePerDayMinor, currency } = listing;
-  const [nextBooking] = listing.bookingBlocks;
   return (
     <WardrobeRow
       cover={coverUrl ? { source: coverUrl, onPhone: false } : undefined}
@@ -41,9 +40,7 @@ export function ListingRow({ listing, friend, edited, onMore }: Props): ReactNod
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         {pricePerDayMinor > 0 && <PricePerDay minor={pricePerDayMinor} currency={currency} />}
         {friend && <Badge tone="neutral" icon="person-outline" label={friend.label} />}
-        {nextBooking && (
-          <Badge tone="safety" label={`Booked ${formatDay(nextBooking.startDate)}`} />
-        )}
+        <WhereaboutsBadge listing={listing} />
         {hidden && <Badge tone="danger" label="Hidden by a moderator" />}
         {edited && !hidden && <Badge tone="warning" label="Unsaved changes" />}
       </View>
