@@ -46,6 +46,18 @@ test("a known identity signs in with the server's nonce", async () => {
   expect(app.services.socialSignIn.prompt).toHaveBeenCalledWith(UNI, "nonce");
 });
 
+test("a code that comes with the ID token goes to the server too", async () => {
+  const body = { idToken: "id-token", authorizationCode: "code" };
+  server.on(socialEndpoints.logIn, aSignIn());
+  const app = await openWithIssuers();
+  app.services.socialSignIn.prompt.mockResolvedValue(body);
+
+  await pressButton("Continue with Uni");
+
+  await waitFor(() => expect(app.pathname()).toBe("/"));
+  expect(server.callsTo(socialEndpoints.logIn)).toMatchObject([{ body }]);
+});
+
 test("a new identity finishes signing up without an email or a password", async () => {
   server.on(socialEndpoints.logIn, NEWCOMER);
   server.on(socialEndpoints.signUp, aSignIn({ verification: "none" }));
