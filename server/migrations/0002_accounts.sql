@@ -3,7 +3,7 @@ create type verification_state as enum ('none', 'pending', 'verified', 'failed')
 create table users (
   id uuid primary key default gen_random_uuid(),
   auth_uid text not null unique default gen_random_uuid(),
-  email text not null unique check (char_length(email) <= 254),
+  email text not null check (char_length(email) <= 254),
   password_hash text,
   display_name text not null check (char_length(display_name) between 1 and 60),
   dob date not null,
@@ -16,7 +16,10 @@ create table users (
   muted_topics text[] not null default '{}',
   accepted_terms_at timestamptz not null,
   created_at timestamptz not null,
-  deleted_at timestamptz
+  deleted_at timestamptz,
+  -- Not `unique`, which would make it a key. Changing a key, as a deletion does to the email, waits
+  -- for every transaction that has mentioned the user, and so can deadlock.
+  constraint emails_differ exclude (email with =)
 );
 create index on users (campus_id);
 

@@ -11,7 +11,7 @@ import { neighboursOf } from "../support/neighbours";
 import { runScheduledTask } from "../support/runJobs";
 import { socketOf } from "../support/sockets";
 import { serverForEachTest } from "../support/testServer";
-import { holdNextMail, withTableLocked } from "./holdUps";
+import { holdNextMail, untilWaitingForLocks, withTableLocked } from "./holdUps";
 
 const server = serverForEachTest();
 const { aProcess } = neighboursOf(server);
@@ -84,9 +84,9 @@ describe("a message that the phone sends again after its server died", () => {
     const doomed = await aProcess("api");
     const { socket, message, sendAgain } = await aSendThrough(doomed);
 
-    await withTableLocked(server, "notifications", async (someoneWaits) => {
+    await withTableLocked(server, "notifications", async () => {
       socket.send("message:send", message);
-      await someoneWaits();
+      await untilWaitingForLocks(server, 1);
       await doomed.kill();
     });
     await sendAgain();

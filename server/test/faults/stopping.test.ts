@@ -7,7 +7,7 @@ import { aStudent } from "../builders/students";
 import { neighboursOf } from "../support/neighbours";
 import { socketOf } from "../support/sockets";
 import { serverForEachTest } from "../support/testServer";
-import { holdNextMail, withTableLocked } from "./holdUps";
+import { holdNextMail, untilWaitingForLocks, withTableLocked } from "./holdUps";
 
 const server = serverForEachTest();
 const { aProcess } = neighboursOf(server);
@@ -18,10 +18,10 @@ test("SIGTERM lets a request in hand finish, as the last on its connection", asy
   const agent = new Agent({ keepAlive: true });
   let answer;
 
-  await withTableLocked(server, "users", async (someoneWaits) => {
+  await withTableLocked(server, "users", async () => {
     const request = api.as(student).patch("/me").agent(agent).send({ displayName: "Mia Park" });
     answer = request.then((response) => response);
-    await someoneWaits();
+    await untilWaitingForLocks(server, 1);
     await api.tellToStop();
   });
 

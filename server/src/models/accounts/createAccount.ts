@@ -33,7 +33,7 @@ export async function createAccount(context: Context, details: NewAccount): Prom
       acceptedTermsAt: now,
       createdAt: now,
     })
-    .onConflict((conflict) => conflict.column("email").doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returning("id")
     .executeTakeFirst();
   if (!user) {

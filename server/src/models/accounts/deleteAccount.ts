@@ -1,10 +1,12 @@
-import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../refusal";
 import { queueAppleRevocation } from "../auth/appleRevocation";
 import { endSignInsOf } from "../auth/signIns";
 import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
+import { isOpenFor } from "../bookings/forEachOpenBooking";
 import { issueEarningsClaim } from "../earnings/earningsClaims";
 import { eraseListingsOf } from "../items/eraseListingsOf";
 import { eraseNoticesAbout } from "../notifications/eraseNoticesAbout";
@@ -17,6 +19,7 @@ import { eraseSavedOf } from "../saved/eraseSavedOf";
  */
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return inTransaction(context, async (tx) => {
+    await lockEverythingOf(tx, userId);
     const { email } = await tx.db
       .selectFrom("users")
       .select("email")
@@ -40,6 +43,17 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
   });
 }
 
+async function lockEverythingOf(tx: Context, userId: string): Promise<void> {
+  const store = sql<string>`(select id from stores where owner_user_id = ${userId})`;
+  const listedOrBooked = sql<string>`(
+    select id from items where store_id = ${store}
+    union select item_id from bookings where ${isOpenFor([userId])}
+  )`;
+  await lockRows(tx, "users", [userId]);
+  await lockRows(tx, "stores", store);
+  await lockRows(tx, "items", listedOrBooked);
+}
+
 async function eraseVerificationsOf(tx: Context, userId: string): Promise<void> {
   await tx.db.deleteFrom("verifications").where("userId", "=", userId).execute();
   await erasePhotosWhere(tx, (eb) => eb.and({ ownerId: userId, kind: "identity" }));
@@ -49,7 +63,6 @@ async function anonymise({ db, clock }: Context, userId: string): Promise<void> 
   await db
     .updateTable("users")
     .set({
-      authUid: randomUUID(),
       // Unique, and not an address, so that nobody can sign in with it or be mailed at it.
       email: `deleted-${userId}`,
       passwordHash: null,

@@ -14,13 +14,13 @@ export async function replacePassword(
 ): Promise<void> {
   const passwordHash = await hashPassword(context.settings, password);
   await inTransaction(context, async (tx) => {
-    await tx.db.deleteFrom("passwordResets").where("userId", "=", userId).execute();
     const { email } = await tx.db
       .updateTable("users")
       .set({ passwordHash })
       .where("id", "=", userId)
       .returning("email")
       .executeTakeFirstOrThrow();
+    await tx.db.deleteFrom("passwordResets").where("userId", "=", userId).execute();
     await endSignInsOf(tx, userId, keptSignInId);
     await enqueue(tx, sendMailJob, {
       to: email,

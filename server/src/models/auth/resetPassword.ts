@@ -1,7 +1,9 @@
 import type { SignedIn } from "@outlend/shared/contracts/auth";
 import type { PasswordReset } from "@outlend/shared/contracts/passwords";
 import { MINUTE_MS } from "@outlend/shared/rules/dates";
+import { sql } from "kysely";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { invalidField } from "../../refusal";
 import { restoreAllowance, spendAllowance, type Allowance } from "./allowances";
@@ -23,6 +25,7 @@ export async function resetPassword(
 ): Promise<SignedIn> {
   await spendAllowance(context, CODE_TRIES, email);
   return inTransaction(context, async (tx) => {
+    await lockRows(tx, "users", sql`(select id from users where email = ${email})`);
     const reset = await tx.db
       .deleteFrom("passwordResets")
       .where("codeHash", "=", hashResetCode(tx, email, code))

@@ -8,11 +8,12 @@ import {
 } from "@outlend/shared/rules/dates";
 import { commissionOn, quoteRental } from "@outlend/shared/rules/money";
 import { isUnder18 } from "@outlend/shared/rules/people";
+import { sql, type AliasableExpression } from "kysely";
 import type { Context } from "../../context";
 import { invalidField, notFound, Refusal } from "../../refusal";
 import { blockedBetween } from "../safety/blockedBetween";
 import type { BookingColumns } from "./bookingRow";
-import { requireFreeDates } from "./reserveDates";
+import { datesAreTaken, datesTaken } from "./reserveDates";
 
 type AgreedItem = "itemId" | "itemTitle" | "itemPhotoIds" | "itemDetails";
 type AgreedMeeting = "borrowerId" | "listerId" | "meetingPlace" | "checklist";
@@ -42,12 +43,18 @@ export async function agreeTerms(
     .select(["items.colour", "items.photoIds", "items.status", "items.listerId", "items.currency"])
     .select(["items.pricePerDayMinor", "items.depositMinor", "items.friendOwnerId"])
     .select(["campuses.timeZone", "friendOwners.payoutSharePct", "borrower.dob as borrowerDob"])
+    .select([
+      sql<boolean>`borrower.suspended or borrower.deleted_at is not null`.as("borrowerGone"),
+      datesAreTaken(itemId, checkout).as("datesAreTaken"),
+      alreadyAsked(borrowerId, checkout).as("alreadyAsked"),
+    ])
     .where("items.id", "=", itemId)
     .where("items.status", "in", ["live", "paused"])
     .where("lister.suspended", "=", false)
     .where((eb) => eb.not(blockedBetween(borrowerId, eb.ref("items.listerId"))))
     .executeTakeFirstOrThrow(() => notFound("outfit"));
 
+  if (item.borrowerGone) throw new Refusal("forbidden", "Your account is no longer active.");
   if (item.listerId === borrowerId) {
     throw new Refusal("forbidden", "You can't borrow your own outfit.");
   }
@@ -58,8 +65,10 @@ export async function agreeTerms(
   const { listerId, timeZone, currency, friendOwnerId } = item;
   const datesProblem = rentalDatesProblem(checkout, now, timeZone);
   if (datesProblem) throw invalidField("startDate", datesProblem);
-  await requireFreeDates(context, itemId, checkout);
-  await refuseSecondRequest(context, borrowerId, checkout);
+  if (item.datesAreTaken) throw datesTaken();
+  if (item.alreadyAsked) {
+    throw new Refusal("conflict", "You've already asked for those days. It's in Bookings.");
+  }
 
   const { rentalMinor, depositMinor, totalMinor } = quoteRental(item, countDays(checkout));
   if (totalMinor !== checkout.totalMinor) {
@@ -91,19 +100,10 @@ export async function agreeTerms(
 }
 
 /** A retry under a new key, as after the app restarts, would otherwise hold the card twice. */
-async function refuseSecondRequest(
-  { db }: Context,
-  borrowerId: string,
-  checkout: Checkout,
-): Promise<void> {
-  const open = await db
-    .selectFrom("bookings")
-    .select("id")
-    .where("itemId", "=", checkout.itemId)
-    .where("borrowerId", "=", borrowerId)
-    .where("state", "=", "requested")
-    .where("startDate", "=", checkout.startDate)
-    .where("endDate", "=", checkout.endDate)
-    .executeTakeFirst();
-  if (open) throw new Refusal("conflict", "You've already asked for those days. It's in Bookings.");
+function alreadyAsked(borrowerId: string, checkout: Checkout): AliasableExpression<boolean> {
+  return sql<boolean>`exists (
+    select from bookings
+    where item_id = ${checkout.itemId} and borrower_id = ${borrowerId} and state = 'requested'
+      and start_date = ${checkout.startDate} and end_date = ${checkout.endDate}
+  )`;
 }

@@ -1,6 +1,7 @@
 import type { BookingRole } from "@outlend/shared/rules/bookingStates";
 import { sql, type Expression, type Selectable, type SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import type { DB } from "../../db/tables.generated";
 import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../refusal";
@@ -54,20 +55,18 @@ export function findBooking(context: Context, id: string): Promise<BookingRow> {
     .executeTakeFirstOrThrow(() => notFound("booking"));
 }
 
-/** Every change to a booking locks its item, so that the bookings of one item change in turn. */
+/** Locks the parties, whose ratings and payouts it may touch, and the item, for its bookings. */
 export function withLockedBooking<Result>(
   context: Context,
   id: string,
   work: (tx: Context, booking: BookingRow) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(context, async (tx) => {
-    await lockItem(tx, sql`(select item_id from bookings where id = ${id})`);
+    const parties = sql`unnest(array[borrower_id, lister_id])`;
+    await lockRows(tx, "users", sql`(select ${parties} from bookings where id = ${id})`);
+    await lockRows(tx, "items", sql`(select item_id from bookings where id = ${id})`);
     return work(tx, await findBooking(tx, id));
   });
-}
-
-export async function lockItem({ db }: Context, id: string | Expression<string>): Promise<void> {
-  await db.selectFrom("items").select("id").where("id", "=", id).forNoKeyUpdate().execute();
 }
 
 /** To anyone but its two parties, a booking doesn't exist. */

@@ -2,13 +2,14 @@ import type { Checkout } from "@outlend/shared/contracts/bookings";
 import { summariseCard } from "@outlend/shared/contracts/cards";
 import assert from "node:assert";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { Refusal } from "../../refusal";
 import { claimHold } from "../payments/placeHold";
 import { claimDeposit } from "../payments/renewDeposit";
 import { withCardHolds } from "../payments/withCardHolds";
 import { agreeTerms } from "./agreeTerms";
-import { findBooking, lockItem } from "./bookingRow";
+import { findBooking } from "./bookingRow";
 import { newHandoverCode } from "./handOver";
 import { saveBooking } from "./saveBooking";
 import { recordStep } from "./takeStep";
@@ -68,8 +69,9 @@ async function book(
   return withCardHolds(context, payment, ({ rental, deposit }) =>
     inTransaction(context, async (tx) => {
       assert(rental, "A published item has a price");
-      // The gateway took a while. The dates or the listing may have gone meanwhile.
-      await lockItem(tx, checkout.itemId);
+      // The gateway took a while. The dates, the listing or a party may have gone meanwhile.
+      await lockRows(tx, "users", [borrowerId, terms.listerId]);
+      await lockRows(tx, "items", [checkout.itemId]);
       await agreeTerms(tx, borrowerId, checkout);
 
       await claimHold(tx, rental);

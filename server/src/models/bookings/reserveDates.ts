@@ -1,5 +1,5 @@
 import type { DateRange } from "@outlend/shared/rules/dates";
-import { sql, type Expression } from "kysely";
+import { sql, type AliasableExpression, type Expression } from "kysely";
 import type { Context } from "../../context";
 import { Refusal } from "../../refusal";
 import type { BookingRow } from "./bookingRow";
@@ -9,21 +9,11 @@ export function overlaps({ startDate, endDate }: DateRange): Expression<boolean>
   return sql<boolean>`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`;
 }
 
-const datesTaken = (): Refusal =>
+export const datesTaken = (): Refusal =>
   new Refusal("dates_taken", "Some of those days are already taken.");
 
-export async function requireFreeDates(
-  { db }: Context,
-  itemId: string,
-  range: DateRange,
-): Promise<void> {
-  const block = await db
-    .selectFrom("blocks")
-    .select("id")
-    .where("itemId", "=", itemId)
-    .where(overlaps(range))
-    .executeTakeFirst();
-  if (block) throw datesTaken();
+export function datesAreTaken(itemId: string, range: DateRange): AliasableExpression<boolean> {
+  return sql<boolean>`exists (select from blocks where item_id = ${itemId} and ${overlaps(range)})`;
 }
 
 export async function reserveDates({ db }: Context, booking: BookingRow): Promise<void> {

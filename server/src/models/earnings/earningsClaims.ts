@@ -1,5 +1,6 @@
 import type { ClaimedEarnings, EarningsClaim } from "@outlend/shared/contracts/earnings";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { enqueue } from "../../jobs/queue";
 import { enqueueFor } from "../../jobs/rowJob";
@@ -55,6 +56,7 @@ export async function claimEarnings(
 
   const payoutAccountId = await saveBankAccount(context, account);
   await inTransaction(context, async (tx) => {
+    await lockRows(tx, "users", [userId]);
     await directPartingPayouts(tx, userId, payoutAccountId);
     await enqueueFor(tx, payOutListerJob, userId);
   });

@@ -1,6 +1,7 @@
 import type { FriendStatement } from "@outlend/shared/contracts/earnings";
 import { sql } from "kysely";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { notFound, Refusal } from "../../refusal";
 import { earningsByBooking, totalOf } from "./earningsByBooking";
@@ -44,6 +45,7 @@ export function settleWithFriend(
   shownMinor: number,
 ): Promise<FriendStatement> {
   return inTransaction(context, async (tx) => {
+    await lockRows(tx, "users", [listerId]);
     const before = await statementOf(tx, listerId, friendOwnerId);
     if (before.owedMinor === 0) return before;
 

@@ -12,7 +12,7 @@ export function hideItem(context: Context, itemId: string): Promise<void> {
       .selectFrom("items")
       .select(["listerId", "title", "status", "photoIds", "hiddenAt"])
       .where("id", "=", itemId)
-      .forUpdate()
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => notFound("item"));
     if (item.hiddenAt) return;
 

@@ -12,6 +12,6 @@ export function lockOwnItem({ db }: Context, userId: string, itemId: string): Pr
     .where("id", "=", itemId)
     .where("listerId", "=", userId)
     .where("status", "<>", "removed")
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound("item"));
 }

@@ -17,12 +17,10 @@ export async function payOutIfDue(tx: Context, booking: BookingRow): Promise<voi
   const earnedAt = booking.earnedAt ?? tx.clock.now();
   await tx.db.updateTable("bookings").set({ earnedAt }).where("id", "=", bookingId).execute();
 
-  // The lock waits for an account that is being added right now.
   const lister = await tx.db
     .selectFrom("users")
     .select("payoutAccountId")
     .where("id", "=", booking.listerId)
-    .forShare()
     .executeTakeFirstOrThrow();
   const payoutAccountId = lister.payoutAccountId ?? booking.partingPayoutAccountId;
   if (payoutAccountId) {

@@ -1,4 +1,5 @@
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../refusal";
 import { notify, type Notice } from "../notifications/notify";
@@ -12,11 +13,12 @@ function setHiddenAt(
 ): Promise<void> {
   return inTransaction(context, async (tx) => {
     const { authorId, targetId, bookingId } = await tx.db
-      .updateTable("reviews")
-      .set({ hiddenAt })
+      .selectFrom("reviews")
+      .select(["authorId", "targetId", "bookingId"])
       .where("id", "=", reviewId)
-      .returning(["authorId", "targetId", "bookingId"])
       .executeTakeFirstOrThrow(() => notFound("review"));
+    await lockRows(tx, "users", [targetId]);
+    await tx.db.updateTable("reviews").set({ hiddenAt }).where("id", "=", reviewId).execute();
     await refreshRating(tx, targetId);
     await notify(tx, authorId, { ...toAuthor, topic: "account", link: `/booking/${bookingId}` });
   });

@@ -1,11 +1,8 @@
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { lockUser } from "../accounts/lockUser";
 
-/** Works a user's rating out again from the reviews that others can see. Needs a transaction. */
+/** Works a locked user's rating out again from the reviews that others can see. */
 export async function refreshRating(tx: Context, userId: string): Promise<void> {
-  // Locked first, so that the count sees any review that another transaction was adding.
-  await lockUser(tx, userId);
   const rating = await tx.db
     .selectFrom("reviews")
     .select(sql<number>`coalesce(avg(stars), 0)`.as("ratingAvg"))

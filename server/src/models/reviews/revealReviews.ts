@@ -18,7 +18,7 @@ export async function revealReviews(tx: Context, booking: BookingRow): Promise<v
     .execute();
   if (revealed.length === 0) return;
 
-  for (const targetId of revealed.map((review) => review.targetId).sort()) {
+  for (const { targetId } of revealed) {
     await refreshRating(tx, targetId);
     // Even after a block: the review is public now, and they may want to report it.
     await tell(tx, booking, [roleIn(booking, targetId)], {

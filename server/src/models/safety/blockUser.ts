@@ -1,22 +1,8 @@
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { invalidField, notFound } from "../../refusal";
 import { closeBookingsBetween } from "../bookings/closeBookingsBetween";
-
-/** A request locks its item too, so one in flight either sees the block or is seen by it. */
-async function lockItemsOf({ db }: Context, userIds: string[]): Promise<void> {
-  await db
-    .selectFrom("items")
-    .select("id")
-    .where(
-      "storeId",
-      "in",
-      db.selectFrom("stores").select("id").where("ownerUserId", "in", userIds),
-    )
-    .orderBy("id")
-    .forNoKeyUpdate()
-    .execute();
-}
 
 export async function blockUser(
   context: Context,
@@ -32,7 +18,7 @@ export async function blockUser(
       .where("id", "=", blockedId)
       .executeTakeFirstOrThrow(() => notFound("user"));
 
-    await lockItemsOf(tx, [blockerId, blockedId]);
+    await lockRows(tx, "users", [blockerId, blockedId]);
     await tx.db
       .insertInto("blockedUsers")
       .values({ blockerId, blockedId, createdAt: tx.clock.now() })

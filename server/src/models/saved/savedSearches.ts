@@ -7,9 +7,9 @@ import type { SearchFilters, Sort } from "@outlend/shared/contracts/search";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Context } from "../../context";
+import { lockRows } from "../../db/lockRows";
 import { inTransaction } from "../../db/transaction";
 import { invalidField, notFound, Refusal } from "../../refusal";
-import { lockUser } from "../accounts/lockUser";
 import { CAMPUS_COLUMNS, campusJson } from "../campuses/campusColumns";
 
 export async function listSavedSearches({ db }: Context, userId: string): Promise<SavedSearch[]> {
@@ -56,7 +56,7 @@ export function saveSearch(
 
   return inTransaction(context, async (tx) => {
     // Saves take turns, so that a double tap leaves one search.
-    await lockUser(tx, userId);
+    await lockRows(tx, "users", [userId]);
     if (search.originCampusId) {
       await tx.db
         .selectFrom("campuses")
