@@ -1,4 +1,5 @@
 import { FULL_PHOTO_PIXELS, MAX_PHOTO_MEGAPIXELS } from "@outlend/shared/contracts/photos";
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { invalidField } from "../../refusal";
 
@@ -7,28 +8,36 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export type PhotoFiles = Record<PhotoSize, Buffer>;
 
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
+const READING = { autoOrient: true, limitInputPixels: MAX_PHOTO_MEGAPIXELS * 1e6 };
 
 // No upload is read twice, so sharp's cache would only hold on to memory.
 sharp.cache(false);
+
+/**
+ * Each encode takes several threads, and glibc keeps a photo's worth of memory for every thread
+ * that ever had one. Two at once also leave half of Node's thread pool to passwords and files.
+ */
+const inTurn = pLimit(2);
 
 export function photoFileName(id: string, size: PhotoSize): string {
   return `${id}-${size}.webp`;
 }
 
 async function encode(upload: Buffer): Promise<PhotoFiles> {
-  const image = sharp(upload, { autoOrient: true, limitInputPixels: MAX_PHOTO_MEGAPIXELS * 1e6 });
-  const { format } = await image.metadata();
+  const { format } = await sharp(upload, READING).metadata();
   if (!ACCEPTED_FORMATS.includes(format)) throw new Error(`${format} is not accepted`);
 
-  const full = image
-    .clone()
+  // Opened afresh for each size, because `clone()` would copy the upload.
+  const full = sharp(upload, READING)
     .resize(FULL_PHOTO_PIXELS, FULL_PHOTO_PIXELS, { fit: "inside", withoutEnlargement: true })
     .webp({ quality: 80, effort: 1 });
-  const grid = image
-    .clone()
+  const grid = sharp(upload, READING)
     .resize(480, 640, { fit: "cover", withoutEnlargement: true })
     .webp({ quality: 72, effort: 2 });
-  const [fullBytes, gridBytes] = await Promise.all([full.toBuffer(), grid.toBuffer()]);
+  const [fullBytes, gridBytes] = await Promise.all([
+    inTurn(() => full.toBuffer()),
+    inTurn(() => grid.toBuffer()),
+  ]);
   return { full: fullBytes, grid: gridBytes };
 }
 
