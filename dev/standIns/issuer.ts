@@ -1,6 +1,6 @@
 import { createLocalIssuer } from "@outlend/server/test/fakes/localIssuer";
 import type { Provider } from "@outlend/shared/contracts/socialSignIn";
-import type { RequestListener } from "node:http";
+import { IncomingMessage, type RequestListener } from "node:http";
 
 const PATH = "/issuer";
 const STUDENT = { sub: "riley", name: "Riley Chen", email: "riley@uni.example" };
@@ -24,6 +24,8 @@ export async function devIssuer(port: number): Promise<DevIssuer> {
     inFrontOf: (api) => (request, response) => {
       if (!request.url?.startsWith(`${PATH}/`)) return api(request, response);
       request.url = request.url.slice(PATH.length);
+      // Requests are made with Express 5's `query` getter, which stops Express 4 from parsing one.
+      Object.setPrototypeOf(request, IncomingMessage.prototype);
       service.requestHandler(request, response);
     },
   };
