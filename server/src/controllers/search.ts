@@ -9,5 +9,5 @@ export const searchControllers: Controllers<typeof searchEndpoints> = {
   items: (context, { caller, query }) => searchItems(context, caller, query),
   facets: (context, { caller, query }) => countFacets(context, caller, query),
   alternatives: (context, { caller, query }) => findAlternatives(context, caller, query),
-  labels: (context, { query }) => suggestLabels(context, query),
+  labels: (context, { caller, query }) => suggestLabels(context, caller.id, query),
 };

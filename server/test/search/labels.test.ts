@@ -39,6 +39,12 @@ test("a label leaves the suggestions with its last live item", async () => {
   expect(await suggested("rude")).toEqual([]);
 });
 
+test("a label that only a suspended lister has isn't suggested", async () => {
+  await market.list({ label: "Rude word" });
+  await changeRow(server, "users", market.lister, { suspended: true });
+  expect(await suggested("rude")).toEqual([]);
+});
+
 test("overnight, labels take their commonest spelling and the commonest comes first", async () => {
   for (const label of ["Attic", "nan made", "Nan Made", "Nan Made"]) await market.list({ label });
   await runScheduledTask(server, "recount_search_vocabulary");

@@ -3,6 +3,7 @@ import type { Label } from "@outlend/shared/contracts/search";
 import { labelKey } from "@outlend/shared/rules/spelling";
 import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
+import { listerNotHiddenFrom } from "./conditions";
 import { WELL_KNOWN_LABELS } from "./wellKnownLabels";
 
 /** A label's `key` holds the typed text, or is spelt much like it. */
@@ -15,9 +16,10 @@ export function toLabel(key: string, listedName: string): Label {
   return { value: key, name: WELL_KNOWN_LABELS.get(key) ?? listedName };
 }
 
-/** Labels with a live item, then well-known ones. `offset 0` checks only the likeliest for items. */
+/** Labels on show, then well-known ones. `offset 0` checks only the likeliest for items. */
 export async function suggestLabels(
   { db }: Context,
+  viewerId: string,
   { q, limit }: { q: string; limit: number },
 ): Promise<Page<Label>> {
   const typed = labelKey(q);
@@ -28,7 +30,10 @@ export async function suggestLabels(
         select key, name, uses from search_labels where ${labelMatches(q)}
         order by ${likeliestFirst} offset 0
       ) as labels
-      where exists (select from search_entries where label_key = key offset 0) limit ${limit}
+      where exists (
+        select from search_entries
+        where label_key = key and ${listerNotHiddenFrom(viewerId)} offset 0
+      ) limit ${limit}
     ), well_known as (
       select key, key as name, -rank as uses
       from unnest(${[...WELL_KNOWN_LABELS.keys()]}::text[]) with ordinality as labels (key, rank)
