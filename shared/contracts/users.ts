@@ -38,7 +38,10 @@ export const publicUserSchema = z.object({
 });
 export type PublicUser = z.infer<typeof publicUserSchema>;
 
-export const displayNameSchema = typedText(60).regex(/\p{L}/u, "Tell us your name.");
+/** Unicode counts the Hangul fillers as letters, but they draw nothing. */
+const VISIBLE_LETTER = /(?![\u115f\u1160\u3164\uffa0])\p{L}/u;
+
+export const displayNameSchema = typedText(60).regex(VISIBLE_LETTER, "Tell us your name.");
 
 export const currentPasswordSchema = z
   .string("Enter your password.")

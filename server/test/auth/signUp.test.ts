@@ -60,6 +60,12 @@ test.each(["Zoë O'Brien-Smith", "李明", "J.R. St. John"])(
   },
 );
 
+test("a name that shows as blank is refused", async () => {
+  const { body } = await signUp({ displayName: "\u3164" }).expect(400);
+
+  expect(body.error.fields.displayName).toBe("Tell us your name.");
+});
+
 test("nobody joins without accepting the terms", async () => {
   const { body } = await signUp({ acceptedTerms: false }).expect(400);
 
