@@ -9,8 +9,9 @@ import { takeStep } from "./takeStep";
 
 const BLOCKING_STATES: BookingState[] = ["accepted", "handed_over", "late", "disputed"];
 
+/** Read by the student, or by a moderator who is deleting the account for them. */
 const whyNotYet = (itemTitle: string): string =>
-  `Your booking for ${itemTitle} is still under way. Once it's over, you can delete your account.`;
+  `The booking for ${itemTitle} is still under way. Once it's over, this account can be deleted.`;
 
 /** A booking that has to end before this account can be deleted, if there is one. */
 export async function deletionBlocker(
