@@ -26,6 +26,13 @@ test("a result says which words of its name and place were matched", async () =>
   ]);
 });
 
+test("a whole word such as 'high' isn't read as the start of a name", async () => {
+  await aCampus(server, { name: "Highvale College", locality: "Glen Waverley" });
+  await aCampus(server, { name: "Glen Waverley Secondary College", locality: "Glen Waverley" });
+
+  expect((await names({ q: "glen waverley high" }))[0]).toBe("Glen Waverley Secondary College");
+});
+
 test("distance breaks a tie between namesakes", async () => {
   await aCampus(server, { name: "St Catherine's School", prominence: 1 });
   await aCampus(server, { name: "St Catherine's Catholic College", ...TOORAK });

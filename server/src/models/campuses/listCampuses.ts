@@ -4,13 +4,12 @@ import type { Context } from "../../context";
 import { countOutfits } from "./outfitCounts";
 import type { EntryMatch } from "./search/matchEntry";
 import type { RankedCampus } from "./search/rankCampuses";
-import { pickWords, without } from "./search/wordSets";
 
-function describeMatch({ entry, covered }: EntryMatch): Partial<ListedCampus> {
+function describeMatch({ entry, words }: EntryMatch): Partial<ListedCampus> {
   return {
     matchedName: entry.name,
-    matchedWords: pickWords(entry.words, without(covered, entry.place)),
-    matchedPlaceWords: pickWords(entry.words, covered & entry.place),
+    matchedWords: words.filter(({ inPlace }) => !inPlace).map(({ text }) => text),
+    matchedPlaceWords: words.filter(({ inPlace }) => inPlace).map(({ text }) => text),
   };
 }
 

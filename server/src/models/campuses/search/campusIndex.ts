@@ -1,59 +1,39 @@
+import { plainWords } from "@outlend/shared/rules/spelling";
 import SearchableMap from "minisearch/SearchableMap";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { toEntry, type Entry, type IndexedCampus, type Posting } from "./entries";
-import { initialTerms, joinedTerms, trigramsOf, wordTerms, type Term } from "./terms";
-
-/** MiniSearch's radix tree, which finds terms by their start or within a number of edits. */
-export type Vocabulary = SearchableMap<Posting[]>;
+import { toEntry, type Entry, type IndexedCampus } from "./entries";
 
 export interface CampusIndex {
   campuses: IndexedCampus[];
-  entryCount: number;
-  words: Vocabulary;
-  joined: Vocabulary;
-  initials: Vocabulary;
-  /** For each run of three letters, the entries whose names hold it. */
+  /** The entries that have each term, in a tree that finds terms by their start or despite typos. */
+  terms: SearchableMap<Entry[]>;
+  /** The entries whose name has each trigram. */
   trigrams: SearchableMap<Entry[]>;
 }
 
 /** Other work gets a turn after this many. One request takes several turns, so they are short. */
 const CAMPUSES_PER_TURN = 10;
 
-function addTerms(vocabulary: Vocabulary, terms: Term[], entry: Entry, cost: number): void {
-  for (const { text, covers, minTyped } of terms) {
-    const posting: Posting = {
-      entry,
-      covers,
-      minTyped,
-      cost,
-      term: vocabulary.fetch(text, () => []),
-    };
-    posting.term.push(posting);
-    entry.postings.push(posting);
-  }
+/** Runs of three letters. Spaces are ignored, so it doesn't matter where words were split. */
+export function trigramsOf(words: string[]): Set<string> {
+  const letters = words.join("");
+  return new Set(Array.from(letters.slice(2), (_, at) => letters.slice(at, at + 3)));
 }
 
 export async function buildCampusIndex(campuses: IndexedCampus[]): Promise<CampusIndex> {
-  const index: CampusIndex = {
-    campuses,
-    entryCount: 0,
-    words: new SearchableMap(),
-    joined: new SearchableMap(),
-    initials: new SearchableMap(),
-    trigrams: new SearchableMap(),
-  };
+  const terms = new SearchableMap<Entry[]>();
+  const trigrams = new SearchableMap<Entry[]>();
   for (const [done, campus] of campuses.entries()) {
     if (done % CAMPUSES_PER_TURN === 0) await nextTurn();
     for (const name of new Set([campus.name, campus.shortName, ...campus.aliases])) {
-      const { entry, phrases } = toEntry(campus, name);
-      index.entryCount += 1;
-      for (const trigram of trigramsOf(name)) index.trigrams.fetch(trigram, () => []).push(entry);
-      for (const phrase of phrases) {
-        addTerms(index.words, wordTerms(phrase), entry, phrase.cost);
-        addTerms(index.joined, joinedTerms(phrase), entry, phrase.cost);
-        addTerms(index.initials, initialTerms(phrase), entry, phrase.cost);
-      }
+      const entry = toEntry(campus, name);
+      for (const { text } of entry.terms) terms.fetch(text, () => []).push(entry);
+      for (const text of trigramsOf(plainWords(name))) trigrams.fetch(text, () => []).push(entry);
     }
   }
-  return index;
+  return { campuses, terms, trigrams };
+}
+
+export function startsAWord({ terms }: CampusIndex, text: string): boolean {
+  return !terms.atPrefix(text).keys().next().done;
 }

@@ -1,9 +1,8 @@
 import type { Campus } from "@outlend/shared/contracts/campuses";
 import { plainWords } from "@outlend/shared/rules/spelling";
-import { FILLER_WORDS, GENERIC_WORDS, splitName } from "../names";
-import { cityAround } from "./cities";
+import { cityAround } from "../cities";
+import { FILLER_WORDS, GENERIC_WORDS, spellingsOf, splitName } from "../names";
 import { COSTS } from "./costs";
-import { wordsAt, type WordSet } from "./wordSets";
 
 export interface IndexedCampus extends Campus {
   aliases: string[];
@@ -11,75 +10,71 @@ export interface IndexedCampus extends Campus {
   prominence: number;
 }
 
-/** Neighbouring words of an entry, such as its suburb. */
-export interface Phrase {
-  words: { text: string; position: number }[];
+/** One word of an entry. Richmond High School in Richmond has two with the text "richmond". */
+export interface Word {
+  text: string;
+  inPlace: boolean;
+}
+
+/** What a student might type for some words. Initials are in capitals, to keep them from words. */
+export interface Term {
+  text: string;
+  words: Word[];
   cost: number;
 }
 
-/** Words of an entry that a typed word may stand for. */
-export interface Hit {
-  covers: WordSet;
-  cost: number;
-}
-
-/** One place where a term occurs. */
-export interface Posting extends Hit {
-  entry: Entry;
-  minTyped: number;
-  /** Every posting of the same term, which also serves to identify it. */
-  term: Posting[];
-}
-
-/** One name by which a campus is known, followed by its branch, place and kind. */
+/** A campus under one of its names. */
 export interface Entry {
   campus: IndexedCampus;
   name: string;
-  words: string[];
-  /** The name's own words, fillers aside. */
-  title: WordSet;
-  /** Those of them that tell it from other campuses. */
-  telling: WordSet;
-  place: WordSet;
-  postings: Posting[];
+  /** Without its branch, and without fillers such as "of". */
+  nameWords: Word[];
+  /** Those that tell it from other campuses, unlike "high" and "school". */
+  tellingWords: Word[];
+  /** For the name, and for the campus's branch, place and kind. */
+  terms: Term[];
 }
 
-export function toEntry(campus: IndexedCampus, name: string): { entry: Entry; phrases: Phrase[] } {
-  const words: string[] = [];
-  // The limits add up to less than the 31 positions of a WordSet.
-  function phrase(text: string, limit: number, cost: number): Phrase {
-    const from = words.length;
-    words.push(...plainWords(text).slice(0, limit));
-    return { cost, words: words.slice(from).map((text, at) => ({ text, position: from + at })) };
-  }
-  const setOf = (some: Phrase["words"]): WordSet => wordsAt(...some.map((word) => word.position));
+const isTelling = ({ text }: Word): boolean => !GENERIC_WORDS.has(text);
 
-  const institution = phrase(splitName(name).institution, 13, 0);
-  const branch = phrase(splitName(campus.name).branch, 6, COSTS.inBranch);
-  const place = [
-    phrase(campus.locality, 4, COSTS.inPlace),
-    phrase(campus.region, 2, COSTS.inPlace),
-    phrase(campus.postcode, 2, COSTS.inPlace),
-    phrase(cityAround(campus), 2, COSTS.inCity),
-  ];
-  const kind = phrase(words.includes(campus.kind) ? "" : campus.kind, 1, COSTS.kindOnly);
+const withoutFillers = (words: Word[]): Word[] =>
+  words.filter(({ text }) => !FILLER_WORDS.has(text));
 
-  const title = institution.words.filter(({ text }) => !FILLER_WORDS.has(text));
-  // The suburb tells in "Randwick High School", but is an afterthought in "Marist College Ashgrove".
-  const suburb = plainWords(campus.locality);
-  const telling = title.filter(
-    ({ text }, at) => !GENERIC_WORDS.has(text) && (at < 2 || !suburb.includes(text)),
+/** The runs of words that go by their initials: "uow", "unsw", and the end of "calliope shs". */
+function initialledRuns(phrase: Word[]): Word[][] {
+  const main = withoutFillers(phrase);
+  const endings = main.map((_, from) => main.slice(from + 1));
+  return [
+    main,
+    ...(main.length < phrase.length ? [phrase, phrase.filter(({ text }) => text !== "the")] : []),
+    ...endings.filter((ending) => !ending.some(isTelling)),
+  ].filter((run) => run.length > 1);
+}
+
+function termsFor(phrase: Word[], cost: number): Term[] {
+  const spelledOut = phrase.flatMap((word) =>
+    spellingsOf(word.text).map((text) => ({ text, words: [word], cost })),
   );
-  return {
-    phrases: [institution, branch, ...place, kind],
-    entry: {
-      campus,
-      name,
-      words,
-      title: setOf(title),
-      telling: setOf(telling),
-      place: setOf(place.flatMap((part) => part.words)),
-      postings: [],
-    },
-  };
+  const initials = initialledRuns(phrase).map((words) => ({
+    text: words.map(({ text }) => text.charAt(0).toUpperCase()).join(""),
+    words,
+    cost,
+  }));
+  return [...spelledOut, ...initials];
+}
+
+export function toEntry(campus: IndexedCampus, name: string): Entry {
+  const words = (phrase: string, inPlace = false): Word[] =>
+    plainWords(phrase).map((text) => ({ text, inPlace }));
+  const institution = words(splitName(name).institution);
+  const place = [campus.locality, campus.region, campus.postcode];
+  const terms = [
+    ...termsFor(institution, 0),
+    ...termsFor(words(splitName(campus.name).branch), COSTS.inPlace),
+    ...place.flatMap((part) => termsFor(words(part, true), COSTS.inPlace)),
+    ...termsFor(words(cityAround(campus), true), COSTS.inCity),
+    ...termsFor(words(campus.kind), COSTS.inKind),
+  ];
+  const nameWords = withoutFillers(institution);
+  return { campus, name, nameWords, tellingWords: nameWords.filter(isTelling), terms };
 }

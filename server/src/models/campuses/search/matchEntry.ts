@@ -1,74 +1,62 @@
-import { GENERIC_WORDS } from "../names";
-import type { CampusIndex } from "./campusIndex";
-import { costOfFit } from "./costOfFit";
 import { COSTS } from "./costs";
-import type { Entry } from "./entries";
-import { bestHit, lookUpWord, type LookedUpWord } from "./lookUpWord";
-import { firstOf, without, type WordSet } from "./wordSets";
+import type { Entry, Term, Word } from "./entries";
+
+export interface TypedWord {
+  /** The cost of each term that it could stand for. */
+  meanings: Map<string, number>;
+  /** A generic word isn't, since "mckinnon high" should find McKinnon Secondary College. */
+  required: boolean;
+}
 
 export interface EntryMatch {
   entry: Entry;
-  covered: WordSet;
+  /** The entry's words that were typed. */
+  words: Word[];
   cost: number;
 }
 
-interface TypedWord {
-  lookedUp: LookedUpWord;
-  /** Its share of what the query is about. */
-  weight: number;
-  costIfAbsent: number;
+/** A long name isn't punished for every word of it. */
+const MAX_UNTYPED_WORDS = 2;
+
+/** The cheapest term for a typed word, among those that earlier words haven't taken. */
+function cheapestTerm(entry: Entry, { meanings }: TypedWord, taken: Word[]): Term | undefined {
+  let cheapest: Term | undefined;
+  for (const { text, words, cost: costInEntry } of entry.terms) {
+    const costOfMeaning = meanings.get(text);
+    if (costOfMeaning === undefined || words.every((word) => taken.includes(word))) continue;
+    const cost = costOfMeaning + costInEntry;
+    if (!cheapest || cost < cheapest.cost) cheapest = { text, words, cost };
+  }
+  return cheapest;
 }
 
-/** One way to read a query, looked up and ready to hold against each entry. */
-export interface Reading {
-  words: TypedWord[];
-  maxAbsentWeight: number;
-  cost: number;
+function costOfUntypedWords({ tellingWords }: Entry, typed: Word[]): number {
+  const untyped = tellingWords.filter((word) => !typed.includes(word)).length;
+  if (untyped > 0 && untyped === tellingWords.length) return COSTS.untypedName;
+  return COSTS.untypedWord * Math.min(untyped, MAX_UNTYPED_WORDS);
 }
 
-export function toReading(index: CampusIndex, texts: string[], asTyped: boolean): Reading {
-  const allGeneric = texts.every((text) => GENERIC_WORDS.has(text));
-  const words = texts.map((text) => {
-    const optional = GENERIC_WORDS.has(text) && !allGeneric;
-    return {
-      lookedUp: lookUpWord(index, text),
-      weight: optional ? 0 : text.length,
-      costIfAbsent: optional ? COSTS.absentGenericWord : COSTS.absentWord,
-    };
-  });
-  const weight = words.reduce((sum, word) => sum + word.weight, 0);
-  // A rewritten query is already a guess, so all of it must match.
-  return asTyped
-    ? { words, cost: 0, maxAbsentWeight: weight / 2 }
-    : { words, cost: COSTS.rewritten, maxAbsentWeight: 0 };
+function costOfSkippedWords({ nameWords }: Entry, typed: Word[]): number {
+  if (typed.length < 2) return 0;
+  const wasTyped = nameWords.map((word) => typed.includes(word));
+  const span = wasTyped.slice(wasTyped.indexOf(true), wasTyped.lastIndexOf(true));
+  return COSTS.skippedWord * span.filter((was) => !was).length;
 }
 
-/** No match if too much of the query is absent, or if it costs more than `maxCost`. */
+/** Gives each typed word a term of the entry, and adds up the costs. */
 export function matchEntry(
   entry: Entry,
-  reading: Reading,
-  maxCost: number,
+  typed: TypedWord[],
+  costSoFar: number,
 ): EntryMatch | undefined {
-  let covered = 0;
-  let cost = reading.cost;
-  let absentWeight = 0;
-  let lastInTitle = 0;
-  let outOfOrder = false;
-
-  for (const word of reading.words) {
-    const hit = bestHit(word.lookedUp, entry, covered);
-    cost += hit ? hit.cost : word.costIfAbsent;
-    absentWeight += hit ? 0 : word.weight;
-    if (cost > maxCost || absentWeight > reading.maxAbsentWeight) return undefined;
-    if (!hit) continue;
-
-    const inTitle = firstOf(without(hit.covers, covered) & entry.title);
-    covered |= hit.covers;
-    outOfOrder ||= inTitle !== 0 && inTitle < lastInTitle;
-    lastInTitle = inTitle || lastInTitle;
+  const words: Word[] = [];
+  let cost = costSoFar;
+  for (const word of typed) {
+    const term = cheapestTerm(entry, word, words);
+    if (term) words.push(...term.words);
+    else if (word.required) return undefined;
+    cost += term?.cost ?? COSTS.absentGenericWord;
   }
-
-  cost += costOfFit(entry, covered) + (outOfOrder ? COSTS.outOfOrder : 0);
-  const exact = cost === reading.cost && without(entry.title, covered) === 0;
-  return { entry, covered, cost: exact ? cost : cost + COSTS.inexact };
+  cost += costOfUntypedWords(entry, words) + costOfSkippedWords(entry, words);
+  return { entry, words, cost };
 }

@@ -6,16 +6,11 @@ import type { IndexedCampus } from "./entries";
 import { firstInOrder } from "./firstInOrder";
 import { matchCampuses } from "./matchCampuses";
 import type { EntryMatch } from "./matchEntry";
-import { sizeOf, without } from "./wordSets";
 
 export interface RankedCampus {
   campus: IndexedCampus;
   match?: EntryMatch;
   km?: number;
-}
-
-function wordsLeft({ match }: RankedCampus): number {
-  return match ? sizeOf(without(match.entry.title, match.covered)) : 0;
 }
 
 /** The best match, then the nearest, then the busiest, then the best known. */
@@ -26,7 +21,6 @@ export function campusOrder(counts: OutfitCounts): (a: RankedCampus, b: RankedCa
     (a.km ?? 0) - (b.km ?? 0) ||
     outfits(b) - outfits(a) ||
     b.campus.prominence - a.campus.prominence ||
-    wordsLeft(a) - wordsLeft(b) ||
     a.campus.name.length - b.campus.name.length ||
     (a.campus.id < b.campus.id ? -1 : 1);
 }
