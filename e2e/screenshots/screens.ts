@@ -1,10 +1,15 @@
+import { drawIdCard, drawSelfie } from "@outlend/dev/seed/pictures/identity";
+import { illustrate } from "@outlend/dev/seed/pictures/illustrate";
 import { bookingStateSchema } from "@outlend/shared/contracts/bookingViews";
+import { earningsEndpoints } from "@outlend/shared/contracts/earnings";
+import { APPLE_ISSUER, socialEndpoints } from "@outlend/shared/contracts/socialSignIn";
 import {
+  answerWith,
   breakServer,
   fillIn,
   fillInCheckout,
   filterBy,
-  givePicture,
+  giveDrawings,
   goOffline,
   open,
   openTab,
@@ -12,6 +17,7 @@ import {
   press,
   scrollTo,
   see,
+  stopClock,
   tick,
 } from "./steps";
 
@@ -20,6 +26,15 @@ export const ALSO_DARK =
 
 /** These take their size from the safe area, which a browser measures only once. */
 export const NOT_RESIZED = ["item-photo"];
+
+const SAM = { skin: "#D9A47A", hair: "#3B2A20", longHair: false };
+const GREEN_SLIP = illustrate({ garment: "slip", colour: "green", fabric: "satin" }, 0);
+
+/** Only their buttons are drawn. No tour presses one. */
+const PROVIDERS = [
+  { name: "Apple", issuer: APPLE_ISSUER, clientId: "outlend" },
+  { name: "your uni login", issuer: "https://login.uni.example", clientId: "outlend" },
+];
 
 /**
  * Every screen. A tour is one page, signed in `as` one of the seed's logins. Each row names a
@@ -39,17 +54,23 @@ export const tours = (links) => [
     ["forgot-password", open("/forgot-password?email=mia@outlend.example")],
     ["forgot-password-code", press("Email me a code")],
     ["claim-earnings", open("/claim-earnings")],
+    ["lost-claim-code", open("/lost-claim-code")],
     ["legal", open("/legal/privacy")],
     ["unknown-link", open("/nowhere")],
+  ] },
+  { as: null, first: answerWith(socialEndpoints.providers, { results: PROVIDERS }), rows: [
+    ["welcome-social", open("/welcome")],
+    ["sign-in-social", press("Sign in")],
   ] },
   { as: "sam", rows: [
     ["profile-unverified", open("/profile")],
     ["verify", open("/verify")],
-    ["verify-id", givePicture("Take selfie", "tan")],
-    ["verify-check", givePicture("Photograph ID", "skyblue")],
+    ["verify-id", giveDrawings("Take selfie", [drawSelfie(SAM)])],
+    ["verify-check", giveDrawings("Photograph ID", [drawIdCard(SAM, "Sam")])],
   ] },
   { as: "kofi", rows: [["verify-pending", open("/verify")]] },
   { as: "max", rows: [["verify-failed", open("/verify")]] },
+  { as: "mia", rows: [["verified", open("/profile"), stopClock, open("/verify"), see("You're verified")]] },
   { as: "mia", rows: [
     ["browse-first-visit", open("/")],
     ["browse", press("Don't use my location")],
@@ -73,7 +94,7 @@ export const tours = (links) => [
   { as: "mia", rows: [
     ["item", open(links.item)],
     ["item-photo", press(/^Enlarge photo 1/)],
-    ["item-dates", press("Close photo"), press("Friday 11 June"), press("Sunday 13 June"), scrollTo("About this outfit")],
+    ["item-dates", press("Close photo"), press("Pick dates"), press("Friday 11 June"), press("Sunday 13 June")],
     ["checkout", press("Request")],
     ["checkout-invalid", press("Send request")],
     ["checkout-refused", fillInCheckout("4000 0000 0000 0002"), press("Send request")],
@@ -112,7 +133,7 @@ export const tours = (links) => [
   ] },
   { as: "anika", rows: [
     ["listing-photos-empty", open("/listing/new")],
-    ["listing-photos", givePicture("Choose photos", "seagreen")],
+    ["listing-photos", giveDrawings("Choose photos", GREEN_SLIP)],
     ["listing-details", press("Next"), fillIn({ Title: "Green satin slip" }), pick("Size", "10"), pick("Colour", "green")],
     ["listing-price", press("Next"), fillIn({ "Price a day": "15", Deposit: "50" })],
     ["listing-dates", press("Next")],
@@ -140,6 +161,9 @@ export const tours = (links) => [
   { as: "grace", rows: [
     ["browse-offline-cached", open("/"), goOffline, openTab("Messages"), press(/^Notifications/), press("Back"), openTab("Browse")],
     ["item-offline-cached", press(/Pink linen puff-sleeve midi/)],
+  ] },
+  { as: "mia", first: answerWith(earningsEndpoints.get, {}), rows: [
+    ["crash", open("/earnings"), see("Something came unstitched")],
   ] },
   { as: "mia", first: breakServer, rows: inState("error", loadedScreens(links)) },
   { as: "mia", first: goOffline, rows: inState("offline", loadedScreens(links)) },

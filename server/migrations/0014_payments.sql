@@ -55,5 +55,8 @@ create trigger append_only before update or delete on ledger
 -- A lister who deletes their account while still owed money is emailed a code to claim it with.
 create table earnings_claims (
   code_hash text primary key,
-  user_id uuid not null references users
+  user_id uuid not null references users,
+  -- Finds the claim for someone who has lost their code. Cleared once nothing is owed.
+  email_hash text
 );
+create index on earnings_claims (email_hash) where email_hash is not null;

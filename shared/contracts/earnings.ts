@@ -3,6 +3,7 @@ import { BOOKING_STATES } from "../rules/bookingStates";
 import { digitsSchema } from "./cards";
 import {
   dateSchema,
+  emailSchema,
   idParams,
   idSchema,
   minorSchema,
@@ -26,6 +27,8 @@ export const earningsClaimSchema = bankAccountSchema.extend({
   code: typedText(100).min(1, "Paste the code from the email."),
 });
 export type EarningsClaim = z.output<typeof earningsClaimSchema>;
+
+export const claimCodeRequestSchema = z.object({ email: emailSchema });
 
 /** All that is kept of a bank account, apart from the gateway's id for it. */
 export const payoutAccountSchema = z.object({ last4: z.string() });
@@ -116,5 +119,11 @@ export const earningsEndpoints = {
     summary: "Have a deleted account's unpaid earnings sent to a bank account",
     body: earningsClaimSchema,
     response: claimedEarningsSchema,
+  },
+  requestClaimCode: {
+    method: "post",
+    path: "/earnings-claims/codes",
+    summary: "Email another claim code, if the address had an account that is still owed money",
+    body: claimCodeRequestSchema,
   },
 } as const satisfies Endpoints;

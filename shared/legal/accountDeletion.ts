@@ -45,6 +45,7 @@ export const accountDeletion = ({ supportEmail }: LegalFacts): LegalPage => ({
       heading: "Earnings you haven't been paid",
       paragraphs: [
         "They stay yours. We pay them to your payout account, and email you a code in case you have none or your bank refuses them. To use it, choose Claim earnings on the app's Sign in screen.",
+        "If you lose the code, ask for another there. For that, we keep a one-way hash of your email until you've been paid.",
       ],
     },
     ...DELETION_EFFECTS,

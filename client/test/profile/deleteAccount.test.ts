@@ -76,6 +76,20 @@ test("after deleting, the emailed code claims what is owed", async () => {
   expect(await screen.findByText("$20.25 is on its way")).toBeOnTheScreen();
 });
 
+test("someone who has lost their claim code can have another emailed", async () => {
+  server.on(earningsEndpoints.requestClaimCode, undefined);
+  await openDeletion();
+  await askToDelete("Delete for good");
+  await pressButton("Sign in");
+  await pressButton("Claim earnings");
+
+  await pressButton("Lost your code?");
+  await fillIn({ Email: "mia@example.com" });
+  await pressButton("Email me a code");
+
+  expect(await screen.findByText(/owe money to mia@example.com/)).toBeOnTheScreen();
+});
+
 test("a booking under way is given as the reason, in place of the button", async () => {
   const message = "Your booking for Velvet mini is still under way.";
   await openDeletion({ blocker: { bookingId: randomUUID(), message } });

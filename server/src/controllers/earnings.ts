@@ -1,12 +1,15 @@
 import type { earningsEndpoints } from "@outlend/shared/contracts/earnings";
-import { claimEarnings } from "../models/earnings/earningsClaims";
+import { requestClaimCode } from "../models/earnings/claimCodes";
+import { claimEarnings } from "../models/earnings/claimEarnings";
 import { settleWithFriend } from "../models/earnings/friendStatements";
 import { getEarnings } from "../models/earnings/getEarnings";
 import { listEarnings } from "../models/earnings/listEarnings";
 import { setPayoutAccount } from "../models/earnings/setPayoutAccount";
-import type { Controller, Controllers } from "./controller";
+import type { Controllers } from "./controller";
 
-export const earningsControllers: Controllers<Omit<typeof earningsEndpoints, "claim">> = {
+type SignedOut = "claim" | "requestClaimCode";
+
+export const earningsControllers: Controllers<Omit<typeof earningsEndpoints, SignedOut>> = {
   get: (context, { caller }) => getEarnings(context, caller.id),
   list: (context, { caller, query }) => listEarnings(context, caller.id, query),
   settleFriend: (context, { caller, params, body }) =>
@@ -14,7 +17,7 @@ export const earningsControllers: Controllers<Omit<typeof earningsEndpoints, "cl
   setPayoutAccount: (context, { caller, body }) => setPayoutAccount(context, caller.id, body),
 };
 
-export const claimController: Controller<typeof earningsEndpoints.claim, null> = (
-  context,
-  { body },
-) => claimEarnings(context, body);
+export const claimControllers: Controllers<Pick<typeof earningsEndpoints, SignedOut>, null> = {
+  claim: (context, { body }) => claimEarnings(context, body),
+  requestClaimCode: (context, { body }) => requestClaimCode(context, body.email),
+};

@@ -1,3 +1,4 @@
+import { forgetPaidClaimants } from "../models/earnings/claimCodes";
 import { leaveForLater } from "../models/payments/askGateway";
 import {
   payOutListerJob,
@@ -20,4 +21,5 @@ export const paymentTasks = [
   queuedTask(renewDepositJob, (context, { id }) => renewDeposit(context, id)),
   queuedTask(payOutListerJob, (context, { id }) => payOutLister(context, id)),
   scheduledTask("reconcile_payments", "* * * * *", reconcilePayments),
+  scheduledTask("forget_paid_claimants", "40 17 * * *", forgetPaidClaimants),
 ];

@@ -1,5 +1,5 @@
 import { earningsEndpoints as endpoints } from "@outlend/shared/contracts/earnings";
-import { claimController, earningsControllers as controllers } from "../controllers/earnings";
+import { claimControllers, earningsControllers as controllers } from "../controllers/earnings";
 import { anyone, signedIn } from "../middlewares/guards";
 import { route } from "./route";
 
@@ -8,5 +8,6 @@ export const earningsRoutes = [
   route(endpoints.list, signedIn, controllers.list),
   route(endpoints.settleFriend, signedIn, controllers.settleFriend),
   route(endpoints.setPayoutAccount, signedIn, controllers.setPayoutAccount),
-  route(endpoints.claim, anyone, claimController),
+  route(endpoints.claim, anyone, claimControllers.claim),
+  route(endpoints.requestClaimCode, anyone, claimControllers.requestClaimCode),
 ];

@@ -4,23 +4,31 @@ import { aBooking } from "../builders/bookings";
 import { BANK_ACCOUNT } from "../builders/earnings";
 import { aLister } from "../builders/items";
 import { bookingCalls } from "../support/bookingCalls";
+import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
 
 const server = serverForEachTest();
-const { passTime } = bookingCalls(server);
+const { passTime, rowsOf } = bookingCalls(server);
 
 const claim = (code) => server.visitor.post("/earnings-claims").send({ code, ...BANK_ACCOUNT });
 const paidOut = async () => (await server.payments.totals()).paidOutMinor;
 
+const EMAIL = "zoe@example.com";
+
+const askForCode = (email) => server.visitor.post("/earnings-claims/codes").send({ email });
+
+async function emailedCodes() {
+  await passTime();
+  const mails = server.mail.sent.filter(({ to, subject }) => to === EMAIL && /owes/.test(subject));
+  return mails.map(({ text }) => text.split("\n\n")[1]);
+}
+
 /** Deletes a lister who has earned 20.25 and has no payout account. Gives their emailed code. */
 async function deleteUnpaidLister(state = "completed") {
-  const { lister } = await aBooking(server, { state });
+  const lister = await aLister(server, { email: EMAIL });
+  await aBooking(server, { lister, state });
   await deleteAccount(server, lister.id);
-  await passTime();
-  const { text } = server.mail.sent.find(
-    ({ to, subject }) => to === lister.email && /owes/.test(subject),
-  );
-  return text.split("\n\n")[1];
+  return (await emailedCodes())[0];
 }
 
 test("earnings that were waiting for a payout account can be claimed after deletion", async () => {
@@ -50,6 +58,62 @@ test("a claim that the bank refuses can be made again", async () => {
   await passTime();
 
   expect(await paidOut()).toBe(2025);
+});
+
+test("an account given while a payout was being refused is paid instead", async () => {
+  const code = await deleteUnpaidLister();
+  jest.spyOn(server.payments, "payOut").mockImplementationOnce(async () => {
+    await claim(code);
+    return { approved: false };
+  });
+
+  await claim(code);
+  await passTime();
+
+  expect(await paidOut()).toBe(2025);
+});
+
+describe("asking for another code", () => {
+  test("gives one that claims the earnings, however long they have waited", async () => {
+    await deleteUnpaidLister();
+    await runScheduledTask(server, "forget_paid_claimants");
+
+    await askForCode(EMAIL).expect(204);
+
+    await claim((await emailedCodes())[1]).expect(200);
+  });
+
+  test("leaves the first one working", async () => {
+    const first = await deleteUnpaidLister();
+
+    await askForCode(EMAIL);
+
+    await claim(first).expect(200);
+  });
+
+  test("looks the same for an address that is owed nothing, and sends nothing", async () => {
+    await deleteUnpaidLister();
+
+    await askForCode("mia@example.com").expect(204);
+    await passTime();
+
+    expect(server.mail.sent.map(({ to }) => to)).not.toContain("mia@example.com");
+  });
+
+  test("is refused the sixth time in an hour", async () => {
+    for (let asked = 0; asked < 5; asked++) await askForCode(EMAIL).expect(204);
+
+    await askForCode(EMAIL).expect(429);
+  });
+});
+
+test("nothing of the email is kept once the earnings are paid", async () => {
+  await claim(await deleteUnpaidLister());
+  await passTime();
+
+  await runScheduledTask(server, "forget_paid_claimants");
+
+  expect(await rowsOf("earningsClaims")).toMatchObject([{ emailHash: null }]);
 });
 
 test("a code that has been paid pays nothing more", async () => {

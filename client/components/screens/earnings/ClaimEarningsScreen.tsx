@@ -1,15 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { earningsClaimSchema } from "@outlend/shared/contracts/earnings";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { Button } from "@/components/bases/Button";
 import { FormField } from "@/components/bases/FormField";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { NextStep } from "@/components/bases/NextStep";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
 import { goBack } from "@/components/header/goBack";
-import { FormIntro } from "@/components/screens/auth/FormIntro";
 import { formatAmount } from "@/format/money";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useClaimEarnings } from "@/hooks/earnings/useClaimEarnings";
@@ -57,6 +58,12 @@ export function ClaimEarningsScreen(): ReactNode {
         autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus("accountName")}
+      />
+      <Button
+        variant="link"
+        label="Lost your code?"
+        className="-ml-2 -mt-2 self-start"
+        onPress={() => router.push("/lost-claim-code")}
       />
       <FormProvider {...form}>
         <BankFields hint="These go to our payment provider. Outlend doesn't keep the numbers." />

@@ -7,7 +7,7 @@ import { queueAppleRevocation } from "../auth/appleRevocation";
 import { endSignInsOf } from "../auth/signIns";
 import { closeBookingsOfDeleted } from "../bookings/closeBookingsOfDeleted";
 import { isOpenFor } from "../bookings/forEachOpenBooking";
-import { issueEarningsClaim } from "../earnings/earningsClaims";
+import { issueClaimCode } from "../earnings/claimCodes";
 import { eraseListingsOf } from "../items/eraseListingsOf";
 import { eraseNoticesAbout } from "../notifications/eraseNoticesAbout";
 import { erasePhotosWhere } from "../photos/erasePhotos";
@@ -30,7 +30,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     // First, so that the notices of the requests cancelled next are kept.
     await eraseNoticesAbout(tx, userId);
     await closeBookingsOfDeleted(tx, userId);
-    await issueEarningsClaim(tx, userId, email);
+    await issueClaimCode(tx, userId, email);
     await eraseListingsOf(tx, userId);
     await eraseSavedOf(tx, userId);
     await eraseVerificationsOf(tx, userId);

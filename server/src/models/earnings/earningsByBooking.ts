@@ -8,7 +8,9 @@ export interface EarningRow extends Omit<Earning, "friendLabel" | "friendSettled
 }
 
 /** A table for a larger query: what the ledger says that each of a lister's bookings earned. */
-export function earningsByBooking(listerId: string): AliasableExpression<EarningRow> {
+export function earningsByBooking(
+  listerId: string | Expression<string>,
+): AliasableExpression<EarningRow> {
   return sql<EarningRow>`(
     select bookings.id as booking_id, state, item_title, start_date, end_date, currency,
       friend_owner_id, friend_settled_at, created_at,

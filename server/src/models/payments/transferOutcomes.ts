@@ -62,6 +62,9 @@ export const WHEN_REFUSED: Outcomes = {
         alsoByEmail: true,
       });
     }
-    await payOutIfDue(tx, await saveBooking(tx, booking, { partingPayoutAccountId: null }));
+    // A deleted lister may have given another account while this one was being tried.
+    const wasParting = booking.partingPayoutAccountId === payoutAccountId;
+    const changes = wasParting ? { partingPayoutAccountId: null } : {};
+    await payOutIfDue(tx, await saveBooking(tx, booking, changes));
   },
 };

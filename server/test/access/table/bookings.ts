@@ -89,4 +89,5 @@ export const BOOKING_ROUTES = {
   "POST /earnings-claims": row(ANYONE, async (scene) => ({
     body: { ...BANK_ACCOUNT, code: await aClaimCode(scene) },
   })),
+  "POST /earnings-claims/codes": row(ANYONE, ({ owner }) => ({ body: { email: owner.email } })),
 };

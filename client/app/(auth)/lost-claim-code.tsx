@@ -1,0 +1,1 @@
+export { LostClaimCodeScreen as default } from "@/components/screens/earnings/LostClaimCodeScreen";
