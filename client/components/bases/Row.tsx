@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { Chevron } from "./Chevron";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -32,7 +33,7 @@ export function Row(props: Props): ReactNode {
           {value}
         </Text>
       ) : null}
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} colour="muted" />)}
+      {trailing ?? (onPress && <Chevron />)}
     </>
   );
   if (!onPress) return <View className={LAYOUT}>{content}</View>;

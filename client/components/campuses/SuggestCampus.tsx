@@ -7,16 +7,14 @@ import { CAMPUS_KIND_NAMES } from "@outlend/shared/rules/campusWords";
 import { useState, type ReactNode } from "react";
 import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
-import { Button } from "@/components/bases/Button";
 import { Chip } from "@/components/bases/Chip";
-import { FieldError } from "@/components/bases/FieldError";
 import { FormField } from "@/components/bases/FormField";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
+import { SubmitButton } from "@/components/bases/SubmitButton";
 import { Text } from "@/components/bases/Text";
 import { CAMPUS_ICONS } from "@/components/cards/campusIcons";
 import { BackHeader } from "@/components/header/BackHeader";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
-import { useOnline } from "@/hooks/app/useOnline";
 import { useSuggestCampus } from "@/hooks/campuses/useSuggestCampus";
 import { LikelyDuplicates } from "./LikelyDuplicates";
 import { NearestCampusField } from "./NearestCampusField";
@@ -34,7 +32,6 @@ export function SuggestCampus({ form, onPick, onBack }: Props): ReactNode {
   const [name, kind, locality] = useWatch({ control, name: ["name", "kind", "locality"] });
   const [nearest, setNearest] = useState<Campus | null>(null);
   const suggest = useSuggestCampus();
-  const online = useOnline();
 
   const submit = handleSubmit((suggestion) =>
     suggest.mutate(suggestion, {
@@ -52,19 +49,7 @@ export function SuggestCampus({ form, onPick, onBack }: Props): ReactNode {
   return (
     <ScrollScreen
       header={<BackHeader title="Suggest a campus" onBack={onBack} />}
-      footer={
-        <>
-          {suggest.error?.code !== "invalid_input" && (
-            <FieldError message={suggest.error?.message} />
-          )}
-          <Button
-            label="Suggest and use it"
-            busy={suggest.isPending}
-            disabled={!online}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SubmitButton label="Suggest and use it" mutation={suggest} onPress={submit} />}
     >
       <Text className="text-muted">
         You can use it straight away. Others can choose it once we&apos;ve checked it.

@@ -1,6 +1,7 @@
 import type { Campus } from "@outlend/shared/contracts/campuses";
 import type { ReactNode } from "react";
 import { Keyboard, Pressable, View } from "react-native";
+import { Chevron } from "@/components/bases/Chevron";
 import { FieldError } from "@/components/bases/FieldError";
 import { Icon } from "@/components/bases/Icon";
 import { IconButton } from "@/components/bases/IconButton";
@@ -44,7 +45,7 @@ export function CampusBox(props: CampusBoxProps & { onPress(): void }): ReactNod
         >
           <Icon name={value ? CAMPUS_ICONS[value.kind] : "search-outline"} colour="muted" />
           <Text className={value ? "flex-1" : "flex-1 text-muted"}>{shown}</Text>
-          {!clear && <Icon name="chevron-forward" size={18} colour="muted" />}
+          {!clear && <Chevron />}
         </Pressable>
         {clear && (
           <IconButton icon="close-circle" colour="muted" label="Remove campus" onPress={clear} />

@@ -3,12 +3,12 @@ import { resetRequestSchema } from "@outlend/shared/contracts/passwords";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
 import { useRequestReset } from "@/hooks/auth/useRequestReset";
 import { EmailField } from "./EmailField";
-import { FormIntro } from "./FormIntro";
 import { ResetCodeForm } from "./ResetCodeForm";
 
 export function ForgotPasswordScreen(): ReactNode {

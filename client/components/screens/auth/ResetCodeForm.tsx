@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/bases/Button";
 import { FormField } from "@/components/bases/FormField";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { SubmitButton } from "@/components/bases/SubmitButton";
 import { BackHeader } from "@/components/header/BackHeader";
@@ -12,7 +13,6 @@ import { useBackButton } from "@/hooks/app/useBackButton";
 import { useRequestReset } from "@/hooks/auth/useRequestReset";
 import { useResetPassword } from "@/hooks/auth/useResetPassword";
 import { showDone, showFailure } from "@/stores/snackbar";
-import { FormIntro } from "./FormIntro";
 import { PasswordField } from "./PasswordField";
 
 export function ResetCodeForm({ email, onBack }: { email: string; onBack(): void }): ReactNode {

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/bases/Button";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { SubmitButton } from "@/components/bases/SubmitButton";
 import { Text } from "@/components/bases/Text";
@@ -12,7 +13,6 @@ import { BackHeader } from "@/components/header/BackHeader";
 import { showFieldErrors } from "@/hooks/app/showFieldErrors";
 import { useLogIn } from "@/hooks/auth/useLogIn";
 import { EmailField } from "./EmailField";
-import { FormIntro } from "./FormIntro";
 import { PasswordField } from "./PasswordField";
 import { SocialButtons } from "./SocialButtons";
 

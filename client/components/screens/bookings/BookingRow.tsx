@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { Card } from "@/components/bases/Card";
-import { Icon } from "@/components/bases/Icon";
+import { Chevron } from "@/components/bases/Chevron";
 import { RentalHeading } from "@/components/cards/RentalHeading";
 import { formatPrice } from "@/format/money";
 import { StatusLine } from "./StatusLine";
@@ -23,7 +23,7 @@ export function BookingRow({ booking }: { booking: BookingSummary }): ReactNode 
           coverUrl={booking.coverUrl}
           dates={booking}
           detail={`${who} · ${formatPrice(rentalMinor, currency)}`}
-          trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
+          trailing={<Chevron />}
         />
         <StatusLine booking={booking} />
       </Card>

@@ -4,10 +4,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { NextStep } from "@/components/bases/NextStep";
-import { NotLoaded } from "@/components/bases/NotLoaded";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { PagedList } from "@/components/bases/PagedList";
 import { Screen } from "@/components/bases/Screen";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { Text } from "@/components/bases/Text";
 import { usePullToRefresh } from "@/components/bases/usePullToRefresh";
 import { BackHeader } from "@/components/header/BackHeader";
@@ -27,17 +26,10 @@ export function EarningsList({ title, friendOwnerId, summary }: Props): ReactNod
   const totals = useEarnings();
   const rentals = useEarningsByBooking(friendOwnerId);
   const refreshControl = usePullToRefresh(() => Promise.all([totals.refetch(), rentals.refetch()]));
-  const header = <BackHeader title={title} />;
 
-  if (!totals.data) {
-    return (
-      <ScrollScreen header={header}>
-        <NotLoaded query={totals} />
-      </ScrollScreen>
-    );
-  }
+  if (!totals.data) return <NotLoadedScreen title={title} query={totals} />;
   return (
-    <Screen header={header}>
+    <Screen header={<BackHeader title={title} />}>
       <PagedList
         query={rentals}
         refreshControl={refreshControl}

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { BookingStateBadge } from "@/components/badges/BookingStateBadge";
-import { Icon } from "@/components/bases/Icon";
+import { Chevron } from "@/components/bases/Chevron";
 import { Text } from "@/components/bases/Text";
 import { formatDateRange } from "@/format/dates";
 import { formatPrice } from "@/format/money";
@@ -47,7 +47,7 @@ export function PinnedCard({ conversation }: { conversation: Conversation }): Re
         </Text>
       </View>
       {booking && <BookingStateBadge state={booking.state} />}
-      {link && !booking ? <Icon name="chevron-forward" size={18} colour="muted" /> : null}
+      {link && !booking ? <Chevron /> : null}
     </Pressable>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { Card } from "@/components/bases/Card";
-import { Icon } from "@/components/bases/Icon";
+import { Chevron } from "@/components/bases/Chevron";
 import { useAccount } from "@/hooks/auth/useAccount";
 import { StoreHeading } from "./StoreHeading";
 
@@ -18,11 +18,7 @@ export function MyStoreSummary({ store }: { store: OwnStore }): ReactNode {
         onPress={() => router.push(`/store/${store.id}`)}
         className="p-3 active:opacity-60"
       >
-        <StoreHeading
-          store={store}
-          lister={account}
-          trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
-        />
+        <StoreHeading store={store} lister={account} trailing={<Chevron />} />
       </Pressable>
       <View className="flex-row border-t border-line">
         <Button

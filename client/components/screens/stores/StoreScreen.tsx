@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NotLoaded } from "@/components/bases/NotLoaded";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
-import { BackHeader } from "@/components/header/BackHeader";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { usePublicStore } from "@/hooks/stores/usePublicStore";
 import { StorePage } from "./StorePage";
 
@@ -10,9 +8,5 @@ export function StoreScreen(): ReactNode {
   const store = usePublicStore(useLocalSearchParams<{ id: string }>().id);
   // A store that has since been blocked or closed mustn't linger from the cache.
   if (store.data && store.error?.code !== "not_found") return <StorePage store={store.data} />;
-  return (
-    <ScrollScreen header={<BackHeader title="Store" />}>
-      <NotLoaded query={store} />
-    </ScrollScreen>
-  );
+  return <NotLoadedScreen title="Store" query={store} />;
 }

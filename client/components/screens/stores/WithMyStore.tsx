@@ -1,8 +1,6 @@
 import type { OwnStore } from "@outlend/shared/contracts/stores";
 import type { ReactNode } from "react";
-import { NotLoaded } from "@/components/bases/NotLoaded";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
-import { BackHeader } from "@/components/header/BackHeader";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { useMyStore } from "@/hooks/stores/useMyStore";
 import { StoreForm } from "./StoreForm";
 
@@ -18,9 +16,5 @@ export function WithMyStore({ title, children, onSetUp }: Props): ReactNode {
   const store = useMyStore();
   if (store.data) return children(store.data);
   if (store.data === null) return <StoreForm store={null} onSaved={onSetUp} />;
-  return (
-    <ScrollScreen header={<BackHeader title={title} />}>
-      <NotLoaded query={store} />
-    </ScrollScreen>
-  );
+  return <NotLoadedScreen title={title} query={store} />;
 }

@@ -2,6 +2,7 @@ import { IDENTITY_PHOTOS, type IdentityPhoto } from "@outlend/shared/contracts/v
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/bases/Button";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { Notice } from "@/components/bases/Notice";
 import { Text } from "@/components/bases/Text";
 import { SafetyReminder } from "@/components/safety/SafetyReminder";
@@ -42,10 +43,10 @@ export function CheckPhotos({ photos, onRetake, onBack, onSent }: Props): ReactN
   );
   return (
     <VerifyPage step={3} onBack={onBack} footer={footer}>
-      <View className="gap-1">
-        <Text variant="title">Check your photos</Text>
-        <Text className="text-muted">Your face should be sharp and easy to see in both.</Text>
-      </View>
+      <FormIntro
+        title="Check your photos"
+        message="Your face should be sharp and easy to see in both."
+      />
       <View className="flex-row gap-3">
         {IDENTITY_PHOTOS.map((photo) => (
           <TakenPhoto

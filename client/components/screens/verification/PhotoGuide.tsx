@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/bases/Button";
 import { Card } from "@/components/bases/Card";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { Icon } from "@/components/bases/Icon";
 import { Text } from "@/components/bases/Text";
 import { SafetyReminder } from "@/components/safety/SafetyReminder";
@@ -27,10 +28,7 @@ export function PhotoGuide({ photo, otherAction, onTake, onBack }: Props): React
   );
   return (
     <VerifyPage step={IDENTITY_PHOTOS.indexOf(photo) + 1} onBack={onBack} footer={footer}>
-      <View className="gap-1">
-        <Text variant="title">{title}</Text>
-        <Text className="text-muted">{why}</Text>
-      </View>
+      <FormIntro title={title} message={why} />
       <Card className="gap-0 p-0">
         <View aria-hidden className="h-48 bg-brand-tint p-2">
           <Drawing />

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Controller, type UseFormReturn } from "react-hook-form";
-import { FormIntro } from "../FormIntro";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { NameField } from "../NameField";
 import type { AboutYou } from "./aboutYouSchema";
 import { BirthdayField } from "./BirthdayField";
@@ -12,6 +12,7 @@ export function AboutYouStep({ form }: { form: UseFormReturn<AboutYou> }): React
       <NameField
         control={form.control}
         name="displayName"
+        autoFocus
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus("dob")}
       />

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { Controller, type Control } from "react-hook-form";
 import { Checkbox } from "@/components/bases/Checkbox";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { SafetyReminder } from "@/components/safety/SafetyReminder";
 import { LinkGroup } from "@/components/screens/profile/LinkGroup";
 import { LEGAL_LINKS } from "@/components/screens/profile/settingsGroups";
-import { FormIntro } from "../FormIntro";
 import { OwnCampusField } from "../OwnCampusField";
 import type { Joining } from "./useSignUpSteps";
 

@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { Button } from "@/components/bases/Button";
+import { FormIntro } from "@/components/bases/FormIntro";
 import { EmailField } from "../EmailField";
-import { FormIntro } from "../FormIntro";
 import { PasswordField } from "../PasswordField";
 
 interface Props {

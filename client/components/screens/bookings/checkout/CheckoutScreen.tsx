@@ -1,9 +1,7 @@
 import { dateRangeSchema } from "@outlend/shared/contracts/common";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { NotLoaded } from "@/components/bases/NotLoaded";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
-import { BackHeader } from "@/components/header/BackHeader";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { useItem } from "@/hooks/items/useItem";
 import { useOfferNotifications } from "@/hooks/notifications/useOfferNotifications";
 import { showDone } from "@/stores/snackbar";
@@ -27,9 +25,5 @@ export function CheckoutScreen(): ReactNode {
   if (item.data) {
     return <CheckoutForm item={item.data} firstDates={dates} onRequested={onRequested} />;
   }
-  return (
-    <ScrollScreen header={<BackHeader title={CHECKOUT_TITLE} />}>
-      <NotLoaded query={item} />
-    </ScrollScreen>
-  );
+  return <NotLoadedScreen title={CHECKOUT_TITLE} query={item} />;
 }

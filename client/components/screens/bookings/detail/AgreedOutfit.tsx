@@ -3,7 +3,7 @@ import { isFinished } from "@outlend/shared/rules/bookingStates";
 import { CLEANING_NOTE } from "@outlend/shared/rules/listings";
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Icon } from "@/components/bases/Icon";
+import { Chevron } from "@/components/bases/Chevron";
 import { PhotoViewer } from "@/components/bases/PhotoViewer";
 import { Picture } from "@/components/bases/Picture";
 import { Sheet } from "@/components/bases/Sheet";
@@ -31,7 +31,7 @@ export function AgreedOutfit({ booking }: { booking: Booking }): ReactNode {
           coverUrl={booking.coverUrl}
           dates={booking}
           detail={noLongerDue ? formatFacts(item) : due}
-          trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
+          trailing={<Chevron />}
         />
       </Pressable>
       <Sheet open={open} onClose={() => setOpen(false)} title="What was agreed">

@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NotLoaded } from "@/components/bases/NotLoaded";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
-import { BackHeader } from "@/components/header/BackHeader";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { useBooking } from "@/hooks/bookings/useBooking";
 import { BookingPage } from "./BookingPage";
 
@@ -12,9 +10,5 @@ export function BookingScreen(): ReactNode {
   if (booking.data) {
     return <BookingPage key={id} booking={booking.data} onRefresh={booking.refetch} />;
   }
-  return (
-    <ScrollScreen header={<BackHeader title="Booking" />}>
-      <NotLoaded query={booking} />
-    </ScrollScreen>
-  );
+  return <NotLoadedScreen title="Booking" query={booking} />;
 }

@@ -2,7 +2,7 @@ import type { Booking } from "@outlend/shared/contracts/bookingViews";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
-import { Icon } from "@/components/bases/Icon";
+import { Chevron } from "@/components/bases/Chevron";
 import { PersonHeading } from "@/components/cards/PersonHeading";
 
 /** Who the booking is with. A lister who can still be reached opens their store. */
@@ -23,10 +23,7 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
       onPress={() => router.push(`/store/${storeId}`)}
       className="active:opacity-60"
     >
-      <PersonHeading
-        {...heading}
-        trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
-      />
+      <PersonHeading {...heading} trailing={<Chevron />} />
     </Pressable>
   );
 }

@@ -4,10 +4,9 @@ import { View } from "react-native";
 import { PricePerDay } from "@/components/badges/PricePerDay";
 import { Button } from "@/components/bases/Button";
 import { NotLoaded } from "@/components/bases/NotLoaded";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { RowGroup } from "@/components/bases/RowGroup";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
 import { Skeleton, SkeletonRows } from "@/components/bases/Skeleton";
-import { BackHeader } from "@/components/header/BackHeader";
 import { useOnline } from "@/hooks/app/useOnline";
 import { useItem } from "@/hooks/items/useItem";
 import { OFFLINE_OBSTACLE } from "@/hooks/items/useRequestObstacle";
@@ -57,9 +56,5 @@ export function ItemScreen(): ReactNode {
       </ItemFrame>
     );
   }
-  return (
-    <ScrollScreen header={<BackHeader title="Outfit" />}>
-      <NotLoaded query={item} skeleton={<ItemSkeleton />} />
-    </ScrollScreen>
-  );
+  return <NotLoadedScreen title="Outfit" query={item} skeleton={<ItemSkeleton />} />;
 }

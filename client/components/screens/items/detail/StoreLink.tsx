@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { Card } from "@/components/bases/Card";
-import { Icon } from "@/components/bases/Icon";
+import { Chevron } from "@/components/bases/Chevron";
 import { PersonHeading } from "@/components/cards/PersonHeading";
 
 export function StoreLink({ item }: { item: Item }): ReactNode {
@@ -18,7 +18,7 @@ export function StoreLink({ item }: { item: Item }): ReactNode {
           name={item.storeName}
           person={item.lister}
           detail={item.campusName}
-          trailing={<Icon name="chevron-forward" size={18} />}
+          trailing={<Chevron />}
         />
       </Card>
     </Pressable>

@@ -1,9 +1,7 @@
 import type { OwnStore } from "@outlend/shared/contracts/stores";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { NotLoaded } from "@/components/bases/NotLoaded";
-import { ScrollScreen } from "@/components/bases/ScrollScreen";
-import { BackHeader } from "@/components/header/BackHeader";
+import { NotLoadedScreen } from "@/components/bases/NotLoadedScreen";
 import { WithMyStore } from "@/components/screens/stores/WithMyStore";
 import { draftOfListing } from "@/hooks/drafts/draftListings";
 import { useDraftsRestored, useMyDrafts } from "@/hooks/drafts/useMyDrafts";
@@ -18,11 +16,7 @@ function DraftOrItem({ id, store }: { id: string; store: OwnStore }): ReactNode 
   const listing = useListing(saved ? null : id);
   const start = saved ?? (listing.data && draftOfListing(listing.data, store.ownerUserId));
   if (start) return <ListingSteps start={start} store={store} />;
-  return (
-    <ScrollScreen header={<BackHeader title={TITLE} />}>
-      <NotLoaded query={listing} />
-    </ScrollScreen>
-  );
+  return <NotLoadedScreen title={TITLE} query={listing} />;
 }
 
 export function EditListingScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/bases/Text";
+import { Text } from "./Text";
 
 export function FormIntro({ title, message }: { title: string; message: string }): ReactNode {
   return (
