@@ -1,5 +1,7 @@
 import type { Item } from "@outlend/shared/contracts/items";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
+import type { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Card } from "@/components/bases/Card";
 import { goBack } from "@/components/header/goBack";
 import { SafetyReminder } from "@/components/safety/SafetyReminder";
@@ -8,8 +10,11 @@ import { RangeCalendar } from "@/components/selectors/RangeCalendar";
 import { useAccount } from "@/hooks/auth/useAccount";
 import { AboutOutfit } from "./AboutOutfit";
 import { ItemFrame } from "./ItemFrame";
+import { HEADER_HEIGHT } from "./ItemHeader";
 import { RequestBar, type Choice } from "./RequestBar";
 import { StoreLink } from "./StoreLink";
+
+const GAP_ABOVE_CALENDAR = 12;
 
 interface Props {
   item: Item;
@@ -20,16 +25,25 @@ export function ItemPage({ item, onRefresh }: Props): ReactNode {
   const own = useAccount().id === item.lister.id;
   const [choice, setChoice] = useState<Choice>({ dates: null, complete: false });
   const [reporting, setReporting] = useState(false);
+  const [calendarTop, setCalendarTop] = useState(0);
+  const page = useRef<ScrollView>(null);
+  const { top } = useSafeAreaInsets();
+
+  function showCalendar(): void {
+    page.current?.scrollTo({ y: calendarTop - top - HEADER_HEIGHT - GAP_ABOVE_CALENDAR });
+  }
+
   return (
     <ItemFrame
       item={item}
       photoUrls={item.photos}
-      footer={<RequestBar item={item} own={own} {...choice} />}
+      footer={<RequestBar item={item} own={own} {...choice} onPickDates={showCalendar} />}
       onReport={own ? undefined : () => setReporting(true)}
       onRefresh={onRefresh}
+      scrollRef={page}
     >
       <StoreLink item={item} />
-      <Card>
+      <Card onLayout={({ nativeEvent }) => setCalendarTop(nativeEvent.layout.y)}>
         <RangeCalendar
           today={item.today}
           taken={item.blocks}

@@ -45,7 +45,7 @@ export function PhotoCarousel({ urls, width, height }: Props): ReactNode {
       {urls.length > 1 && (
         <Badge
           tone="neutral"
-          label={`${shown + 1} / ${urls.length}`}
+          label={`${shown + 1} of ${urls.length}`}
           className="absolute bottom-3 right-4"
         />
       )}

@@ -18,15 +18,16 @@ export interface Choice {
 interface Props extends Choice {
   item: Item;
   own: boolean;
+  onPickDates(): void;
 }
 
-export function RequestBar({ item, own, dates, complete }: Props): ReactNode {
+export function RequestBar({ item, own, dates, complete, onPickDates }: Props): ReactNode {
   const verified = useAccount().verification === "verified";
   const online = useOnline();
   const obstacle = useRequestObstacle(item, dates);
   // Someone who has yet to verify should learn that before they bother with dates.
-  const needsDates = verified && !complete;
-  const prompt = dates ? "Choose the last day to request it." : "Choose your dates to request it.";
+  const needsDates = verified && !obstacle && !dates;
+  const needsLastDay = verified && dates !== null && !complete;
 
   function openOnceVerified(next: string): void {
     router.push(verified ? next : `/verify?next=${encodeURIComponent(next)}`);
@@ -44,7 +45,7 @@ export function RequestBar({ item, own, dates, complete }: Props): ReactNode {
     <PriceBar
       price={<RunningPrice item={item} dates={dates} />}
       obstacle={obstacle}
-      prompt={needsDates ? prompt : null}
+      prompt={needsLastDay ? "Choose the last day to request it." : null}
     >
       {own ? (
         <Button
@@ -56,11 +57,16 @@ export function RequestBar({ item, own, dates, complete }: Props): ReactNode {
         <Button
           label="Message"
           variant="secondary"
+          className="px-3"
           disabled={!online || item.status !== "live"}
           onPress={() => openOnceVerified(`/ask/${item.id}`)}
         />
       )}
-      <Button label="Request" disabled={obstacle !== null || needsDates} onPress={request} />
+      {needsDates ? (
+        <Button label="Pick dates" className="px-3" onPress={onPickDates} />
+      ) : (
+        <Button label="Request" disabled={obstacle !== null || needsLastDay} onPress={request} />
+      )}
     </PriceBar>
   );
 }
