@@ -1,5 +1,5 @@
+import sharp from "sharp";
 import * as phone from "../support/phoneSteps";
-import { aPicture } from "../support/pictures";
 
 // A step is a function of the page, so that a row of the table can list several.
 
@@ -30,8 +30,26 @@ export const open = (link) => async (page) => {
 export const scrollTo = (words) => (page) =>
   phone.text(page, words).evaluate((element) => element.scrollIntoView({ block: "center" }));
 
-export const givePicture = (button, colour) => async (page) =>
-  phone.givePictures(page, button, await aPicture(colour));
+const asPhoto = async (svg, index) => ({
+  name: `${index}.jpg`,
+  mimeType: "image/jpeg",
+  buffer: await sharp(Buffer.from(svg)).jpeg().toBuffer(),
+});
+
+export const giveDrawings = (button, drawings) => async (page) =>
+  phone.givePictures(page, button, await Promise.all(drawings.map(asPhoto)));
+
+/** Holds a screen that would move on by itself. The clock can only be stopped in its future. */
+export async function stopClock(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+}
+
+/** Answers one call in the server's place. */
+export const answerWith = (endpoint, json) => (page) =>
+  page.route(
+    ({ pathname }) => pathname === endpoint.path,
+    (route) => route.fulfill({ json }),
+  );
 
 const NEEDED_TO_START = ["/me", "/market"];
 
