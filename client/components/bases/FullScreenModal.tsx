@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -10,12 +11,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** A whole screen above everything else, sheets included. */
+/** Covers everything, sheets included, until a notification or a link opens another screen. */
 export function FullScreenModal({ open, onClose, children }: Props): ReactNode {
+  const focused = useIsFocused();
   return (
     <Modal
       aria-modal
-      visible={open}
+      visible={open && focused}
       onRequestClose={onClose}
       animationType={useReducedMotion() ? "none" : "slide"}
       statusBarTranslucent

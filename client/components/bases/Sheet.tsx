@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { radii } from "@outlend/shared/theme";
+import { useIsFocused } from "expo-router";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -47,20 +48,22 @@ export function Sheet({
 }: Props): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
   const presented = useRef(false);
-  const { covered } = useSheetStack(open);
+  // A sheet lies over every screen, so it makes way when a notification or a link opens another.
+  const shown = useIsFocused() && open;
+  const { covered } = useSheetStack(shown);
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const maxHeight = useWindowDimensions().height - insets.top - TOP_GAP;
 
-  useBackButton(open ? onClose : undefined);
+  useBackButton(shown ? onClose : undefined);
   useEffect(() => {
-    if (open === presented.current) return;
-    presented.current = open;
+    if (shown === presented.current) return;
+    presented.current = shown;
     Keyboard.dismiss();
-    if (open) modal.current?.present();
+    if (shown) modal.current?.present();
     else modal.current?.dismiss();
-  }, [open]);
+  }, [shown]);
 
   function onSwipedAway(): void {
     if (!presented.current) return;

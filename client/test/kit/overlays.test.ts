@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { openBrowse } from "../search/browse";
 import { memoryServerForEachTest } from "../server/memoryServer";
 import { pressButton } from "../support/forms";
@@ -39,4 +40,18 @@ describe.each([
 
     expect(await screen.findByRole("tab", { name: "Browse" })).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ["a sheet", "Filters", "Filters"],
+  ["the campus picker", /^Distances from/, "Find outfits near"],
+])("%s makes way for a screen that a link opens", async (_overlay, button, title) => {
+  await openBrowse(server);
+  await pressButton(button);
+  await screen.findByRole("heading", { name: title });
+
+  act(() => router.navigate("/notifications"));
+
+  await screen.findByRole("heading", { name: "Notifications" });
+  expect(screen.queryByText(title, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
