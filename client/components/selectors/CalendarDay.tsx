@@ -1,5 +1,5 @@
 import { rangesOverlap, type DateRange } from "@outlend/shared/rules/dates";
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useMemo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import type { DateData } from "react-native-calendars";
 import { twMerge } from "tailwind-merge";
@@ -25,9 +25,11 @@ export function spokenDay(day: string): string {
 
 export function CalendarDay({ date }: { date?: DateData }): ReactNode {
   const days = use(CalendarDaysContext);
-  if (!days || !date) return null;
+  const day = date?.dateString;
+  // Every day redraws at each tap, and on a phone each date that is formatted calls native code.
+  const name = useMemo(() => day && spokenDay(day), [day]);
+  if (!days || !day) return null;
 
-  const day = date.dateString;
   const holdsDay = (range: DateRange): boolean =>
     rangesOverlap(range, { startDate: day, endDate: day });
   const outOfReach = day < days.today || day > days.lastDay;
@@ -37,7 +39,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={taken ? `${spokenDay(day)}, unavailable` : spokenDay(day)}
+      aria-label={taken ? `${name}, unavailable` : name}
       aria-selected={chosen !== undefined}
       disabled={taken || outOfReach}
       onPress={() => days.onPress(day)}
