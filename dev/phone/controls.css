@@ -6,3 +6,9 @@ textarea {
 div:has(+ input[role="switch"]) {
   background-color: white !important;
 }
+
+/* A field's box shows its focus, and a phone draws no outline inside it. */
+input,
+textarea {
+  outline: none;
+}

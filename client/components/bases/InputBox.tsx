@@ -16,7 +16,6 @@ export function InputBox({
   leading,
   trailing,
   className,
-  style,
   ...props
 }: InputBoxProps): ReactNode {
   const colours = useColours();
@@ -39,8 +38,6 @@ export function InputBox({
         textAlignVertical={props.multiline ? "top" : "center"}
         // Next hands the keyboard to another field, so it mustn't close in between.
         submitBehavior={props.returnKeyType === "next" ? "submit" : undefined}
-        // The box shows focus, so the input draws no outline of its own.
-        style={[{ outlineWidth: 0, outlineStyle: "solid" }, style]}
         className={twMerge(
           "min-h-[46px] min-w-0 flex-1 px-0 py-2.5 font-normal text-[16px] text-ink",
           props.multiline && "min-h-24",
