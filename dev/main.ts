@@ -16,7 +16,7 @@ runCommand(async () => {
   const host = process.env.DEV_HOST || wifiAddress();
   const ports: Ports = { api: settings.PORT, admin: 5173, metro: 8081, preview: 8082 };
   const localApi = `http://localhost:${ports.api}`;
-  const expo = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+  const expo = { EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 
   const { result } = concurrently(
     [
