@@ -36,14 +36,15 @@ export function Chip({
         className={twMerge(
           "min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
           selected ? "border-brand bg-brand" : "border-line bg-surface",
-          (dimmed || props.disabled) && "opacity-40",
+          dimmed && "border-page bg-page",
+          props.disabled && "opacity-40",
         )}
       >
         {icon && <Icon name={icon} size={15} colour={colour} />}
         <Text
           variant="label"
           numberOfLines={1}
-          className={twMerge("shrink", selected && "text-on-fill")}
+          className={twMerge("shrink", dimmed && "text-muted", selected && "text-on-fill")}
         >
           {label}
         </Text>

@@ -2,7 +2,6 @@ import type { ColourRole } from "@outlend/shared/theme";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { twMerge } from "tailwind-merge";
-import { CountBadge } from "./CountBadge";
 import { Icon, type IconName } from "./Icon";
 
 interface Props {
@@ -11,13 +10,14 @@ interface Props {
   label: string;
   onPress(): void;
   colour?: ColourRole;
-  count?: number;
+  /** Drawn over the button, such as a count. */
+  children?: ReactNode;
   disabled?: boolean;
   className?: string;
 }
 
 export function IconButton(props: Props): ReactNode {
-  const { icon, label, onPress, colour, count = 0, disabled, className } = props;
+  const { icon, label, onPress, colour, disabled, className, children } = props;
   return (
     <Pressable
       role="button"
@@ -31,7 +31,7 @@ export function IconButton(props: Props): ReactNode {
       )}
     >
       <Icon name={icon} size={23} colour={colour} />
-      <CountBadge count={count} className="absolute right-0 top-0" />
+      {children}
     </Pressable>
   );
 }

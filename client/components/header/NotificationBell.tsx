@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { CountBadge } from "@/components/bases/CountBadge";
 import { IconButton } from "@/components/bases/IconButton";
 import { useUnreadNotifications } from "@/hooks/notifications/useUnreadNotifications";
 
@@ -9,8 +10,9 @@ export function NotificationBell(): ReactNode {
     <IconButton
       icon="notifications-outline"
       label={unread > 0 ? `Notifications, ${unread} unread` : "Notifications"}
-      count={unread}
       onPress={() => router.push("/notifications")}
-    />
+    >
+      <CountBadge count={unread} className="absolute right-0 top-0" />
+    </IconButton>
   );
 }

@@ -22,9 +22,9 @@ export const FILTER_NAMES = [
   "eventType",
   "size",
   "colour",
+  "campuses",
   "dates",
   "label",
-  "campuses",
   "radiusKm",
   "maxPriceMinor",
 ] as const satisfies (keyof Filters)[];

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { CountBadge } from "@/components/bases/CountBadge";
 import { IconButton } from "@/components/bases/IconButton";
 import { HeaderFrame } from "@/components/header/HeaderFrame";
 import { NotificationBell } from "@/components/header/NotificationBell";
@@ -34,11 +35,12 @@ export function BrowseHeader(): ReactNode {
         <IconButton
           icon="options-outline"
           colour="on-fill"
-          count={active.length}
           label={active.length > 0 ? `Filters, ${active.length} on` : "Filters"}
           className="h-12 w-12 rounded-lg bg-brand"
           onPress={editor.openAll}
-        />
+        >
+          <CountBadge count={active.length} className="absolute -right-1.5 -top-1.5" />
+        </IconButton>
       </View>
       <FilterChips active={active} hasOrigin={origin.point !== undefined} onOpen={editor.openOne} />
       <AllFiltersSheet editor={editor} />

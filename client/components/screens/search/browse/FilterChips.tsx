@@ -43,7 +43,12 @@ export function FilterChips({ active, hasOrigin, onOpen }: Props): ReactNode {
         />
       ))}
       {unused.map((name) => (
-        <Chip key={name} label={FILTER_TITLES[name]} onPress={() => onOpen(name)} />
+        <Chip
+          key={name}
+          label={FILTER_TITLES[name]}
+          trailingIcon="chevron-down"
+          onPress={() => onOpen(name)}
+        />
       ))}
     </ScrollView>
   );

@@ -22,10 +22,7 @@ export function ColourOption({ colour, count, chosen, onPress }: Props): ReactNo
       aria-label={spokenOption(name, count)}
       aria-checked={chosen}
       onPress={onPress}
-      className={twMerge(
-        "min-w-[70px] items-center active:opacity-70",
-        count === 0 && !chosen && "opacity-40",
-      )}
+      className="min-w-[70px] items-center active:opacity-70"
     >
       <View
         className={twMerge(
@@ -40,7 +37,10 @@ export function ColourOption({ colour, count, chosen, onPress }: Props): ReactNo
           </View>
         )}
       </View>
-      <Text variant="caption" className={twMerge("text-ink", chosen && "font-semibold")}>
+      <Text
+        variant="caption"
+        className={twMerge(count !== 0 && "font-medium text-ink", chosen && "font-semibold")}
+      >
         {name}
       </Text>
       <Text variant="caption" className="min-h-4 text-xs">
