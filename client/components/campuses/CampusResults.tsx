@@ -29,6 +29,8 @@ export function CampusResults({ text, kind, origin, choice }: Props): ReactNode 
   if (!search.data) return <NotLoaded query={search} />;
 
   const campuses = allResults(search.data);
+  // With no match at all, nothing may push "Suggest a campus" under the keyboard.
+  const roomToFill = campuses.length > 0 && campuses.length <= SHORT_LIST;
   return (
     <>
       {campuses.length > 0 ? (
@@ -36,7 +38,6 @@ export function CampusResults({ text, kind, origin, choice }: Props): ReactNode 
       ) : (
         <View>
           <NextStep
-            icon="search-outline"
             title={`No ${kind ?? "campus"} matches “${q}”`}
             message={
               kind ? "Tap All, or try its suburb or postcode." : "Try its suburb or postcode."
@@ -45,7 +46,7 @@ export function CampusResults({ text, kind, origin, choice }: Props): ReactNode 
         </View>
       )}
       <MoreCampuses query={search} />
-      {origin && campuses.length <= SHORT_LIST && (
+      {origin && roomToFill && (
         <NearYou origin={origin} kind={kind} alreadyShown={campuses} choice={choice} />
       )}
     </>

@@ -38,7 +38,11 @@ export function CampusRow({ campus, selected = false, multiple, onPress }: Props
   const otherName = [matchedName, campus.name].find((name) => name && name !== shortName);
   const place = [formatPlace(campus), ...notesOn(campus)].filter(Boolean).join(" · ");
   const outfits = outfitCount === undefined ? "" : formatOutfitCount(outfitCount);
-  const count = outfits ? <Text variant="caption">{outfits}</Text> : null;
+  const count = outfits ? (
+    <Text variant="caption" className={outfitCount ? "font-semibold text-brand" : undefined}>
+      {outfits}
+    </Text>
+  ) : null;
 
   return (
     <Pressable
