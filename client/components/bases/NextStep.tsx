@@ -18,9 +18,7 @@ interface Props {
 /** Fills a screen or a list that has nothing else to show, and says what to do next. */
 export function NextStep({ icon, title, message, tone, children }: Props): ReactNode {
   return (
-    <View
-      className={`grow items-center justify-center ${icon ? "gap-2 px-4 py-10" : "gap-0.5 py-1"}`}
-    >
+    <View className={`grow items-center justify-center ${icon ? "gap-2 p-4" : "gap-0.5 py-1"}`}>
       {icon && <IconCircle icon={icon} tone={tone} size={72} />}
       <Text variant="heading" className="mt-2 text-center">
         {title}

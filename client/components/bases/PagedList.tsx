@@ -37,7 +37,7 @@ export function PagedList<Result extends { id: string }>({
     <FlashList
       data={kept ?? results}
       keyExtractor={(result) => result.id}
-      contentContainerStyle={{ padding: 16, paddingBottom: 16 + insets.bottom }}
+      contentContainerStyle={{ flexGrow: 1, padding: 16, paddingBottom: 16 + insets.bottom }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
