@@ -16,6 +16,16 @@ import { EmailField } from "./EmailField";
 import { PasswordField } from "./PasswordField";
 import { SocialButtons } from "./SocialButtons";
 
+function OrDivider(): ReactNode {
+  return (
+    <View className="-mt-2 mb-2 flex-row items-center gap-3">
+      <View className="h-px flex-1 bg-line" />
+      <Text variant="detail">or</Text>
+      <View className="h-px flex-1 bg-line" />
+    </View>
+  );
+}
+
 export function SignInScreen(): ReactNode {
   const logIn = useLogIn();
   const { control, handleSubmit, setError, setFocus, getValues } = useForm({
@@ -47,7 +57,7 @@ export function SignInScreen(): ReactNode {
           router.push({ pathname: "/forgot-password", params: { email: getValues("email") } })
         }
       />
-      <SocialButtons />
+      <SocialButtons heading={<OrDivider />} />
       <View className="-mb-3 mt-auto flex-row flex-wrap items-center justify-center">
         <Text className="text-muted">Deleted your account?</Text>
         <Button

@@ -24,7 +24,7 @@ export function WelcomeScreen(): ReactNode {
           />
         </View>
         <OfflineBanner />
-        <View className="min-h-40 grow">
+        <View className="min-h-32 grow">
           <OutfitRail />
         </View>
         <View
