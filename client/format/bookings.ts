@@ -30,7 +30,7 @@ function formatSpan(ms: number): string {
 
 const TIME_LEFT: Record<Exclude<DeadlineKind, "return_late">, (span: string) => string> = {
   answer: (span) => `${span} left for an answer`,
-  handover: (span) => `Started, and ends in ${span}`,
+  handover: (span) => `${span} left for the handover`,
   report_missed_handover: (span) => `${span} left to say what happened`,
   return: (span) => `Due back in ${span}`,
   confirm_return: (span) => `${span} left to confirm the return`,

@@ -30,6 +30,7 @@ export function SegmentedTabs<Value extends string>({
           )}
         >
           <Text
+            maxFontSizeMultiplier={1.4}
             className={tab.value === value ? "font-semibold text-brand" : "font-medium text-muted"}
           >
             {tab.label}

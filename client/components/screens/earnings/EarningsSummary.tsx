@@ -47,7 +47,7 @@ export function EarningsSummary({ earnings }: { earnings: Earnings }): ReactNode
         <Row
           icon="business-outline"
           title="Payout account"
-          value={payoutAccount ? `Ending ${payoutAccount.last4}` : "Add"}
+          detail={payoutAccount ? `Ending ${payoutAccount.last4}` : "Not set up"}
           onPress={() => router.push("/payout-account")}
         />
       </RowGroup>
@@ -58,8 +58,8 @@ export function EarningsSummary({ earnings }: { earnings: Earnings }): ReactNode
               key={friendOwnerId}
               leading={<Avatar name={label} size={36} />}
               title={label}
-              detail={`${payoutSharePct}% share`}
-              value={owedMinor > 0 ? `You owe ${amount(owedMinor)}` : "Nothing owed"}
+              value={`${payoutSharePct}%`}
+              detail={owedMinor > 0 ? `You owe ${amount(owedMinor)}` : "Nothing owed"}
               onPress={() => router.push(`/friend-statement/${friendOwnerId}`)}
             />
           ))}

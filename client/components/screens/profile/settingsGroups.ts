@@ -45,8 +45,13 @@ export function settingsGroups(account: Account): SettingsGroup[] {
       title: "Borrowing and lending",
       links: [
         { icon: "heart-outline", title: "Saved outfits and searches", link: "/saved" },
-        { icon: "cash-outline", title: "Earnings", link: "/earnings" },
-        { icon: "wallet-outline", title: "Payout account", link: "/payout-account", value: payout },
+        { icon: "wallet-outline", title: "Earnings", link: "/earnings" },
+        {
+          icon: "business-outline",
+          title: "Payout account",
+          link: "/payout-account",
+          value: payout,
+        },
       ],
     },
     {

@@ -22,7 +22,7 @@ const SHOT_IDEAS: { icon: IconName; label: string }[] = [
 
 function ShotIdeas(): ReactNode {
   return (
-    <View className="flex-row gap-2 rounded-card bg-brand-tint px-2 py-8">
+    <View className="flex-row gap-2 rounded-card bg-brand-tint px-2 py-6">
       {SHOT_IDEAS.map(({ icon, label }) => (
         <View key={label} className="flex-1 items-center gap-2">
           <View className="h-16 w-16 items-center justify-center rounded-full bg-surface">
@@ -49,7 +49,7 @@ export function PhotosStep(props: StepProps): ReactNode {
           ? `Add up to ${MAX_LISTING_PHOTOS} photos of the real thing. Daylight shows its colour best.`
           : `${count} of ${MAX_LISTING_PHOTOS} photos. Tap one to move or remove it.`}
       </Text>
-      <PhotoGrid {...props} />
+      {count === 0 ? <ShotIdeas /> : <PhotoGrid {...props} />}
       {uploads.error && (
         <Notice
           tone="danger"
@@ -68,7 +68,6 @@ export function PhotosStep(props: StepProps): ReactNode {
       />
       <FieldError message={problems.photoIds} />
       <SafetyReminder moment="photographing" role="lister" />
-      {count === 0 && <ShotIdeas />}
     </>
   );
 }
