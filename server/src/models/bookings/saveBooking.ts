@@ -6,7 +6,6 @@ import type { Context } from "../../context";
 import { enqueueFor, rowJob } from "../../jobs/rowJob";
 import { broadcast } from "../../realtime/broadcasts";
 import { bookingChangedTopic } from "../../realtime/userEvents";
-import { renewDepositJob } from "../payments/jobs";
 import type { BookingColumns, BookingRow } from "./bookingRow";
 import { nextReminder } from "./nextReminder";
 
@@ -26,7 +25,7 @@ function nextCheckAt(booking: BookingRow): Date | null {
   return deadline && reminder && reminder < deadline ? reminder : deadline;
 }
 
-/** Saves changes to a locked booking, sets its jobs and tells both parties' open apps. */
+/** Saves changes to a locked booking, sets its job and tells both parties' open apps. */
 export async function saveBooking(
   tx: Context,
   before: BookingRow,
@@ -47,7 +46,6 @@ export async function saveBooking(
     .execute();
 
   if (derived.nextCheckAt) await enqueueFor(tx, checkBookingJob, id, derived.nextCheckAt);
-  if (changes.renewDepositAt) await enqueueFor(tx, renewDepositJob, id, changes.renewDepositAt);
   await broadcast(tx.db, bookingChangedTopic, { userIds: [borrowerId, listerId], id, state });
   return { ...booking, ...derived };
 }

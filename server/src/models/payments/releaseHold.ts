@@ -5,26 +5,26 @@ import { askGateway } from "./askGateway";
 import { voidHoldJob } from "./jobs";
 import { withAnswer } from "./placeHold";
 
-async function markUnwanted(context: Context, id: string, claimed: boolean): Promise<void> {
+async function markUnwanted(context: Context, ids: string[], claimed: boolean): Promise<void> {
   const marked = await context.db
     .updateTable("holds")
     .set({ unwanted: true, tryAt: context.clock.now() })
-    .where("id", "=", id)
+    .where("id", "in", ids)
     .where("claimed", "=", claimed)
     .where("status", "=", "held")
     .returning("id")
-    .executeTakeFirst();
-  if (marked) await enqueueFor(context, voidHoldJob, id);
+    .execute();
+  for (const { id } of marked) await enqueueFor(context, voidHoldJob, id);
 }
 
 /** Lets go of a booking's hold. One that was captured stays captured. */
 export async function releaseHold(context: Context, id: string | null): Promise<void> {
-  if (id) await markUnwanted(context, id, true);
+  if (id) await markUnwanted(context, [id], true);
 }
 
-/** Lets go of a new hold, unless a twin of this request has put it on a booking. */
-export function abandonHold(context: Context, id: string): Promise<void> {
-  return markUnwanted(context, id, false);
+/** Lets go of new holds, but for any that this request or its twin has put on a booking. */
+export function abandonHolds(context: Context, ids: string[]): Promise<void> {
+  return markUnwanted(context, ids, false);
 }
 
 /** Voids a hold that was let go of, or that nothing claimed in time. */

@@ -6,7 +6,7 @@ import { saveBooking } from "../bookings/saveBooking";
 import { tell } from "../bookings/tell";
 import { leaveForLater } from "./askGateway";
 import { claimHold, placeHold, type Hold } from "./placeHold";
-import { abandonHold, releaseHold } from "./releaseHold";
+import { abandonHolds, releaseHold } from "./releaseHold";
 
 type DepositColumns = Partial<Pick<BookingRow, "depositHoldId" | "renewDepositAt">>;
 
@@ -34,7 +34,7 @@ export async function renewDeposit(context: Context, bookingId: string): Promise
 
   await withLockedBooking(context, bookingId, async (tx, booking) => {
     if (isFinished(booking.state) || booking.depositHoldId !== old.id) {
-      if (fresh) await abandonHold(tx, fresh.id);
+      if (fresh) await abandonHolds(tx, [fresh.id]);
     } else if (!fresh) {
       if (old.expiresAt <= tx.clock.now()) await askForAnotherCard(tx, booking, {});
     } else if (fresh.status === "refused") {

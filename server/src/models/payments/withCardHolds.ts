@@ -11,7 +11,7 @@ import { spendAllowance } from "../auth/allowances";
 import { fingerprint } from "../auth/secrets";
 import { askGateway } from "./askGateway";
 import { placeHold, type Hold } from "./placeHold";
-import { abandonHold } from "./releaseHold";
+import { abandonHolds } from "./releaseHold";
 
 /** So that checkout is no use for trying out stolen cards. */
 const CARD_TRIES = {
@@ -74,6 +74,7 @@ export async function withCardHolds<Result>(
     if (placed.some(({ status }) => status === "refused")) throw cardRefused();
     return await keep({ rental, deposit });
   } finally {
-    for (const { id } of placed) await abandonHold(context, id);
+    const ids = placed.map(({ id }) => id);
+    await abandonHolds(context, ids);
   }
 }
