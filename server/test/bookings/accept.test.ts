@@ -3,7 +3,8 @@ import { aBooking, GOOD_CARD } from "../builders/bookings";
 import { bookingCalls } from "../support/bookingCalls";
 import { serverForEachTest } from "../support/testServer";
 
-const server = serverForEachTest();
+// A connection for each of twenty accepts, so that none can run out of time waiting for one.
+const server = serverForEachTest({ DATABASE_POOL_SIZE: "20" });
 const { act, read, passTime, pushesTo, rowsOf } = bookingCalls(server);
 
 const aRivalOf = ({ item, lister }, startDate = "2035-06-11") =>

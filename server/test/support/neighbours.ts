@@ -59,7 +59,7 @@ export function neighboursOf(server) {
   });
 
   return {
-    /** A real process, with its own fake clock. Its mail reaches the test server's mailer. */
+    /** A real process, with its own clock. Its mail reaches the test server's mailer. */
     async aProcess(role, environment = {}) {
       const started = await startProcess(server, { PROCESS_ROLE: role, ...environment });
       endings.push(started.kill);

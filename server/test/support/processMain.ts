@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { openContext } from "../../src/openContext";
 import { runCommand } from "../../src/scripts/runCommand";
 import { serveUntilStopped } from "../../src/serve";
+import { systemClock } from "../../src/services/clock";
 import { createLogger } from "../../src/services/logger";
 import { createSocketPushSender } from "../../src/services/push/socketPushSender";
 import { readSettings, settingsSchema } from "../../src/settings";
@@ -20,8 +21,11 @@ process.on("disconnect", () => process.exit(1));
 
 runCommand(async () => {
   const settings = readSettings(settingsSchema, process.env);
+  // The queue dates its locks by the real time. On a fake clock, a worker would take its own jobs
+  // for abandoned whenever a real minute happened to turn.
+  const clock = settings.PROCESS_ROLE === "jobs" ? systemClock : new FakeClock();
   const context = await openContext(settings, createLogger("info"), (db) => ({
-    ...fakeServices(settings, new FakeClock()),
+    ...fakeServices(settings, clock),
     push: createSocketPushSender(db),
     mail,
   }));

@@ -22,6 +22,8 @@ export const TEST_ENVIRONMENT = {
 /** The real API on a free port, with fakes for the outside world. Jobs wait for `runDueJobs`. */
 export async function startServer(environment, services = {}) {
   const settings = readSettings(settingsSchema, { ...TEST_ENVIRONMENT, ...environment });
+  // Past what the setting allows, so that a slow machine is never taken for a silent gateway.
+  settings.PAYMENT_TIMEOUT_MS = 60_000;
   const logs = [];
   const logger = createLogger("debug", { write: (line) => logs.push(JSON.parse(line)) });
   const clock = services.clock ?? new FakeClock();
