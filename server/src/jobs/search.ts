@@ -1,6 +1,6 @@
 import { alertNewMatches } from "../models/saved/alertNewMatches";
+import { foldTallies } from "../models/search/foldTallies";
 import { recountVocabulary } from "../models/search/recountVocabulary";
-import { foldTallies } from "../models/search/tallies";
 import { scheduledTask } from "./task";
 
 export const searchTasks = [

@@ -17,30 +17,41 @@ export function allOf(conditions: Condition[]): RawBuilder<boolean> {
   return set.length > 0 ? sql`(${sql.join(set, sql` and `)})` : sql`true`;
 }
 
+export function allExcept(conditions: Conditions, names: readonly string[]): RawBuilder<boolean> {
+  const kept = Object.entries(conditions).filter(([name]) => !names.includes(name));
+  return allOf(kept.map(([, condition]) => condition));
+}
+
 function oneOf(column: string, values: string[] = []): Condition {
   return values.length > 0 ? sql`${sql.ref(column)} = any (${values})` : undefined;
 }
 
 const priceAtMost = (minor: number): Condition => sql`price_minor <= ${minor}`;
 
-/** A subquery for those who are suspended, or on either side of a block with the viewer. */
+/** A query for those who are suspended, or on either side of a block with the viewer. */
 export function listersHiddenFrom(viewerId: string): RawBuilder<string> {
-  return sql`(
+  return sql`
     select id from users where suspended
     union all select blocked_id from blocked_users where blocker_id = ${viewerId}
-    union all select blocker_id from blocked_users where blocked_id = ${viewerId}
-  )`;
+    union all select blocker_id from blocked_users where blocked_id = ${viewerId}`;
 }
 
 export function listerNotHiddenFrom(viewerId: string): RawBuilder<boolean> {
-  return usuallyTrue(sql`lister_id not in ${listersHiddenFrom(viewerId)}`);
+  return usuallyTrue(sql`lister_id not in (${listersHiddenFrom(viewerId)})`);
 }
 
-/** A subquery for an entry's blocks on the days asked for. */
-export function clashingBlocks({ from, to }: SearchFilters): RawBuilder<unknown> | undefined {
+/** A test of a row of `blocks`: that it falls on any of the days asked for. */
+export function blockClashes({ from, to }: SearchFilters): RawBuilder<boolean> | undefined {
   if (!from && !to) return undefined;
-  return sql`select from blocks where blocks.item_id = search_entries.item_id
-    and start_date <= ${to ?? from} and end_date >= ${from ?? to}`;
+  return sql`start_date <= ${to ?? from} and end_date >= ${from ?? to}`;
+}
+
+/** A query for an entry's blocks on those days. */
+export function clashingBlocks(filters: SearchFilters): RawBuilder<unknown> | undefined {
+  const clashes = blockClashes(filters);
+  return (
+    clashes && sql`select from blocks where blocks.item_id = search_entries.item_id and ${clashes}`
+  );
 }
 
 export function textCondition(phrases: Phrases, words: TypedWord[]): Condition {

@@ -2,18 +2,13 @@ import { COUNTED_LABELS, type Facets, type FacetsQuery } from "@outlend/shared/c
 import { labelKey } from "@outlend/shared/rules/spelling";
 import { sql } from "kysely";
 import type { Context } from "../../context";
-import { optionCounts } from "./optionCounts";
+import { countEntries } from "./countEntries";
+import { countTallies, talliesCanCount } from "./countTallies";
+import type { Facet, ValueCount } from "./facets";
 import { resolveSearch, type Searcher } from "./resolveSearch";
 import { labelMatches, toLabel } from "./suggestLabels";
 
-type Facet = Exclude<keyof Facets, "total">;
-
-interface Count {
-  facet: Facet;
-  value: string;
-  name: string;
-  count: number;
-}
+type OptionRow = ValueCount & { name: string };
 
 export async function countFacets(
   context: Context,
@@ -21,23 +16,27 @@ export async function countFacets(
   query: FacetsQuery,
 ): Promise<Facets> {
   const { conditions } = await resolveSearch(context, searcher, query);
+  const counts = talliesCanCount(conditions)
+    ? countTallies(conditions, query, searcher.id)
+    : countEntries(conditions);
   const chosenLabels = (query.label ?? []).map(labelKey);
 
-  const { rows } = await sql<Count>`
-    with counts as (${optionCounts(conditions, searcher.id)})
-    select 'eventType' as facet, value, '' as name, sum(count) as count
-    from counts, string_to_table(event_types, ',') as value where value <> '' group by value
-    union all select 'size', size, '', count from counts where size is not null
-    union all select 'colour', colour, '', count from counts where colour is not null
-    union all (
-      select 'label', key, (select name from search_labels where key = counts.key), count
-      from counts where key <> '' and ${labelMatches(query.labelQ ?? "")}
+  const { rows } = await sql<OptionRow>`
+    with counts as (${counts}), events as (
+      select facet, event, sum(count) as count from counts, string_to_table(value, ',') as event
+      where facet = 'eventType' and event <> '' group by facet, event
+    ), labels as (
+      select * from counts as labels (facet, key, count)
+      where facet = 'label' and key <> '' and ${labelMatches(query.labelQ ?? "")}
       order by key = any (${chosenLabels}) desc, count desc, key
       limit ${COUNTED_LABELS + chosenLabels.length}
     )
+    select *, '' as name from counts where facet in ('size', 'colour')
+    union all select *, '' from events
+    union all select *, (select name from search_labels where key = labels.key) from labels
     order by count desc, value`.execute(context.db);
 
-  const rowsOf = (facet: Facet): Count[] => rows.filter((row) => row.facet === facet);
+  const rowsOf = (facet: Facet): OptionRow[] => rows.filter((row) => row.facet === facet);
   const optionsOf = <Name extends Facet>(facet: Name): Facets[Name] =>
     rowsOf(facet).map(({ value, count }) => ({ value, count })) as Facets[Name];
 
