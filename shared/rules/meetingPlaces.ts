@@ -1,5 +1,6 @@
 import type { Campus } from "../contracts/campuses";
-import { isBareAddress, readsAsHome } from "./homes";
+import { readsAsHome } from "./homes";
+import { isBareAddress } from "./streetAddresses";
 
 export const MAX_MEETING_PLACE_LENGTH = 120;
 
@@ -9,7 +10,7 @@ export function meetingPlaceProblem(place: string): string | null {
     return "That sounds like someone's home. Meet somewhere public, like the library, the main entrance or a shopping centre.";
   }
   if (isBareAddress(place)) {
-    return "That address could be someone's home. If it's a shop or a café, say so. Or meet at a library or a shopping centre.";
+    return "That address could be someone's home. If it's public, say what it is first, like “Luna café, 12 High St”. Or meet at a library or a shopping centre.";
   }
   return null;
 }

@@ -13,7 +13,9 @@ const SPELLED = new Map<string, string>([
   ["hundred", "00"],
   ["oh", "0"],
 ]);
-const NUMBER_WORD = new RegExp(anyOf(...SPELLED.keys()), "g");
+/** Part of a pattern: a number as a word. */
+export const SPELLED_NUMBER = anyOf(...SPELLED.keys());
+const NUMBER_WORD = new RegExp(SPELLED_NUMBER, "g");
 const TENS_THEN_UNIT = new RegExp(
   `\\b(${anyOf(...TENS)})[ -]?(?=${anyOf(...UP_TO_NINETEEN.slice(1, 10))}\\b)`,
   "g",

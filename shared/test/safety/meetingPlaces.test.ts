@@ -18,6 +18,7 @@ test.each([
   "my studio",
   "in my car",
   "Room 214 Basser College",
+  "UniLodge lobby",
 ])("%j reads as a home, and public places are offered", (place) => {
   expect(meetingPlaceProblem(place)).toMatch(/someone's home.*library/);
 });
@@ -30,9 +31,26 @@ test.each([
   "Outside 14 Willis St",
   "Sounds good, 14 Willis St",
   "Near Coles, 14 Willis St",
-  "Zoe's, 14 Willis St",
+  "After school, 14 Willis St",
+  "14 Willis St, South Bank",
+  "fourteen Willis Street",
+  "Willis St, number 14",
+  "Coles, 10 Anzac Pde, then 14 Willis St",
 ])("%j is an address with no venue", (place) => {
   expect(meetingPlaceProblem(place)).toMatch(/address could be someone's home/);
+});
+
+test.each(["Sarah", "Zoe's", "Chloe Nguyen", "The Smiths", "Zara", "Sarah Coles", "Emily Banks"])(
+  "the name %j doesn't make an address a venue",
+  (name) => {
+    expect(meetingPlaceProblem(`${name}, 14 Willis St`)).toMatch(/address could be someone's home/);
+  },
+);
+
+test("a refused address is shown an example that would be accepted", () => {
+  const [, example] = meetingPlaceProblem("Brunetti, 380 Lygon St").match(/“(.+)”/);
+
+  expect(meetingPlaceProblem(example)).toBeNull();
 });
 
 test.each([
@@ -41,8 +59,11 @@ test.each([
   "Homebush station",
   "my school's front office",
   "Starbucks, 525 George St",
-  "Brunetti, 380 Lygon St",
-  "Black Star Pastry at 277 Australia St",
+  "Brunetti café, 380 Lygon St",
+  "the bakery at 277 Australia St",
+  "73 Belmore Rd (the library)",
+  "7-Eleven George St",
+  "3.30 George St light rail",
   "Room 204, Law Building",
   "Gate 9 High St",
   "McDonald's",
