@@ -1,21 +1,23 @@
 import { find } from "linkifyjs";
-import { anyOf, phrases } from "../phrases";
+import { anyOf, phrases, skipWords } from "../phrases";
 
 /** Most words are also domain endings, so "cute.love it" needs more than a dot to be a link. */
-const USUAL_ENDING = new RegExp(
-  `\\.${anyOf(
-    "com|net|org|edu|gov|au|nz|uk|co|io|ly|gg|ee|tv|cc",
-    "app|xyz|info|biz|shop|store|site|online|link|page|bio|club|dev|blog|boutique",
-  )}$`,
+const USUAL_ENDING = /\.(?:com|org|edu|gov|nz|uk|io|ly|gg|ee|cc|xyz|biz|[a-z]{2,3}\.au)$/;
+/** Shops use these, but they also start sentences: "yes.store it flat". */
+const WORDY_ENDING = new RegExp(
+  `\\.${anyOf("net|au|co|tv|app|info|shop|store|site|online|link|page|bio|club|dev|blog|boutique|fashion")}$`,
 );
+/** A shop's name is mostly words run together, and so is longer. */
+const SHORT_WORD_AND_ENDING = /^[a-z]{1,6}\.[a-z]+$/;
 /** A path, or a hyphen between two dots, isn't a missed space. */
 const DELIBERATE = /\/|\.[a-z]+-[a-z-]+\./;
 const MAIL_HOST = anyOf("g ?mail|hot ?mail|outlook|icloud|yahoo|proton(?:mail)?|bigpond");
 const EMAIL_IN_WORDS = phrases(
   `\\w{1,40}(?: ?@ ?| at |\\d )${MAIL_HOST}`,
   `(?:my|your|ur) ${MAIL_HOST}(?! (?:is full|storage|calendar))`,
-  `on (?:g ?mail|hot ?mail)`,
-  "e-?mail (?:me|(?:it|them) to (?:me|you|u))|(?:ill|can i|i can) e-?mail",
+  `(?<!the )${MAIL_HOST}(?: is|:) (?!full)\\w+`,
+  `on (?:g ?mail|hot ?mail)|me (?:on|at|via|by)${skipWords(2)}e-?mail`,
+  `e-?mail (?:me|(?:it|them|the \\w+) to (?:me|you|u))|(?:ill|can i|i can) e-?mail`,
   "(?:send|flick|shoot|drop) me an e-?mail|(?:what|which|best) e-?mail (?:should|can|to|do)",
   "my e-?mail(?: address)?(?: is|s [\\w.]{1,40} at|:)",
   "(?:whats|what is|send(?: me)?|give me|get|have|drop) (?:your|ur) e-?mail",
@@ -42,18 +44,19 @@ function addressesIn(text: string, type: "url" | "email"): string[] {
     .map(({ value }) => value);
 }
 
+function isMissedSpace(link: string, text: string): boolean {
+  if (DELIBERATE.test(link) || USUAL_ENDING.test(link)) return false;
+  const wasDisguised = !text.includes(link);
+  return !WORDY_ENDING.test(link) || (SHORT_WORD_AND_ENDING.test(link) && !wasDisguised);
+}
+
 export function hasLink(text: string): boolean {
   const links = addressesIn(undisguised(text), "url");
-  return (
-    links.some((link) => DELIBERATE.test(link) || USUAL_ENDING.test(link)) ||
-    LINK_IN_WORDS.test(text)
-  );
+  return links.some((link) => !isMissedSpace(link, text)) || LINK_IN_WORDS.test(text);
 }
 
 export function hasEmail(text: string): boolean {
   const plain = undisguised(text);
-  return (
-    addressesIn(plain, "email").some((email) => USUAL_ENDING.test(email)) ||
-    EMAIL_IN_WORDS.test(plain)
-  );
+  const emails = addressesIn(plain, "email");
+  return emails.some((email) => !isMissedSpace(email, text)) || EMAIL_IN_WORDS.test(plain);
 }

@@ -40,19 +40,25 @@ const PHONE = anyOf(
 const DIAL = anyOf("call|ring|text|txt|sms|phone|ph|tel|dial|buzz|(?:reach|contact|msg) me|hmu");
 const PARTIAL_NUMBER = phrases(
   `${anyOf(DIAL, PHONE)}s?[:.]?${skipWords(3)}\\(?(?:[0+](?:[ .-]?\\d){2}|\\d(?: ?\\d){3})\\d*`,
+  `${anyOf(DIAL, "my no\\.? is")}(?: me)?(?: on)? 0\\d+`,
+  "digits (?:are|is) \\d+",
   "[3-9]\\d{3}[ -]\\d{4}\\b",
 );
+const TEXT_OR_CALL = anyOf("text|txt|sms|call|ring");
+const HANDIER = anyOf("easier|better|quicker|faster");
 const ASKS_FOR_NUMBER = phrases(
-  `(?:your|ur|yr|ya) ${PHONE}(?! (?:one|1)\\b)`,
-  `(?:give|send|text|heres|have|take|want)(?: you| u)? my ${PHONE}`,
-  "(?:a|best) (?:contact|phone|mobile) number|(?:number|phone) (?:i can|to) (?:text|call|reach|contact)",
+  `(?:your|ur|yr|ya) ${PHONE}(?! (?:one|1|size)\\b)`,
+  `(?:give|send|text|heres|have|take|want)(?: you| u)? my ${PHONE}(?! out)`,
+  "(?:a (?:contact|phone|mobile)|(?:good|best)(?: contact| phone| mobile)?) number(?! of)|(?:number|phone) (?:i can|to) (?:text|call|reach|contact)",
   "(?:your|ur) contact(?! lens)|(?:what|which|whats the) number(?= ?\\?| can| should|$)",
   "(?:give|flick|shoot) (?:me|us|you|u) a (?:call|ring|buzz|text)(?! (?:on )?here)",
   `(?:got|have) an? ${PHONE}(?= ?\\?|$)`,
   "(?:swap|exchange|trade) (?:phone )?numbers",
-  "(?:text|txt|sms|call|ring)(?:ing)?(?: me| you| u)? (?:instead|is easier|directly)",
-  "(?:(?:can|could) (?:i|we)|lets|wanna|easier to|rather) (?:just )?(?:text|txt|call|ring)(?: (?:you|u)(?! (?:on )?here)|(?=$| ?[,?]))",
-  "(?:over|via|move to|switch to) (?:text|sms)",
+  // "text me, its quicker", "better to call"
+  `${TEXT_OR_CALL}(?:ing)?(?: me| you| u)?,? (?:instead|directly|(?:is|its) ${HANDIER})`,
+  `(?:(?:can|could|if) (?:i|we)|lets|wanna|${HANDIER} to|rather) (?:just )?${TEXT_OR_CALL}(?: (?:you|u)(?! (?:on )?here)|(?=$| ?[,?]))`,
+  `(?:over|via|(?:move|switch|take this)${skipWords(1)}to) (?:text|sms)`,
+  "(?:talk|chat|speak) (?:on|over) the phone|(?:video|voice) (?:call|chat)",
 );
 
 /** Such as a list of sizes or of free days. */

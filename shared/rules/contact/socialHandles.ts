@@ -4,17 +4,17 @@ import { VENUE } from "../venues";
 /** Apps that people name only to move a chat there. */
 const CHAT_APP = anyOf(
   "wh?ats ?app?|snap ?chat|telegram|discord|we ?chat|kik|viber",
-  "imessage|face ?time|kakao(?:talk)?|skype",
+  "imessage|face ?time|kakao(?:talk)?|skype|xiaohongshu|red ?note|weibo",
 );
 /** These also come up innocently: "saw it on TikTok", "snap buttons", "no signal". */
 const APP = anyOf(
-  "[i1]n[s5$]t[a4@]{1,4}(?:gram)?|i\\.?g\\.?|(?:the )?gram|sn[a4@]p{1,3}|sc",
-  "tik ?tok|tt|face ?book|fb|messenger|signal",
+  "[i1]n[s5$]t[a4@]{1,4}(?:\\.?gram)?|i\\.?g\\.?|(?:the )?gram|sn[a4@]p{1,3}|sc",
+  "tik ?tok|tt|(?:face ?book|fb)(?: marketplace)?|messenger|signal",
   "twitter|vsco|bereal|pinterest|reddit|socials|social media",
   "depop|vinted|poshmark|gumtree|designerex",
 );
 const REACH = anyOf(
-  "add|added|follow|followed|dm|dms|dmd|pm|message|messaged|msg|text|call|hmu|hit me|search",
+  "add|added|accept|follow|followed|dm|dms|dmd|pm|message|messaged|msg|text|call|hmu|hit me|search",
   "find (?:me|us|you|u)|look me|catch me|chat|talk|speak|move|switch|continue|reach|contact",
   "send|reply|active|take this|hop|jump|easier|quicker|faster",
   "inbox|ping|ask me|look up|check out|enquire|enquiries|inquiries|bookings?|book|get in touch",
@@ -47,7 +47,7 @@ const GIVES_A_NAME = phrases(
   // "username is zoek22"
   `(?:im @|at me|user(?:name)?|handle|id|app|acc|account|page)(?: is)?[,:]? ${HANDLE}`,
   // "zoe_kim"
-  "[a-z]{2,30}_{1,2}[a-z]{1,30}",
+  "[a-z]{2,30}_{1,2}[a-z\\d]{1,30}",
 );
 
 const INVITES = phrases(
@@ -55,7 +55,7 @@ const INVITES = phrases(
   // "dm me on insta"
   `${REACH}${skipWords(5)}(?:on|via|to|onto|over|through|thru) ${APP}(?! (?:it|a|some|up|shut)\\b)`,
   // "whats ur snap", but not "can i post it on my insta"
-  `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) ${APP}s?(?![ -]${REMARK}\\b)`,
+  `(?<!\\b(?:for|(?:post|put|upload|saw|seen|going|go|came up)\\w{0,4}${skipWords(4)}(?:on|to)) )(?:my|our|your|ur|yr|ya) (?!signal )${APP}s?(?![ -]${REMARK}\\b)`,
   // "do u have snap"
   `(?:you|u|ya|we|lets) (?:just )?(?:have|got|use|on|do) (?:an? |any )?${APP}(?: account| acc)?${CLAUSE_END}`,
   // "im on depop too"
@@ -73,24 +73,26 @@ const INVITES = phrases(
   `(?:lets|we|wanna|just) (?:go|come|head)(?: over)? (?:to|on) ${APP}`,
   `(?:name|user|account|page) on ${APP}`,
   `(?:i have|ive got) an? ${APP}${skipWords(1)}(?:listing|page|account|shop)`,
+  // "its on depop for less"
+  `on ${APP} (?:for less|(?:for )?cheaper)`,
   // "add me", "whats ur handle", "link in bio"
   `(?:add|follow) me(?: back)?(?=$| on\\b| ?[^a-z\\d ])|amos|hmos`,
   "(?:my|your|ur) (?:handles?|user ?names?|user|@|(?:rental|hire) page)",
-  "link ?tree|link in (?:my )?bio",
+  "link ?tree|(?:link(?:s| is)? in|check) (?:my )?bio|link(?:s| is)? in my profile",
 );
 
 const LEAVES_THE_APP = phrases(
   // "can we talk somewhere else"
-  `(?:chat|talk|convo|conversation|message|msg|contact|reach|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|(?:off|outside) (?:of )?(?:here|this)|somewhere (?:more )?private)`,
+  `(?:chat|talk|convo|conversation|message|msg|contact|reach|take this|move this)${skipWords(2)}(?:somewhere else|elsewhere|(?:off|outside) (?:of )?(?:here|this)|somewhere (?:more )?private|(?:to|in) dms)`,
   // "dont wanna talk on here"
   `(?:dont|cant|not|stop|hate)(?: really)?(?: wanna| want to| like)? (?:talk|chat|say|messag)\\w{0,4}${skipWords(1)}(?:on )?here`,
   // "any other way to contact you", "is there another app"
-  `(?:any(?:thing|where) else|(?:other|another|better|easier) way)${skipWords(2)}(?:message|msg|contact|reach|chat|talk|text)`,
+  `(?:(?:anything|anywhere|somewhere|how|where) else|(?:other|another|better|easier) way)${skipWords(2)}(?:message|msg|contact|reach|chat|talk|text)`,
   "(?:another|a different|some other|any other) (?:apps?|platform(?= to (?:chat|talk)))",
 );
 
 /** The ghost is Snapchat's logo. */
-const GHOST_AND_NAME = /👻[ :-]{0,3}[a-z][\w.]{3,30}$/;
+const GHOST_AND_NAME = /👻(?: is)?[ :-]{0,3}[a-z][\w.]{3,30}$/;
 const MENTION = /(?<![a-z\d])@[a-z_][\w.]{2,30}/g;
 /** "@library" and "@lunch" mean "at". */
 const PLACE_OR_TIME = new RegExp(
