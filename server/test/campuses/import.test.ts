@@ -38,6 +38,15 @@ test("a campus spelt another way is updated in place", async () => {
   expect(await stored()).toMatchObject([{ id, name: "The Saint Marys College", lat: -33.95 }]);
 });
 
+test("a branch with an acronym gets a tidy short name", async () => {
+  const row = aRow("Hill University - Coogee (Arts)");
+  const list = readCampusList(`name,kind,locality,region,lat,lng,aliases\n${row},HU`);
+
+  await importCampuses(server.db, list.rows);
+
+  expect(await stored()).toMatchObject([{ shortName: "HU Coogee Arts" }]);
+});
+
 test("an update keeps what the list is silent on", async () => {
   const extras = { shortName: "Hills", aliases: ["The Hill"], postcode: "2033", prominence: 1 };
   await aSchool("Hill High", extras);

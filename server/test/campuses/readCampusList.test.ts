@@ -54,6 +54,12 @@ test("a school just over a state border gets its own state's time zone", () => {
   expect(rows.map((row) => row.timeZone)).toEqual(["Australia/Brisbane", "Australia/Sydney"]);
 });
 
+test("another country's state code is put in capitals", () => {
+  const { rows } = readCampusList(`${HEADER}\nHill College,university,Normal,al,35762,34.8,-86.6`);
+
+  expect(rows).toMatchObject([{ region: "AL" }]);
+});
+
 test("a file that doesn't tell the kind asks for the flag", () => {
   expect(() => readCampusList("INSTNM,CITY,LONGITUD,LATITUDE")).toThrow("--kind university");
 });

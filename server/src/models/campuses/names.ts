@@ -61,6 +61,6 @@ export function normalSpelling(text: string): string {
 
 /** "Monash University - Clayton" is an institution and its branch. */
 export function splitName(name: string): { institution: string; branch: string } {
-  const [institution = "", ...branch] = name.split(/(?<=\S)(?: +[-–—(]|[-–—,] )/);
-  return { institution, branch: branch.join(" ") };
+  const [institution = "", ...branch] = name.split(/(?<=\S)(?: +[-–—(]|[-–—,] ) */);
+  return { institution, branch: branch.join(" ").replaceAll(")", "") };
 }

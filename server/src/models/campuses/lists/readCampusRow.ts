@@ -42,6 +42,12 @@ function tidyCase(place: string): string {
     .replace(/(?<=^|[\s(-]|\b[od]')\p{L}/gu, (first) => first.toUpperCase());
 }
 
+/** "New South Wales" becomes "NSW", and another country's "al." becomes "AL". */
+function readRegion(region: string): string {
+  const code = region.match(/^([a-z]{2})\.?$/i)?.[1]?.toUpperCase();
+  return findState(region)?.code ?? code ?? region;
+}
+
 /** Throws a Refusal that says what is wrong with the row. */
 export function readCampusRow(row: TableRow, fallbackKind: CampusKind | undefined): CampusRow {
   const { line, cells } = row;
@@ -55,7 +61,7 @@ export function readCampusRow(row: TableRow, fallbackKind: CampusKind | undefine
     kind: readKind(cells.kind, fallbackKind),
     aliases: cells.aliases.split(/[|;]/).filter((alias) => alias.trim() !== ""),
     locality: tidyCase(cells.locality),
-    region: findState(cells.region)?.code ?? cells.region,
+    region: readRegion(cells.region),
   });
   if (!parsed.success) {
     const problems = parsed.error.issues.map(
