@@ -56,8 +56,9 @@ test.each(ROUTES.filter(({ endpoint }) => partsOf(endpoint).length > 0))(
 
     for (const changes of mutationsOf(validCall, fieldsOf(endpoint, validCall), passesContract)) {
       const { ok, status, body } = await send({ change: (call) => asSent(mutate(call, changes)) });
-      if (!ok && !isClearRefusal(status, body))
+      if (!ok && !isClearRefusal(status, body)) {
         faults.push(`${status} for ${JSON.stringify(changes)}`);
+      }
     }
     await runDueJobs(server);
 
