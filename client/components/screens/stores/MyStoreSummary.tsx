@@ -20,12 +20,12 @@ export function MyStoreSummary({ store }: { store: OwnStore }): ReactNode {
       >
         <StoreHeading store={store} lister={account} trailing={<Chevron />} />
       </Pressable>
-      <View className="flex-row border-t border-line">
+      <View className="flex-row flex-wrap border-t border-line">
         <Button
           variant="link"
           icon="wallet-outline"
           label="Earnings"
-          className="shrink grow"
+          className="grow"
           onPress={() => router.push("/earnings")}
         />
         <View className="border-l border-line" />
@@ -33,7 +33,7 @@ export function MyStoreSummary({ store }: { store: OwnStore }): ReactNode {
           variant="link"
           icon="people-outline"
           label="Friend owners"
-          className="shrink grow"
+          className="grow"
           onPress={() => router.push("/friend-owners")}
         />
       </View>

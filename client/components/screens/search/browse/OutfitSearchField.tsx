@@ -10,7 +10,8 @@ const TYPING_PAUSE_MS = 300;
 /** Nothing else reads `typed`, so a keystroke redraws this field alone. */
 export function OutfitSearchField(): ReactNode {
   const typed = useSearchStore((state) => state.typed);
-  const narrow = useWindowDimensions().width < 360;
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < 360;
   const searchSoon = useDebouncedCallback(
     () => changeFilters({ q: useSearchStore.getState().typed }),
     TYPING_PAUSE_MS,
