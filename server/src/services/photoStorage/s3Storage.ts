@@ -1,4 +1,4 @@
-import { Client } from "minio";
+import type { Client } from "minio";
 import http, { type IncomingMessage, type RequestOptions } from "node:http";
 import https from "node:https";
 import { buffer } from "node:stream/consumers";
@@ -18,7 +18,9 @@ export const s3SettingsSchema = z.object({
 });
 type S3Settings = z.output<typeof s3SettingsSchema>;
 
-function createClient(settings: S3Settings): Client {
+async function createClient(settings: S3Settings): Promise<Client> {
+  // Loaded only now, so that a server with a photo folder is spared its memory.
+  const { Client } = await import("minio");
   const { protocol, hostname, port } = new URL(settings.S3_ENDPOINT);
   const useSSL = protocol === "https:";
   // The client has no time limit of its own.
@@ -43,7 +45,7 @@ function createClient(settings: S3Settings): Client {
 /** Checks that the bucket is there and the keys open it, so that a mistake shows at start. */
 export async function openS3Storage(settings: S3Settings): Promise<PhotoStorage> {
   const { S3_BUCKET: bucket, S3_ENDPOINT: endpoint } = settings;
-  const client = createClient(settings);
+  const client = await createClient(settings);
   const problem = await client.bucketExists(bucket).then(
     (exists) => (exists ? null : "it doesn't exist"),
     (error: NodeJS.ErrnoException) => error.message || error.code || error.name,
