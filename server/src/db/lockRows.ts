@@ -12,6 +12,7 @@ import type { Context } from "../context";
  * 4. anything else
  *
  * It may skip a step, but never go back for a row that it doesn't hold. An update counts as a lock.
+ * The one gap is a store or a campus that moves: PostgreSQL updates its items in any order.
  */
 export async function lockRows(
   { db }: Context,
