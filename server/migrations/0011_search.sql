@@ -98,6 +98,7 @@ create table search_labels (
 create index on search_labels (uses desc, key);
 create index on search_labels using gin (key gin_trgm_ops) with (fastupdate = off);
 
+-- Replaces the changed items' entries, and adds any words, places and labels that are new.
 create function index_changed_items() returns trigger language plpgsql
 set search_path = public as $$
 begin
@@ -109,7 +110,10 @@ begin
     ) as heading
     from changed where status = 'live'
   ), entries as (
-    insert into search_entries
+    insert into search_entries (
+      item_id, lister_id, campus_id, lat, lng, point,
+      age_rank, price_minor, size, colour, label_key, event_types, terms
+    )
     select id, lister_id, campus_id, lat, lng, globe_point(lat, lng),
       -floor(extract(epoch from published_at) * 1000), price_per_day_minor, size, colour, label_key,
       ',' || array_to_string(array(select unnest(event_types) order by 1), ',') || ',',
@@ -142,7 +146,16 @@ create trigger index_inserted after insert on items referencing new table as cha
 create trigger index_updated after update on items referencing new table as changed
   for each statement execute function index_changed_items();
 
--- Suspended listers are left out as each search runs.
+-- Those who are suspended, or on either side of a block with the viewer. Their entries stay, and are
+-- left out as each search runs. In PL/pgSQL, which keeps its plan from one search to the next.
+create function listers_hidden_from(viewer_id uuid) returns setof uuid
+language plpgsql stable parallel safe as $$
+begin
+  return query
+    select id from users where suspended
+    union all select blocked_id from blocked_users where blocker_id = viewer_id
+    union all select blocker_id from blocked_users where blocked_id = viewer_id;
+end $$;
 create index suspended_users on users (id) where suspended;
 
 -- For "free on": a page asks about one item at a time, and the counts about all of them at once.

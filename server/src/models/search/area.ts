@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM, type Point } from "@outlend/shared/rules/distance";
 import { sql, type RawBuilder } from "kysely";
-import { usuallyTrue } from "./usuallyTrue";
+import { usuallyTrue } from "./plannerHints";
 
 const RADIANS_A_DEGREE = Math.PI / 180;
 /** As in each entry's `cell:` term. */

@@ -6,7 +6,7 @@ import { entriesWithin, inCellsAround } from "./area";
 import type { TypedWord } from "./lookUpWords";
 import { matchWords } from "./matchWords";
 import type { Phrases } from "./readPhrases";
-import { usuallyTrue } from "./usuallyTrue";
+import { usuallyTrue } from "./plannerHints";
 
 /** A test of a row of `search_entries`. Undefined stands for a filter that isn't set. */
 export type Condition = RawBuilder<unknown> | undefined;
@@ -17,8 +17,13 @@ export function allOf(conditions: Condition[]): RawBuilder<boolean> {
   return set.length > 0 ? sql`(${sql.join(set, sql` and `)})` : sql`true`;
 }
 
-export function allExcept(conditions: Conditions, names: readonly string[]): RawBuilder<boolean> {
-  const kept = Object.entries(conditions).filter(([name]) => !names.includes(name));
+export function allExcept(
+  conditions: Conditions,
+  names: readonly (keyof Conditions)[],
+): RawBuilder<boolean> {
+  const kept = Object.entries(conditions).filter(
+    ([name]) => !names.some((other) => other === name),
+  );
   return allOf(kept.map(([, condition]) => condition));
 }
 
@@ -28,16 +33,8 @@ function oneOf(column: string, values: string[] = []): Condition {
 
 const priceAtMost = (minor: number): Condition => sql`price_minor <= ${minor}`;
 
-/** A query for those who are suspended, or on either side of a block with the viewer. */
-export function listersHiddenFrom(viewerId: string): RawBuilder<string> {
-  return sql`
-    select id from users where suspended
-    union all select blocked_id from blocked_users where blocker_id = ${viewerId}
-    union all select blocker_id from blocked_users where blocked_id = ${viewerId}`;
-}
-
 export function listerNotHiddenFrom(viewerId: string): RawBuilder<boolean> {
-  return usuallyTrue(sql`lister_id not in (${listersHiddenFrom(viewerId)})`);
+  return usuallyTrue(sql`lister_id not in (select listers_hidden_from(${viewerId}))`);
 }
 
 /** A test of a row of `blocks`: that it falls on any of the days asked for. */
@@ -56,6 +53,7 @@ export function clashingBlocks(filters: SearchFilters): RawBuilder<unknown> | un
 
 export function textCondition(phrases: Phrases, words: TypedWord[]): Condition {
   const { sizes, maxPriceMinor, text } = phrases;
+  // It names a size that doesn't exist, such as "size 99".
   if (sizes?.length === 0) return sql`false`;
   const sizeTerms = sizes ? [sizes.map((size) => `'size:${size}'`).join(" | ")] : [];
   const parts = [

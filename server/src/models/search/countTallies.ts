@@ -1,6 +1,6 @@
 import type { SearchFilters } from "@outlend/shared/contracts/search";
 import { sql, type RawBuilder } from "kysely";
-import { allOf, blockClashes, listersHiddenFrom, type Conditions } from "./conditions";
+import { allOf, blockClashes, type Conditions } from "./conditions";
 import { COLUMN_OF, FACETS, passesOtherFacets, type Facet, type ValueCount } from "./facets";
 
 const ANSWERED_BY_TALLIES = new Set<string>([...FACETS, "maxPriceMinor", "dates", "lister"]);
@@ -13,7 +13,7 @@ export function talliesCanCount(conditions: Conditions): boolean {
 /** The few entries that are tallied but mustn't count: hidden ones, and those that aren't free. */
 function unavailable(filters: SearchFilters, viewerId: string): RawBuilder<boolean> {
   // Given arrays, the planner looks each id up. Given joins, it reads every entry.
-  const hidden = sql<boolean>`lister_id = any (array(${listersHiddenFrom(viewerId)}))`;
+  const hidden = sql<boolean>`lister_id = any (array(select listers_hidden_from(${viewerId})))`;
   const clashes = blockClashes(filters);
   if (!clashes) return hidden;
   return sql`(${hidden} or item_id = any (array(select item_id from blocks where ${clashes})))`;

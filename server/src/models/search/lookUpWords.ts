@@ -26,34 +26,39 @@ export interface TypedWord {
   neighbours: Neighbour[];
 }
 
+// These three are of a `typed` word, in the query below.
+const USES = sql`coalesce((select uses from search_words where stem = typed.stem limit 1), 0)`;
+
+/** A range, which the index can answer. It ends at the last character in Unicode. */
+const COMPLETIONS = sql`array(
+  select stem from search_words where word between typed.word and typed.word || U&'\\+10FFFF'
+  limit ${MAX_COMPLETIONS}
+)`;
+
+const NEIGHBOURS = sql`array(
+  select json_build_object(
+    'word', word, 'stem', stem, 'uses', uses,
+    'edits', least(levenshtein(typed.word, word), levenshtein(typed.stem, word)),
+    'editsToStart', least(
+      levenshtein(typed.word, left(word, length(typed.word))),
+      levenshtein(typed.word, left(word, length(typed.word) + 1))
+    )
+  )
+  from search_words where typo_keys && typed.typo_keys
+)`;
+
 /** One column that says what the listings' vocabulary knows of each word in the text. */
 export function lookUpWords(text: string): RawBuilder<TypedWord[]> {
   return sql<TypedWord[]>`(
-    select coalesce(json_agg(looked_up), '[]') from (
-      select typed.word, typed.stem,
-        ts_lexize('english_stem', typed.word) = '{}' as is_stop_word,
-        coalesce((select uses from search_words where stem = typed.stem limit 1), 0) as uses,
-        array(
-          select stem from search_words
-          where word between typed.word and typed.word || U&'\\+10FFFF'
-          limit ${MAX_COMPLETIONS}
-        ) as completions,
-        array(
-          select json_build_object(
-            'word', word, 'stem', stem, 'uses', uses,
-            'edits', least(levenshtein(typed.word, word), levenshtein(typed.stem, word)),
-            'editsToStart', least(
-              levenshtein(typed.word, left(word, length(typed.word))),
-              levenshtein(typed.word, left(word, length(typed.word) + 1))
-            )
-          )
-          from search_words where typo_keys && typed.typo_keys
-        ) as neighbours
-      from (
-        select word, stem_of(word) as stem, typo_keys(word) || typo_keys(stem_of(word)) as typo_keys
-        from unnest(words_in(${text})) as whole, left(whole, ${INDEXED_LETTERS}) as word
-        limit ${MAX_WORDS}
-      ) as typed
-    ) as looked_up
+    with typed as (
+      select word, stem_of(word) as stem, typo_keys(word) || typo_keys(stem_of(word)) as typo_keys
+      from unnest(words_in(${text})) as whole, left(whole, ${INDEXED_LETTERS}) as word
+      limit ${MAX_WORDS}
+    ), looked_up as (
+      select word, stem, ts_lexize('english_stem', word) = '{}' as is_stop_word,
+        ${USES} as uses, ${COMPLETIONS} as completions, ${NEIGHBOURS} as neighbours
+      from typed
+    )
+    select coalesce(json_agg(looked_up), '[]') from looked_up
   )`;
 }

@@ -6,8 +6,12 @@ import type { Context } from "../../context";
 import { toPage } from "../../db/paging";
 import { allOf, clashingBlocks, type Conditions } from "./conditions";
 import { SUMMARY_COLUMNS, toItemSummary } from "./itemSummary";
+import { unmerged } from "./plannerHints";
 import { resolveSearch, type Searcher } from "./resolveSearch";
 import { sortOrder, type SortOrder } from "./sortOrders";
+
+/** All that any order sorts by. */
+const SORTED_COLUMNS = sql`item_id, lat, lng, point, age_rank, price_minor`;
 
 interface PageEntry {
   itemId: string;
@@ -16,39 +20,46 @@ interface PageEntry {
   position: number;
 }
 
+/** The matches among the next few thousand entries in sort order. Quick when many match. */
+function walk(query: ResultsQuery, conditions: Conditions, order: SortOrder): RawBuilder<unknown> {
+  // Merged, this would become a join, which needn't keep the entries in order.
+  const blocks = clashingBlocks(query);
+  const dates = blocks && sql`not exists ${unmerged(blocks)}`;
+  return sql`
+    select ${SORTED_COLUMNS} from (${order.nextEntries}) as search_entries
+    where ${allOf(Object.values({ ...conditions, dates }))}`;
+}
+
+/** Every match, found by the filters' indexes and then sorted. Quick when few match. */
+function sift(conditions: Conditions, order: SortOrder): RawBuilder<unknown> {
+  // Merged, this could become a second walk, and one with no end.
+  const matches = unmerged(sql`
+    select ${SORTED_COLUMNS} from search_entries
+    where ${allOf([...Object.values(conditions), order.afterCursor])}`);
+  return sql`select * from ${matches} as matches order by ${order.keys}`;
+}
+
 /**
- * A broad search fills its page from a short walk through the entries in sort order. If the walk
- * falls short the search is a narrow one, so it is cheap to find every match and sort those.
+ * The planner can't tell how many entries will match, so the statement walks first, and sifts only
+ * if the walk didn't fill the page. PostgreSQL doesn't run a `with` query that nothing reads.
  */
 function pageEntries(
   query: ResultsQuery,
   conditions: Conditions,
-  { keys, afterCursor, inOrder }: SortOrder,
+  order: SortOrder,
 ): RawBuilder<PageEntry> {
-  const rows = sql.lit(query.limit + 1);
-  const columns = sql`item_id, lat, lng, point, age_rank, price_minor`;
-  const clashes = clashingBlocks(query);
-  // `offset 0` stops the planner from merging a subquery into the query around it. Here that would
-  // make a join, which needn't keep the walk's order; in `sifted`, a second walk with no end.
-  const dates = clashes && sql`not exists (${clashes} offset 0)`;
-
+  const wanted = sql.lit(query.limit + 1);
   return sql`(
-    with walked as (
-      select ${columns} from (${inOrder}) as search_entries
-      where ${allOf(Object.values({ ...conditions, dates }))} limit ${rows}
-    ), sifted as (
-      select * from (
-        select ${columns} from search_entries
-        where ${allOf([...Object.values(conditions), afterCursor])} offset 0
-      ) as matches order by ${keys} limit ${rows}
-    )
-    select item_id, age_rank, row_number() over (order by ${keys}) as position,
-      (select id from search_places where lat = found.lat and lng = found.lng) as place_id
-    from (
-      select * from walked where (select count(*) from walked) = ${rows}
+    with walked as (${walk(query, conditions, order)} limit ${wanted}),
+    sifted as (${sift(conditions, order)} limit ${wanted}),
+    found as (
+      select * from walked where (select count(*) from walked) = ${wanted}
       union all
-      select * from sifted where (select count(*) from walked) < ${rows}
-    ) as found
+      select * from sifted where (select count(*) from walked) < ${wanted}
+    )
+    select item_id, age_rank, row_number() over (order by ${order.keys}) as position,
+      (select id from search_places where lat = found.lat and lng = found.lng) as place_id
+    from found
   )`;
 }
 

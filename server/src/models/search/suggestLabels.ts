@@ -4,6 +4,7 @@ import { labelKey } from "@outlend/shared/rules/spelling";
 import { sql, type RawBuilder } from "kysely";
 import type { Context } from "../../context";
 import { listerNotHiddenFrom } from "./conditions";
+import { unmerged } from "./plannerHints";
 import { WELL_KNOWN_LABELS } from "./wellKnownLabels";
 
 /** A label's `key` holds the typed text, or is spelt much like it. */
@@ -16,7 +17,7 @@ export function toLabel(key: string, listedName: string): Label {
   return { value: key, name: WELL_KNOWN_LABELS.get(key) ?? listedName };
 }
 
-/** Labels on show, then well-known ones. `offset 0` checks only the likeliest for items. */
+/** Labels on show, then well-known ones. */
 export async function suggestLabels(
   { db }: Context,
   viewerId: string,
@@ -24,16 +25,16 @@ export async function suggestLabels(
 ): Promise<Page<Label>> {
   const typed = labelKey(q);
   const likeliestFirst = sql`starts_with(key, ${typed}) desc, strpos(key, ${typed}) > 0 desc, uses desc, key`;
+  // Unmerged, so that labels are checked for an item in turn, and only until there are enough.
+  const likeliest = unmerged(
+    sql`select key, name, uses from search_labels where ${labelMatches(q)} order by ${likeliestFirst}`,
+  );
+  const itemsOnShow = unmerged(
+    sql`select from search_entries where label_key = key and ${listerNotHiddenFrom(viewerId)}`,
+  );
   const { rows } = await sql<{ key: string; name: string }>`
     with listed as (
-      select * from (
-        select key, name, uses from search_labels where ${labelMatches(q)}
-        order by ${likeliestFirst} offset 0
-      ) as labels
-      where exists (
-        select from search_entries
-        where label_key = key and ${listerNotHiddenFrom(viewerId)} offset 0
-      ) limit ${limit}
+      select * from ${likeliest} as labels where exists ${itemsOnShow} limit ${limit}
     ), well_known as (
       select key, key as name, -rank as uses
       from unnest(${[...WELL_KNOWN_LABELS.keys()]}::text[]) with ordinality as labels (key, rank)
