@@ -1,11 +1,12 @@
 import { labelKey } from "@outlend/shared/rules/spelling";
 import fc from "fast-check";
 import { sql } from "kysely";
-import { SHORTEST_WALK } from "../../src/models/search/searchItems";
+import { SHORTEST_WALK } from "../../src/models/search/sortOrders";
 import { aUserBlock } from "../builders/blocks";
 import { aCampus } from "../builders/campuses";
 import { aLister, anItem } from "../builders/items";
 import { changeRow } from "../support/rows";
+import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
 import { anyListing, anyQuery } from "./arbitraries";
 import { aMarket, kmNorth, ORIGIN } from "./market";
@@ -40,36 +41,72 @@ async function aFullStore(km, size) {
   return { lister, items };
 }
 
-const countsByValue = (options) =>
-  Object.fromEntries(options.map(({ value, count }) => [value, count]));
-
-test("any mix of filters, sort and paging gives what a plain filter does, counts included", async () => {
+/** Three stores on show, a blocked one and a suspended one. */
+async function aBusyMarket(storeSize) {
   const market = await aMarket(server);
-  // More than one walk covers, so that both ways of filling a page are used.
   const stores = [];
-  for (const km of [0, 3.5, 12.5]) stores.push(await aFullStore(km, SHORTEST_WALK));
+  for (const km of [0, 3.5, 12.5]) stores.push(await aFullStore(km, storeSize));
   await aUserBlock(server, (await aFullStore(1.5, 100)).lister, market.borrower);
   await changeRow(server, "users", (await aFullStore(2.5, 100)).lister, { suspended: true });
   await sql`analyze`.execute(server.db);
-  const shown = stores.flatMap((store) => store.items).filter((item) => item.status === "live");
+  return {
+    ...market,
+    items: stores.flatMap((store) => store.items),
+    campusIds: stores.map((store) => store.lister.campusId),
+  };
+}
 
-  const agrees = fc.asyncProperty(
-    anyQuery(stores.map(({ lister }) => lister.campusId)),
-    async (query) => {
-      const origin = query.lat ? query : ORIGIN;
-      const expected = plainResults(shown, query, origin).map((item) => item.id);
-      expect((await market.allPages(query)).map((item) => item.id)).toEqual(expected);
+/** Gives each item the size, price and status of the next. */
+async function edit(items) {
+  for (const [at, item] of items.slice(0, -1).entries()) {
+    const { size, pricePerDayMinor, status } = items[at + 1];
+    Object.assign(item, { size, pricePerDayMinor, status });
+    await changeRow(server, "items", item, { size, pricePerDayMinor, status });
+  }
+}
 
-      // With the options alone, the counts come from the tallies.
-      const { eventType, size, colour, label } = query;
-      for (const filters of [query, { eventType, size, colour, label, sort: query.sort }]) {
-        const facets = await market.get("/items/facets", filters);
-        expect(facets.total).toBe(plainResults(shown, filters, origin).length);
-        for (const [facet, counts] of Object.entries(plainCounts(shown, filters, origin))) {
-          expect(countsByValue(facets[facet])).toEqual(counts);
-        }
-      }
-    },
+const forAny = (queries, check) =>
+  fc.assert(fc.asyncProperty(queries, check), { seed: SEED, numRuns: 80 });
+
+const originOf = (query) => (query.lat ? query : ORIGIN);
+const idsOf = (items) => items.map((item) => item.id);
+
+async function expectPlainCounts(market, query) {
+  const { total, ...facets } = await market.get("/items/facets", query);
+  const expected = plainCounts(market.items, query, originOf(query));
+  expect(total).toBe(plainResults(market.items, query, originOf(query)).length);
+  for (const [facet, options] of Object.entries(facets)) {
+    const counts = Object.fromEntries(options.map(({ value, count }) => [value, count]));
+    expect(counts).toEqual(expected[facet]);
+  }
+}
+
+test("any mix of filters, sort and paging gives what a plain filter does", async () => {
+  const market = await aBusyMarket(SHORTEST_WALK);
+  // More than one walk covers, so that both ways of filling a page are used.
+  expect(market.items.length).toBeGreaterThan(SHORTEST_WALK);
+
+  await forAny(anyQuery(market.campusIds), async (query) => {
+    const expected = plainResults(market.items, query, originOf(query));
+    expect(idsOf(await market.allPages(query))).toEqual(idsOf(expected));
+  });
+}, 180_000);
+
+test("any mix of filters is counted as a plain filter counts it", async () => {
+  const market = await aBusyMarket(300);
+  await forAny(anyQuery(market.campusIds), (query) => expectPlainCounts(market, query));
+}, 180_000);
+
+test("the whole market's counts stay exact through edits before and after a fold", async () => {
+  const market = await aBusyMarket(300);
+  await edit(market.items.slice(0, 60));
+  await runScheduledTask(server, "fold_search_tallies");
+  await edit(market.items.slice(30, 90));
+  await runScheduledTask(server, "fold_search_tallies");
+  await edit(market.items.slice(60, 120));
+
+  const anyWholeMarketQuery = anyQuery(market.campusIds).map(
+    ({ q, radiusKm, campusId, ...query }) => query,
   );
-  await fc.assert(agrees, { seed: SEED, numRuns: 80 });
+  await forAny(anyWholeMarketQuery, (query) => expectPlainCounts(market, query));
 }, 180_000);

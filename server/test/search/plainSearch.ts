@@ -17,6 +17,7 @@ function matches(item, query, origin) {
   const { title, label, colour, eventTypes, description } = item;
   const words = () => plainWords([title, label, colour, ...eventTypes, description].join(" "));
   return (
+    item.status === "live" &&
     anyOf(query.eventType, eventTypes) &&
     anyOf(query.size, [item.size]) &&
     anyOf(query.colour, [colour]) &&

@@ -1,8 +1,9 @@
 import { aUserBlock } from "../builders/blocks";
-import { changeRow } from "../support/rows";
+import { aLister, anItem } from "../builders/items";
+import { allRows, changeRow } from "../support/rows";
 import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
-import { aMarket } from "./market";
+import { aMarket, blockDates } from "./market";
 
 const server = serverForEachTest();
 let market;
@@ -32,6 +33,32 @@ test("a blocked lister's items leave the whole market's counts", async () => {
   await market.list({ label: "Aje" });
   await aUserBlock(server, market.borrower, market.lister);
   expect(await wholeMarket()).toEqual(NOTHING);
+});
+
+test("an item that is both hidden and booked is taken off the counts once", async () => {
+  await market.list();
+  const blocked = await aLister(server);
+  await blockDates(server, await anItem(server, blocked), "2035-06-10", "2035-06-12");
+  await aUserBlock(server, market.borrower, blocked);
+  expect((await market.get("/items/facets", { from: "2035-06-11" })).total).toBe(1);
+});
+
+test("a listing doesn't wait for an unfinished one in the same tallies", async () => {
+  await market.list();
+  const neighbour = await aLister(server, { campusId: market.campus.id });
+  await server.db.transaction().execute(async (db) => {
+    await anItem({ ...server, db }, neighbour);
+    await market.list();
+  });
+  expect((await wholeMarket()).total).toBe(3);
+});
+
+test("folding leaves no rows for items that have gone", async () => {
+  const item = await market.list();
+  await runScheduledTask(server, "fold_search_tallies");
+  await changeRow(server, "items", item, { status: "paused" });
+  await runScheduledTask(server, "fold_search_tallies");
+  expect(await allRows(server, "searchTallies")).toEqual([]);
 });
 
 test("folding the tallies changes no count", async () => {
