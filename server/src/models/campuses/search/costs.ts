@@ -19,7 +19,6 @@ export const COSTS = {
   /** The branch, suburb, state or postcode. */
   inPlace: 2,
   inCity: 4,
-  inKind: 4,
 
   // How much of the name is left.
   /** For each word that lies between two typed ones. */

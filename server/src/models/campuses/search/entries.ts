@@ -31,7 +31,7 @@ export interface Entry {
   nameWords: Word[];
   /** Those that tell it from other campuses, unlike "high" and "school". */
   tellingWords: Word[];
-  /** For the name, and for the campus's branch, place and kind. */
+  /** For the name, and for the campus's branch and place. */
   terms: Term[];
 }
 
@@ -73,7 +73,6 @@ export function toEntry(campus: IndexedCampus, name: string): Entry {
     ...termsFor(words(splitName(campus.name).branch), COSTS.inPlace),
     ...place.flatMap((part) => termsFor(words(part, true), COSTS.inPlace)),
     ...termsFor(words(cityAround(campus), true), COSTS.inCity),
-    ...termsFor(words(campus.kind), COSTS.inKind),
   ];
   const nameWords = withoutFillers(institution);
   return { campus, name, nameWords, tellingWords: nameWords.filter(isTelling), terms };
