@@ -18,7 +18,7 @@ const HOME = phrases(
   "mine|yours|urs|ours",
   "home(?! ?(?:room|ec|economics|ground|co|hub|centre)\\b)",
   "(?!customs|campus|arts|sports|students)[a-z]{2,20}s house",
-  "where(?:ver)? (?:i|im|we|you|youre|u) (?:live|stay|staying)",
+  "where(?:ver)? (?:i|im|we|you|youre|u) (?:live|stay|staying)|(?:i|we) live|knock",
   "(?:drop|bring|deliver) it (?:off )?to (?:me|you|u)(?! (?:at|in|outside)\\b)",
   "pick (?:you|u|me) up|(?:come|drive) to (?:me|you|u)|(?:hotel|motel) room",
   `(?:come|swing|pop|drop) (?:over|round|around|past|by)(?! (?:to )?(?:the|${VENUE}))`,

@@ -19,6 +19,7 @@ test.each([
   "in my car",
   "Room 214 Basser College",
   "UniLodge lobby",
+  "I live next to Coles",
 ])("%j reads as a home, and public places are offered", (place) => {
   expect(meetingPlaceProblem(place)).toMatch(/someone's home.*library/);
 });
