@@ -29,16 +29,20 @@ export function addToThread(client: QueryClient, conversationId: string, arrived
   if (state.status === "error") client.invalidateQueries({ queryKey: key });
 }
 
+export function withNewerCopies(messages: Message[], newer: Message[]): Message[] {
+  const byId = new Map(newer.map((message) => [message.id, message]));
+  return messages.map((message) => byId.get(message.id) ?? message);
+}
+
 /** Swaps in newer copies of the messages that are already here. */
 export function updateInThread(
   client: QueryClient,
   conversationId: string,
   newer: Message[],
 ): void {
-  const newest = (known: Message): Message => newer.find(({ id }) => id === known.id) ?? known;
   client.setQueryData<Thread>(
     threadKey(conversationId),
-    (thread) => thread && { ...thread, messages: thread.messages.map(newest) },
+    (thread) => thread && { ...thread, messages: withNewerCopies(thread.messages, newer) },
   );
 }
 

@@ -1,5 +1,5 @@
 import { conversationEndpoints } from "@outlend/shared/contracts/messages";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { tipFor } from "@/content/tips";
 import { memoryServerForEachTest } from "../server/memoryServer";
@@ -8,12 +8,13 @@ import { aPhoto } from "../server/photos";
 import { aPage } from "../server/stores";
 import { findButton, pressButton } from "../support/forms";
 import { sendFrame } from "../support/socket";
-import { cutSocket, openThread, type } from "./thread";
+import { cutSocket, openThread, serveMessages, type } from "./thread";
 
 const server = memoryServerForEachTest();
 
 const WARNING = /Keep the chat here/;
 const aPhotoMessage = () => aMessage({ body: "", photoUrl: aPhoto().url });
+const hidden = (message) => ({ ...message, body: "", hidden: true });
 
 test("a safety reminder is above the first message", async () => {
   const { title } = tipFor("firstMessage", { role: "borrower", under18: false });
@@ -84,7 +85,27 @@ test("a message leaves an open chat when a moderator hides it", async () => {
   const message = aMessage();
   await openThread(server, { messages: [message] });
 
-  await sendFrame(server, "message:update", { ...message, body: "", hidden: true });
+  serveMessages(server, [hidden(message)]);
+  await sendFrame(server, "message:update", hidden(message));
+
+  expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
+});
+
+test("a message hidden while its page is on the way arrives hidden", async () => {
+  const [first, missed, latest] = [1, 2, 3].map((position) =>
+    aMessage({ position, body: `Message ${position}` }),
+  );
+  await openThread(server, { messages: [first] });
+  const mend = await cutSocket(server);
+  const heldPages = [];
+  server.on(conversationEndpoints.messages, () => new Promise((send) => heldPages.push(send)));
+  mend();
+  await waitFor(() => expect(heldPages).not.toEqual([]));
+  await sendFrame(server, "message:update", hidden(missed));
+  await sendFrame(server, "message:new", latest);
+  await screen.findByText(latest.body);
+
+  for (const send of heldPages) send(aPage(missed));
 
   expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();
 });
@@ -94,9 +115,7 @@ test("a message hidden while the line was down leaves once it is back", async ()
   await openThread(server, { messages: [message] });
   const mend = await cutSocket(server);
 
-  server.on(conversationEndpoints.messages, ({ query }) =>
-    query.after ? aPage() : aPage({ ...message, body: "", hidden: true }),
-  );
+  serveMessages(server, [hidden(message)]);
   mend();
 
   expect(await screen.findByText("Removed by a moderator")).toBeOnTheScreen();

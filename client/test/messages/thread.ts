@@ -38,12 +38,16 @@ function recordFrames(server) {
   return (wanted) => frames.filter((frame) => frame.type === wanted).map((frame) => frame.data);
 }
 
-/** Opens the thread, and waits until it is loaded and connected. */
-export async function openThread(server, { messages = [], ...conversation } = {}) {
-  server.on(conversationEndpoints.get, aConversation(conversation));
+export function serveMessages(server, messages) {
   server.on(conversationEndpoints.messages, ({ query }) =>
     query.after ? aPage() : aPage(...messages),
   );
+}
+
+/** Opens the thread, and waits until it is loaded and connected. */
+export async function openThread(server, { messages = [], ...conversation } = {}) {
+  server.on(conversationEndpoints.get, aConversation(conversation));
+  serveMessages(server, messages);
   const sent = recordFrames(server);
   const app = await server.open(THREAD_LINK);
   await screen.findByLabelText("Report or block");
