@@ -2,7 +2,6 @@ import { conversationEndpoints } from "@outlend/shared/contracts/messages";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useApi } from "@/hooks/app/useApi";
 import { conversationKey } from "./useConversation";
-import { CONVERSATIONS_KEY } from "./useConversations";
 
 export type ConversationSubject = { itemId: string } | { bookingId: string };
 
@@ -10,7 +9,7 @@ export type ConversationSubject = { itemId: string } | { bookingId: string };
 export function useOpenedConversation(subject: ConversationSubject): UseQueryResult<string> {
   const api = useApi();
   return useQuery({
-    queryKey: [...CONVERSATIONS_KEY, subject],
+    queryKey: ["conversation-about", subject],
     queryFn: async ({ client }) => {
       const conversation = await ("bookingId" in subject
         ? api.call(conversationEndpoints.startForBooking, { params: { id: subject.bookingId } })
