@@ -8,6 +8,7 @@ import { aConversation, aMessage } from "../server/messages";
 import { aPage } from "../server/stores";
 import { findButton, pressButton } from "../support/forms";
 import { sendFrame } from "../support/socket";
+import { expectRetryOffered } from "../support/retry";
 import { composer, THREAD_LINK, type } from "./thread";
 
 const server = memoryServerForEachTest();
@@ -40,7 +41,7 @@ test("a list that fails offers another try", async () => {
   server.on(endpoints.list, refuse("internal"));
   await server.open("/messages");
 
-  expect(await findButton("Try again")).toBeOnTheScreen();
+  await expectRetryOffered();
 });
 
 test("offline, the list stays under a banner", async () => {

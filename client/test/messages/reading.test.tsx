@@ -7,6 +7,7 @@ import { aConversation, aMessage, CONVERSATION_ID, ZOE } from "../server/message
 import { aPage } from "../server/stores";
 import { findButton, pressButton } from "../support/forms";
 import { sendFrame } from "../support/socket";
+import { expectRetryOffered } from "../support/retry";
 import { bubbles, composer, myMessage, openThread, send, THREAD_LINK } from "./thread";
 
 const server = memoryServerForEachTest();
@@ -32,7 +33,7 @@ test("messages that fail to load offer another try", async () => {
   server.on(endpoints.messages, refuse("internal"));
   await server.open(THREAD_LINK);
 
-  expect(await findButton("Try again")).toBeOnTheScreen();
+  await expectRetryOffered();
 });
 
 test("before there is a booking, the item and its price are pinned", async () => {

@@ -7,6 +7,7 @@ import { endApp } from "../support/endApp";
 import { pressButton } from "../support/forms";
 import { untilCached } from "../support/phoneStorage";
 import { sendFrame } from "../support/socket";
+import { expectRetryOffered } from "../support/retry";
 
 const server = memoryServerForEachTest();
 
@@ -79,5 +80,5 @@ test("the inbox can be read after starting offline", async () => {
 test("an inbox that fails to load offers a retry", async () => {
   server.on(notificationEndpoints.list, refuse("internal"));
   await server.open("/notifications");
-  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  await expectRetryOffered();
 });

@@ -6,6 +6,7 @@ import { anAccount } from "../server/accounts";
 import { someEarnings } from "../server/bookings";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { fillIn, findButton, pressButton } from "../support/forms";
+import { expectRetryOffered } from "../support/retry";
 
 const server = memoryServerForEachTest();
 
@@ -117,5 +118,5 @@ test("the screen waits while bookings are checked", async () => {
 test("a failed check can be tried again", async () => {
   await openDeletion(refuse("internal"));
 
-  expect(await findButton("Try again")).toBeOnTheScreen();
+  await expectRetryOffered();
 });

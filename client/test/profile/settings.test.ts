@@ -1,10 +1,11 @@
 import { deploymentEndpoints } from "@outlend/shared/contracts/deployment";
 import { passwordEndpoints } from "@outlend/shared/contracts/passwords";
 import { accountEndpoints } from "@outlend/shared/contracts/users";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { anAccount } from "../server/accounts";
 import { memoryServerForEachTest, refuse } from "../server/memoryServer";
 import { fillIn, pressButton } from "../support/forms";
+import { expectRetryOffered } from "../support/retry";
 
 const server = memoryServerForEachTest();
 
@@ -59,7 +60,7 @@ test("Contact us offers a retry when the address didn't load", async () => {
   server.on(deploymentEndpoints.market, refuse("internal"));
   await server.open("/settings/contact");
 
-  await waitFor(() => expect(screen.getByRole("button", { name: "Try again" })).toBeEnabled());
+  await expectRetryOffered();
 });
 
 test("a legal page can be read signed out and offline", async () => {

@@ -4,6 +4,7 @@ import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { aBlockedUser } from "../server/safety";
 import { aPage } from "../server/stores";
 import { pressButton } from "../support/forms";
+import { expectRetryOffered } from "../support/retry";
 
 const server = memoryServerForEachTest();
 
@@ -25,7 +26,7 @@ test("a slow list shows a skeleton", async () => {
 
 test("a list that fails to load offers a retry", async () => {
   await openWith(refuse("internal"));
-  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  await expectRetryOffered();
 });
 
 test("unblocking takes a person off the list", async () => {

@@ -3,7 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { anItemSummary } from "../server/items";
 import { memoryServerForEachTest, never, refuse } from "../server/memoryServer";
 import { aPage } from "../server/stores";
-import { findButton, pressButton } from "../support/forms";
+import { pressButton } from "../support/forms";
+import { expectRetryOffered } from "../support/retry";
 import { openBrowse, findOption, tick } from "./browse";
 
 const server = memoryServerForEachTest();
@@ -91,5 +92,5 @@ test("a list that fails offers another try", async () => {
   server.on(endpoints.list, refuse("internal"));
   await server.open("/saved");
 
-  expect(await findButton("Try again")).toBeOnTheScreen();
+  await expectRetryOffered();
 });
