@@ -38,6 +38,7 @@ test.each(["America/Los_Angeles", "Pacific/Kiritimati"])(
 
 test.each([
   ["yesterday", "2035-05-31", "2035-06-02", /already passed/],
+  ["a last day before the first", "2035-06-12", "2035-06-10", /before the first/],
   ["15 days", "2035-06-10", "2035-06-24", /14 days at most/],
   ["181 days ahead", "2035-11-29", "2035-11-29", /180 days ahead/],
 ])("a request for %s is refused", async (_case, startDate, endDate, reason) => {

@@ -6,7 +6,7 @@ import type { BookingRow } from "./bookingRow";
 
 /** A condition on a row with a start and an end date. */
 export function overlaps({ startDate, endDate }: DateRange): Expression<boolean> {
-  return sql<boolean>`daterange(start_date, end_date, '[]') && daterange(${startDate}, ${endDate}, '[]')`;
+  return sql<boolean>`(start_date <= ${endDate} and end_date >= ${startDate})`;
 }
 
 export const datesTaken = (): Refusal =>
