@@ -1,10 +1,23 @@
+import { THUMBNAIL_PIXELS } from "../../src/services/faces/isSamePicture";
 import { judgeFaces, scoreForDistance } from "../../src/services/faces/judgeFaces";
+
+/** `shade` gives each point a value from -1 to 1, with 0, 0 in the middle. */
+function aThumbnail(shade) {
+  const middle = THUMBNAIL_PIXELS / 2;
+  return Uint8Array.from({ length: THUMBNAIL_PIXELS ** 2 }, (_, at) => {
+    const [x, y] = [at % THUMBNAIL_PIXELS, Math.floor(at / THUMBNAIL_PIXELS)];
+    return 128 + 127 * shade(x - middle, y - middle);
+  });
+}
+const ripples = (x, y) => Math.sin(Math.hypot(x - 4, y + 3) / 3) * Math.cos(x / 7 + y / 9);
+const checks = (x, y) => Math.sin(x / 2) * Math.sin(y / 2);
 
 /** A face is `place` away from the selfie's. Every descriptor has the same length. */
 function aFace(place, overrides = {}) {
   const angle = 2 * Math.asin(place / 2);
   const descriptor = [Math.cos(angle), Math.sin(angle)];
-  return { descriptor, confidence: 0.9, width: 300, turn: 0, ...overrides };
+  const thumbnail = aThumbnail(place === 0 ? ripples : checks);
+  return { descriptor, thumbnail, confidence: 0.9, width: 300, turn: 0, ...overrides };
 }
 const aSelfie = (...others) => [aFace(0), ...others];
 const anUpsideDownSelfie = () => [aFace(1.5, { confidence: 0.6 }), aFace(0, { turn: 180 })];
@@ -64,6 +77,18 @@ test("a sideways card matches", () => {
 
 test("one picture sent twice is held for a moderator", () => {
   expect(judgeFaces(aSelfie(), [aFace(0.1)])).toEqual(heldFor("same_picture"));
+});
+
+test.each([
+  ["faded", (x, y) => 0.3 + ripples(x, y) / 2],
+  ["cropped closer", (x, y) => ripples(0.9 * x + 2, 0.9 * y - 1)],
+  ["tilted", (x, y) => ripples(x + y / 8, y - x / 8)],
+  ["mirrored", (x, y) => ripples(-x, y)],
+  ["cut off at one side", (x, y) => (x < -3 ? 1 : ripples(x, y))],
+])("a copy of the selfie that is %s is held for a moderator", (_, copy) => {
+  const portrait = aFace(0.3, { thumbnail: aThumbnail(copy) });
+
+  expect(judgeFaces(aSelfie(), [portrait])).toEqual(heldFor("same_picture"));
 });
 
 test("a selfie that is clearer when turned is held for a moderator", () => {

@@ -1,7 +1,8 @@
 import { setBackend } from "@tensorflow/tfjs";
 import * as faceApi from "@vladmandic/face-api/dist/face-api.node-wasm.js";
 import path from "node:path";
-import sharp from "sharp";
+import sharp, { type OutputInfo } from "sharp";
+import { THUMBNAIL_PIXELS } from "./isSamePicture";
 import type { Face } from "./judgeFaces";
 
 /** One way of looking at a photo. A larger `inputSize` finds smaller faces, and misses huge ones. */
@@ -19,6 +20,16 @@ export async function loadFaceModels(): Promise<void> {
   await faceApi.nets.faceRecognitionNet.loadFromDisk(weights);
 }
 
+function thumbnailOf(pixels: Buffer, raw: OutputInfo, box: faceApi.Box): Promise<Uint8Array> {
+  const { left, top, width, height } = box.clipAtImageBorders(raw.width, raw.height);
+  return sharp(pixels, { raw })
+    .extract({ left, top, width, height })
+    .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS)
+    .greyscale()
+    .raw()
+    .toBuffer();
+}
+
 export async function describeFaces(photo: Uint8Array, { turn, inputSize }: Look): Promise<Face[]> {
   const { data, info } = await sharp(photo)
     .rotate(turn)
@@ -33,12 +44,15 @@ export async function describeFaces(photo: Uint8Array, { turn, inputSize }: Look
       .withFaceLandmarks()
       .withFaceDescriptors()
       .run();
-    return found.map(({ descriptor, detection }) => ({
-      descriptor: [...descriptor],
-      confidence: detection.score,
-      width: detection.box.width,
-      turn,
-    }));
+    return await Promise.all(
+      found.map(async ({ descriptor, detection }) => ({
+        descriptor: [...descriptor],
+        confidence: detection.score,
+        width: detection.box.width,
+        turn,
+        thumbnail: await thumbnailOf(data, info, detection.box),
+      })),
+    );
   } finally {
     pixels.dispose();
   }

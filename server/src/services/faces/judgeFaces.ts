@@ -1,5 +1,6 @@
 import { PENDING_SCORE, VERIFIED_SCORE, type MatchDoubt } from "@outlend/shared/rules/verification";
 import type { FaceComparison } from "./faceMatcher";
+import { isSamePicture } from "./isSamePicture";
 
 export interface Face {
   /** The closer two of these are, the more alike the faces. */
@@ -10,6 +11,8 @@ export interface Face {
   width: number;
   /** The degrees that the photo was turned by when this face was found. */
   turn: number;
+  /** A small greyscale square, row by row. */
+  thumbnail: Uint8Array;
 }
 
 /** One picture sent twice lands near 0.1. Two pictures of one person are further apart than this. */
@@ -80,6 +83,7 @@ export function judgeFaces(selfieFaces: Face[], idFaces: Face[]): FaceComparison
     // Upside-down faces all look alike to the model, so only two upright ones may verify.
     if (face.turn !== 0) return doubtful("turned_selfie");
     if (score < VERIFIED_SCORE) return doubtful("unclear_id");
+    if (isSamePicture(face.thumbnail, portrait.thumbnail)) return doubtful("same_picture");
   }
   return { outcome: "scored", score };
 }
