@@ -9,13 +9,15 @@ const WORDY_ENDING = new RegExp(
 );
 /** A shop's name is mostly words run together, and so is longer. */
 const SHORT_WORD_AND_ENDING = /^[a-z]{1,6}\.[a-z]+$/;
+const BEFORE_A_LINK = /\b(?:at|on|to|from|via|see|try|visit|check(?: out)?|is|its) $/;
+const AFTER_A_LINK = /^ (?:has|for|if|and|or)\b/;
 /** A path, or a hyphen between two dots, isn't a missed space. */
 const DELIBERATE = /\/|\.[a-z]+-[a-z-]+\./;
 const MAIL_HOST = anyOf("g ?mail|hot ?mail|outlook|icloud|yahoo|proton(?:mail)?|bigpond");
 const EMAIL_IN_WORDS = phrases(
   `\\w{1,40}(?: ?@ ?| at |\\d )${MAIL_HOST}`,
   `(?:my|your|ur) ${MAIL_HOST}(?! (?:is full|storage|calendar))`,
-  `(?<!the )${MAIL_HOST}(?: is|:) (?!full)\\w+`,
+  `(?<!the |weather )${MAIL_HOST}(?: is|:) (?!full)\\w+`,
   `on (?:g ?mail|hot ?mail)|me (?:on|at|via|by)${skipWords(2)}e-?mail`,
   `e-?mail (?:me|(?:it|them|the \\w+) to (?:me|you|u))|(?:ill|can i|i can) e-?mail`,
   "(?:send|flick|shoot|drop) me an e-?mail|(?:what|which|best) e-?mail (?:should|can|to|do)",
@@ -44,10 +46,17 @@ function addressesIn(text: string, type: "url" | "email"): string[] {
     .map(({ value }) => value);
 }
 
+/** As in "yes.store it flat", but not "mia.store" or "try mia.store instead". */
+function readsAsTwoSentences(link: string, text: string): boolean {
+  const [before = "", after = ""] = text.split(link);
+  const goesOn = /^ \w/.test(after);
+  const pointedTo = BEFORE_A_LINK.test(before) || AFTER_A_LINK.test(after);
+  return SHORT_WORD_AND_ENDING.test(link) && goesOn && !pointedTo;
+}
+
 function isMissedSpace(link: string, text: string): boolean {
   if (DELIBERATE.test(link) || USUAL_ENDING.test(link)) return false;
-  const wasDisguised = !text.includes(link);
-  return !WORDY_ENDING.test(link) || (SHORT_WORD_AND_ENDING.test(link) && !wasDisguised);
+  return !WORDY_ENDING.test(link) || readsAsTwoSentences(link, text);
 }
 
 export function hasLink(text: string): boolean {

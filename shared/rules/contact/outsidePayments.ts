@@ -20,7 +20,7 @@ const BY_ANOTHER_SERVICE = phrases(
   `${PAY} (?:by|via|through|thru) bank`,
   "(?:acc|acct|account) (?:number|no|num|details|deets)",
   "(?:your|ur) card (?:number|details|deets)|(?:photo|pic|picture) of (?:your|ur) card",
-  `(?<!been |be |gets )(?:transfer|sends?|sent|put|pay|chuck)${skipWords(4)}(?:to|into|in) (?:my|your|ur) (?:\\w{1,20} )?(?:${BANK}|acc|acct|account)`,
+  `(?<!been |be |gets |app |outlend )(?:transfer|sends?|sent|put|pay|chuck)${skipWords(4)}(?:to|into|in) (?:my|your|ur) (?:\\w{1,20} )?(?:${BANK}|acc|acct|account)`,
   "(?:e?transfer(?:r?ed|r?ing)?|wire|xfer) (?:me|you|u|ya|is fine|is ok|instead|the (?:money|deposit|bond|rest))",
   `(?:pay|send|buy|get me|take|accept)${skipWords(4)}(?:(?:gift|itunes|steam|prepaid) ?cards?|vouchers?|prezzee)`,
 );

@@ -49,7 +49,10 @@ const HANDIER = anyOf("easier|better|quicker|faster");
 const ASKS_FOR_NUMBER = phrases(
   `(?:your|ur|yr|ya) ${PHONE}(?! (?:one|1|size)\\b)`,
   `(?:give|send|text|heres|have|take|want)(?: you| u)? my ${PHONE}(?! out)`,
-  "(?:a (?:contact|phone|mobile)|(?:good|best)(?: contact| phone| mobile)?) number(?! of)|(?:number|phone) (?:i can|to) (?:text|call|reach|contact)",
+  "(?:a|good|best) (?:contact|phone|mobile) number",
+  // A dress can be "a good number" too.
+  "(?:whats|what is) (?:a good|the best) number(?! of)|(?:good|best) number for (?:you|u)",
+  "(?:number|phone) (?:i can|to) (?:text|call|reach|contact)",
   "(?:your|ur) contact(?! lens)|(?:what|which|whats the) number(?= ?\\?| can| should|$)",
   "(?:give|flick|shoot) (?:me|us|you|u) a (?:call|ring|buzz|text)(?! (?:on )?here)",
   `(?:got|have) an? ${PHONE}(?= ?\\?|$)`,

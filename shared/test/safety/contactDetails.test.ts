@@ -20,6 +20,7 @@ test.each([
   ["asked for", "whats ur number?"],
   ["urged as handier", "text me, its quicker"],
   ["fished for", "got a number?"],
+  ["asked for politely", "whats the best number for you"],
 ])("a phone number is found when it is %s", (_, text) => {
   expect(find(text)).toContain("phone");
 });
@@ -31,6 +32,9 @@ test.each([
   ["miascloset [.] net", "link"],
   ["miascloset.store", "link"],
   ["mia dot shop", "link"],
+  ["mia.shop", "link"],
+  ["try mia.store instead", "link"],
+  ["zoe.net has more", "link"],
   ["hotmail is zoekim", "email"],
   ["zoe.k@example.com", "email"],
   ["zoek(at)example(dot)com", "email"],
@@ -63,6 +67,9 @@ test.each([
   ["a missed space before a domain's ending", "yes.store it flat"],
   ["a change of bus", "i have to transfer buses"],
   ["a question about checkout", "do i pay the deposit separately"],
+  ["a dress called a number", "best number in my wardrobe"],
+  ["the forecast", "weather outlook is rainy"],
+  ["how payouts work", "the app sends it to your bank account"],
   ["poor reception", "my signal is terrible"],
   ["a fabric", "polka dot net overlay"],
   ["@ for at", "meet @library"],
