@@ -2,8 +2,10 @@ import { SPELLED_NUMBER } from "./contact/digits";
 import { anyOf, phrases, plainText } from "./phrases";
 import { CHAIN, KIND_OF_VENUE, VENUE } from "./venues";
 
+const USUAL_STREET_TYPE = anyOf("str?|street|rd|road|ave?|avenue");
 const STREET_TYPE = anyOf(
-  "str?|street|rd|road|ave?|avenue|dr|drive|ct|crt|court|pl|place|cres|cr|crescent|ln|lane|way",
+  USUAL_STREET_TYPE,
+  "dr|drive|ct|crt|court|pl|place|cres|cr|crescent|ln|lane|way",
   "pde|parade|tce|terrace|cl|close|blvd|bvd|boulevarde?|cct|circuit|gr|grove|hwy|highway|sq|square",
   "esplanade|rise|mews|loop|circle|row|walk|gardens|promenade|view|chase|parkway|glen|quay|cove",
   "ridge|heights|vista",
@@ -18,20 +20,26 @@ const NUMBERED_THING = anyOf(
 /** Such as the 9 of "Gate 9 High St", or the 30 of "3.30 George St". */
 const NOT_A_HOUSE_NUMBER = `(?<!\\b${NUMBERED_THING} |\\d[.:])`;
 const HOUSE_NUMBER = "(?:\\d{1,4}[a-z]? ?[/-] ?)?\\d{1,5}[a-z]?";
-const FOLLOWS_A_TIME = "oclock|noon|tomorrow|\\w*day|outside|near|after|mins?\\b";
+const FOLLOWS_A_TIME_OR_DAY = anyOf(
+  "oclock|noon|tomorrow|\\w*day|outside|near|after|mins?\\b",
+  "january|february|march|april|june|july|august|sept|october|november|december",
+);
 
 const STREET_ADDRESS = phrases(
   // "4/16 Church St"
   `${NOT_A_HOUSE_NUMBER}${anyOf(HOUSE_NUMBER, SPELLED_NUMBER)},? ${STREET}`,
   // "12 Smith, Randwick"
-  `(?<=^|, )${HOUSE_NUMBER} (?!${FOLLOWS_A_TIME})[a-z]{4,20}`,
+  `(?<=^|, )${HOUSE_NUMBER} (?!${FOLLOWS_A_TIME_OR_DAY})[a-z]{4,20}`,
   // "number 14", "Willis St 14"
   `(?<=^|at |, )(?:number|no\\.?) ?${HOUSE_NUMBER}`,
-  `(?:st|street|rd|road|ave|avenue),? ${HOUSE_NUMBER}$`,
+  `${STREET_WORD} ${USUAL_STREET_TYPE},? ${HOUSE_NUMBER}$`,
 );
 
-/** "Coles" is a venue, and "Sarah Coles" isn't. */
-const NAMES_A_VENUE = phrases(KIND_OF_VENUE, `(?:^|(?:at|the|in|inside|outside) )${CHAIN}`);
+/** "Station" and "Coles" are venues. "Station St" and "Sarah Coles" aren't. */
+const NAMES_A_VENUE = phrases(
+  `${KIND_OF_VENUE}(?! ${USUAL_STREET_TYPE}\\W*$)`,
+  `(?:^|(?:at|the|in|inside|outside) )${CHAIN}`,
+);
 /** In "Near Coles, 12 Smith St" and "After school, 12 Smith St", the meeting is at number 12. */
 const POINTS_ELSEWHERE = phrases(
   "near|opposite|behind|next to|close to|past|from|by|after|before|then|or|not",

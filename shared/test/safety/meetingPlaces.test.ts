@@ -36,6 +36,8 @@ test.each([
   "14 Willis St, South Bank",
   "fourteen Willis Street",
   "Willis St, number 14",
+  "Station St 14",
+  "College St, number 14",
   "Coles, 10 Anzac Pde, then 14 Willis St",
 ])("%j is an address with no venue", (place) => {
   expect(meetingPlaceProblem(place)).toMatch(/address could be someone's home/);
@@ -65,6 +67,7 @@ test.each([
   "73 Belmore Rd (the library)",
   "7-Eleven George St",
   "3.30 George St light rail",
+  "10 June at the library",
   "Room 204, Law Building",
   "Gate 9 High St",
   "McDonald's",
