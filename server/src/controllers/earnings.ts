@@ -1,4 +1,5 @@
 import type { earningsEndpoints } from "@outlend/shared/contracts/earnings";
+import { limitSignIns } from "../middlewares/limitSignIns";
 import { requestClaimCode } from "../models/earnings/claimCodes";
 import { claimEarnings } from "../models/earnings/claimEarnings";
 import { settleWithFriend } from "../models/earnings/friendStatements";
@@ -19,5 +20,8 @@ export const earningsControllers: Controllers<Omit<typeof earningsEndpoints, Sig
 
 export const claimControllers: Controllers<Pick<typeof earningsEndpoints, SignedOut>, null> = {
   claim: (context, { body }) => claimEarnings(context, body),
-  requestClaimCode: (context, { body }) => requestClaimCode(context, body.email),
+  async requestClaimCode(context, { body, request }) {
+    await limitSignIns(context, request);
+    await requestClaimCode(context, body.email);
+  },
 };

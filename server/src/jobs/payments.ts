@@ -1,4 +1,8 @@
-import { forgetPaidClaimants } from "../models/earnings/claimCodes";
+import {
+  forgetPaidClaimants,
+  resendClaimCode,
+  resendClaimCodeJob,
+} from "../models/earnings/claimCodes";
 import { leaveForLater } from "../models/payments/askGateway";
 import {
   payOutListerJob,
@@ -20,6 +24,7 @@ export const paymentTasks = [
   queuedTask(voidHoldJob, (context, { id }) => voidHold(context, id).catch(leaveForLater)),
   queuedTask(renewDepositJob, (context, { id }) => renewDeposit(context, id)),
   queuedTask(payOutListerJob, (context, { id }) => payOutLister(context, id)),
+  queuedTask(resendClaimCodeJob, resendClaimCode),
   scheduledTask("reconcile_payments", "* * * * *", reconcilePayments),
   scheduledTask("forget_paid_claimants", "40 17 * * *", forgetPaidClaimants),
 ];

@@ -7,7 +7,7 @@ import { bookingCalls } from "../support/bookingCalls";
 import { runScheduledTask } from "../support/runJobs";
 import { serverForEachTest } from "../support/testServer";
 
-const server = serverForEachTest();
+const server = serverForEachTest({ SIGN_INS_PER_HOUR_BY_ADDRESS: "10" });
 const { passTime, rowsOf } = bookingCalls(server);
 
 const claim = (code) => server.visitor.post("/earnings-claims").send({ code, ...BANK_ACCOUNT });
@@ -98,6 +98,18 @@ describe("asking for another code", () => {
     await passTime();
 
     expect(server.mail.sent.map(({ to }) => to)).not.toContain("mia@example.com");
+  });
+
+  test("looks for no claim before answering, so that its timing gives nothing away", async () => {
+    const statements = await server.statementsDuring(() => askForCode(EMAIL).expect(204));
+
+    expect(statements.join()).not.toContain("earnings_claims");
+  });
+
+  test("counts towards the network's limit, whatever the email", async () => {
+    for (let asked = 0; asked < 10; asked++) await askForCode(`${asked}@example.com`).expect(204);
+
+    await askForCode(EMAIL).expect(429);
   });
 
   test("is refused the sixth time in an hour", async () => {

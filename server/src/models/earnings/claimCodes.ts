@@ -1,3 +1,4 @@
+import { claimCodeRequestSchema } from "@outlend/shared/contracts/earnings";
 import { HOUR_MS } from "@outlend/shared/rules/dates";
 import { sql } from "kysely";
 import type { Context } from "../../context";
@@ -14,6 +15,12 @@ const CODE_EMAILS: Allowance = {
   limit: 5,
   windowMs: HOUR_MS,
   message: "That's a lot of codes. Use any of them, or try again in an hour.",
+};
+
+export const resendClaimCodeJob = {
+  name: "resend_claim_code",
+  payload: claimCodeRequestSchema,
+  maxAttempts: 5,
 };
 
 function hashEmail({ settings }: Context, email: string): string {
@@ -45,9 +52,17 @@ export async function issueClaimCode(
   });
 }
 
-/** Anyone may ask, so earlier codes go on working, and the answer never says if money is owed. */
+/** The job looks the email up, so neither this answer nor its timing shows who is owed money. */
 export async function requestClaimCode(context: Context, email: string): Promise<void> {
   await spendAllowance(context, CODE_EMAILS, email);
+  await enqueue(context, resendClaimCodeJob, { email });
+}
+
+/** Anyone may have asked, so earlier codes go on working. */
+export async function resendClaimCode(
+  context: Context,
+  { email }: { email: string },
+): Promise<void> {
   const accounts = await context.db
     .selectFrom("earningsClaims")
     .select("userId")
