@@ -80,8 +80,12 @@ export default defineConfig(
   {
     files: tests,
     languageOptions: { globals: globals.jest },
-    // jest.mock factories can only require.
-    rules: { "@typescript-eslint/no-require-imports": "off" },
+    rules: {
+      // Tests aren't type-checked, and a name that isn't exported would quietly be undefined.
+      "import/named": "error",
+      // jest.mock factories can only require.
+      "@typescript-eslint/no-require-imports": "off",
+    },
   },
   importRules("client"),
   importRules("client/components", [apiCalls]),
