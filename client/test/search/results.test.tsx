@@ -111,8 +111,8 @@ test("the old results stay up while new ones load", async () => {
   expect(screen.getByText("Velvet mini")).toBeOnTheScreen();
 });
 
-describe("with 45 results in pages of 20", () => {
-  const outfits = Array.from({ length: 45 }, (_, place) =>
+describe("with 40 results in pages of 20", () => {
+  const outfits = Array.from({ length: 40 }, (_, place) =>
     anItemSummary({ title: `Outfit ${place + 1}` }),
   );
   const titlesOnShow = () => screen.getAllByText(/^Outfit \d+$/).map((title) => title.children[0]);
@@ -123,25 +123,25 @@ describe("with 45 results in pages of 20", () => {
     server.on(searchEndpoints.items, ({ query }) => {
       const start = Number(query.cursor ?? 0);
       const end = start + 20;
-      return { results: outfits.slice(start, end), nextCursor: end < 45 ? String(end) : null };
+      return { results: outfits.slice(start, end), nextCursor: end < 40 ? String(end) : null };
     });
   });
 
   test("opening result 25 and going back keeps the filters, order and scroll position", async () => {
     const app = await server.open("/");
     await filterBy("Size", "Size 10");
-    await findButton("Show more");
+    await screen.findByRole("button", { name: "Show more", busy: false });
     await userEvent.scrollTo(grid(), { y: 1500 });
-    const result25 = await findButton(/Outfit 25/);
+    await screen.findByText("Outfit 25");
     const before = { grid: grid(), titles: titlesOnShow() };
     scrolling.mockClear();
 
-    await userEvent.press(result25);
+    await pressButton(/Outfit 25/);
     expect(app.pathname()).toBe(`/item/${outfits[24].id}`);
     await act(async () => router.back());
 
     expect(await findButton("Remove Size 10")).toBeOnTheScreen();
-    expect(titlesOnShow().slice(0, before.titles.length)).toEqual(before.titles);
+    expect(titlesOnShow()).toEqual(before.titles);
     expect(grid() === before.grid).toBe(true);
     expect(scrolling).not.toHaveBeenCalled();
   });
