@@ -98,7 +98,10 @@ test.each([
 ])("an item whose booking is %s says so", async (state, words) => {
   const listing = aListing();
   stock(listing);
-  server.on(bookingEndpoints.list, aPage(aBooking({ role: "lister", itemId: listing.id, state })));
+  const booking = aBooking({ role: "lister", itemId: listing.id, state });
+  server.on(bookingEndpoints.list, ({ query }) =>
+    query.role === "lister" ? aPage(booking) : aPage(),
+  );
 
   await server.open("/my-store");
 
