@@ -3,7 +3,7 @@ import type { photoEndpoints } from "@outlend/shared/contracts/photos";
 import type { RequestHandler } from "express";
 import { z } from "zod";
 import type { Context } from "../context";
-import { PHOTO_SIZES } from "../models/photos/photoFiles";
+import { PHOTO_NAMES, type PhotoSize } from "../models/photos/photoFiles";
 import { readPhoto } from "../models/photos/readPhoto";
 import { uploadPhoto } from "../models/photos/uploadPhoto";
 import type { Controllers } from "./controller";
@@ -12,16 +12,15 @@ export const photoControllers: Controllers<typeof photoEndpoints> = {
   upload: (context, { caller, files }) => uploadPhoto(context, caller.id, files.photo),
 };
 
-const fileParams = idParams.extend({ size: z.enum(PHOTO_SIZES) });
 const fileQuery = z.object({ pass: z.string().optional() });
 
-export function sendPhotoFile(context: Context): RequestHandler {
+export function sendPhotoFile(context: Context, size: PhotoSize): RequestHandler {
   return async (request, response) => {
-    const { id, size } = fileParams.parse(request.params);
+    const { id } = idParams.parse(request.params);
     const { pass } = fileQuery.parse(request.query);
     const { bytes, listed } = await readPhoto(context, id, size, pass);
     response
-      .type("webp")
+      .type(PHOTO_NAMES[size])
       .set("Cache-Control", listed ? "public, max-age=604800, immutable" : "private, max-age=3600")
       .set("Cross-Origin-Resource-Policy", "cross-origin")
       .send(bytes);

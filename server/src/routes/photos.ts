@@ -9,5 +9,7 @@ export const photoRoutes = [route(endpoints.upload, signedIn, controllers.upload
 
 /** Image views send no token, so a file's link is its guard. */
 export function photoFileRouter(context: Context): Router {
-  return Router().get("/photos/:id/:size.webp", sendPhotoFile(context));
+  return Router()
+    .get("/photos/:id/grid.webp", sendPhotoFile(context, "grid"))
+    .get("/photos/:id/full.jpg", sendPhotoFile(context, "full"));
 }

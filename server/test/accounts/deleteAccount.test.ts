@@ -97,7 +97,7 @@ test("listings and their photos go", async () => {
     .as(await aStudent(server))
     .get(`/items/${item.id}`)
     .expect(404);
-  await server.visitor.get(`/photos/${item.photoIds[0]}/full.webp`).expect(404);
+  await server.visitor.get(`/photos/${item.photoIds[0]}/full.jpg`).expect(404);
 });
 
 test("ID photos are erased from storage", async () => {

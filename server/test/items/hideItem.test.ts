@@ -19,7 +19,7 @@ test("a hidden item, its link and its photos are out of a borrower's reach", asy
 
   expect((await borrower.get("/items")).body.results).toEqual([]);
   await borrower.get(`/items/${item.id}`).expect(404);
-  await borrower.get(`/photos/${item.photoIds[0]}/full.webp`).expect(404);
+  await borrower.get(`/photos/${item.photoIds[0]}/full.jpg`).expect(404);
 });
 
 test("a request doesn't keep a hidden item's photos public", async () => {
@@ -27,7 +27,7 @@ test("a request doesn't keep a hidden item's photos public", async () => {
 
   await hideItem(server, item.id);
 
-  await server.visitor.get(`/photos/${item.photoIds[0]}/full.webp`).expect(404);
+  await server.visitor.get(`/photos/${item.photoIds[0]}/full.jpg`).expect(404);
 });
 
 test.each([

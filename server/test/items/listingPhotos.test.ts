@@ -6,7 +6,7 @@ import { postItem } from "./postItem";
 
 const server = serverForEachTest();
 
-const isPublic = async (id) => (await server.visitor.get(`/photos/${id}/full.webp`)).ok;
+const isPublic = async (id) => (await server.visitor.get(`/photos/${id}/full.jpg`)).ok;
 
 test("a sideways photo with GPS is upright and without it on a listing", async () => {
   const lister = await aLister(server);
@@ -36,7 +36,7 @@ test("five photos keep their chosen order on every route", async () => {
     await read(`/me/items/${item.id}`),
     (await read("/me/items")).results[0],
   ];
-  const links = photoIds.map((id) => `/photos/${id}/full.webp`);
+  const links = photoIds.map((id) => `/photos/${id}/full.jpg`);
   for (const { photos } of wholeItems) expect(photos).toEqual(links);
   for (const grid of ["/items", `/stores/${item.storeId}/items`]) {
     expect((await read(grid)).results[0].coverUrl).toContain(photoIds[0]);

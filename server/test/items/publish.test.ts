@@ -69,7 +69,7 @@ test("another user's photo is refused, and stays private", async () => {
   const { body } = await postItem(server, await aLister(server), { photoIds: [photo.id] });
 
   expect(body.error.fields.photoIds).toMatch(/you uploaded/);
-  await server.visitor.get(`/photos/${photo.id}/full.webp`).expect(404);
+  await server.visitor.get(`/photos/${photo.id}/full.jpg`).expect(404);
 });
 
 test("another store's friend is refused", async () => {

@@ -13,7 +13,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 // With TEST_S3=1 and the S3 settings in the environment, these run against that store.
 describe("photo storage", () => {
   const open = () => openPhotoStorage(folder, process.env.TEST_S3 ? process.env : {});
-  const aName = () => `${randomUUID()}-full.webp`;
+  const aName = () => `${randomUUID()}-full.jpg`;
 
   test("gives one server the bytes that another wrote", async () => {
     const [writer, reader] = [await open(), await open()];

@@ -27,7 +27,7 @@ test("each viewing of the photos is logged", async () => {
   await asStaff(server, moderator).get(`/verifications/${id}/photos`);
 
   const entry = { moderatorId: moderator.id, subjectId: id, userIds: [student.id] };
-  expect(body.idPhoto).toMatch(/^data:image\/webp;base64,./);
+  expect(body.idPhoto).toMatch(/^data:image\/jpeg;base64,./);
   expect(await auditEntries(server, "view_id_photos")).toMatchObject([entry, entry]);
 });
 

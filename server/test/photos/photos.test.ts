@@ -48,7 +48,7 @@ test.each([
 test("a private photo doesn't open without its pass", async () => {
   const photo = await aPhoto(server, await aStudent(server));
 
-  const { status } = await server.visitor.get(`/photos/${photo.id}/full.webp`);
+  const { status } = await server.visitor.get(`/photos/${photo.id}/full.jpg`);
 
   expect(status).toBe(404);
 });
@@ -75,4 +75,12 @@ test("erasing a photo removes its files", async () => {
   await runDueJobs(server);
 
   expect(readdirSync(server.settings.PHOTO_FOLDER).join()).not.toContain(photo.id);
+});
+
+test.each(["url", "gridUrl"])("a photo's %s is served as the format that it is", async (link) => {
+  const photo = await aPhoto(server, await aStudent(server));
+
+  const { type, body } = await server.visitor.get(photo[link]).expect(200);
+
+  expect(type).toBe(`image/${(await sharp(body).metadata()).format}`);
 });

@@ -7,6 +7,9 @@ export const PHOTO_SIZES = ["grid", "full"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export type PhotoFiles = Record<PhotoSize, Buffer>;
 
+/** WebP is smaller, but its encoder needs the whole picture in memory, and several times as long. */
+export const PHOTO_NAMES: Record<PhotoSize, string> = { grid: "grid.webp", full: "full.jpg" };
+
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
 const READING = { autoOrient: true, limitInputPixels: MAX_PHOTO_MEGAPIXELS * 1e6 };
 
@@ -20,7 +23,7 @@ sharp.cache(false);
 const inTurn = pLimit(2);
 
 export function photoFileName(id: string, size: PhotoSize): string {
-  return `${id}-${size}.webp`;
+  return `${id}-${PHOTO_NAMES[size]}`;
 }
 
 async function encode(upload: Buffer): Promise<PhotoFiles> {
@@ -30,7 +33,7 @@ async function encode(upload: Buffer): Promise<PhotoFiles> {
   // Opened afresh for each size, because `clone()` would copy the upload.
   const full = sharp(upload, READING)
     .resize(FULL_PHOTO_PIXELS, FULL_PHOTO_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .webp({ quality: 80, effort: 1 });
+    .jpeg({ quality: 75, optimiseCoding: false });
   const grid = sharp(upload, READING)
     .resize(480, 640, { fit: "cover", withoutEnlargement: true })
     .webp({ quality: 72, effort: 2 });

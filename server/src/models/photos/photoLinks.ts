@@ -7,7 +7,7 @@ const PASS_LIFETIME_MS = 6 * HOUR_MS;
 
 /** Links to a photo on a listing. They need no sign-in and never change. */
 export function listedPhoto(id: string): Photo {
-  return { id, url: `/photos/${id}/full.webp`, gridUrl: `/photos/${id}/grid.webp` };
+  return { id, url: `/photos/${id}/full.jpg`, gridUrl: `/photos/${id}/grid.webp` };
 }
 
 /** Expiring links to any other upload. Give them only to someone who may see it. */

@@ -6,7 +6,7 @@ import { audit } from "../audit";
 
 async function readAsDataUrl({ photoStorage }: Context, photoId: string): Promise<string> {
   const bytes = await photoStorage.read(photoFileName(photoId, "full"));
-  return `data:image/webp;base64,${bytes.toString("base64")}`;
+  return `data:image/jpeg;base64,${bytes.toString("base64")}`;
 }
 
 /** The only way that a selfie or an ID photo leaves the server. */
