@@ -1,9 +1,11 @@
 import { describeFaces } from "./faceModels";
 import type { Face } from "./judgeFaces";
 
-// Each size is tried only when those before it found nobody.
+// Each size is tried only when those before it weren't enough.
 const SELFIE_INPUT_SIZES = [416, 224, 608];
 const ID_INPUT_SIZES = [800, 416];
+/** At the wrong size, a close-up may be found only upside down, and less surely than this. */
+const SURE_CONFIDENCE = 0.8;
 
 async function lookAt(photo: Uint8Array, inputSize: number, turns: number[]): Promise<Face[]> {
   const faces: Face[] = [];
@@ -22,9 +24,10 @@ export async function findSelfieFaces(photo: Uint8Array): Promise<Face[]> {
 
 /** A card on a table is photographed any way up. */
 export async function findIdFaces(photo: Uint8Array): Promise<Face[]> {
+  const faces: Face[] = [];
   for (const inputSize of ID_INPUT_SIZES) {
-    const faces = await lookAt(photo, inputSize, [0, 90, 180, 270]);
-    if (faces.length > 0) return faces;
+    faces.push(...(await lookAt(photo, inputSize, [0, 90, 180, 270])));
+    if (faces.some(({ confidence }) => confidence >= SURE_CONFIDENCE)) break;
   }
-  return [];
+  return faces;
 }
